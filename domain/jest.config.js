@@ -1,0 +1,1 @@
+export default { displayName: 'domain', transform: { '\\.js$': '@swc/jest' } };

@@ -1,0 +1,58 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { validateText } from './field-rules.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_TTL_MINUTES = 10;
+export const CODE_MAX_ATTEMPTS = 5;
+export const CODE_RESEND_SECONDS = 30;
+export const SESSION_IDLE_DAYS = 90;
+
+export const ACCOUNT_RULES = {
+  email: {
+    label: 'E-mail address',
+    minLength: 1,
+    maxLength: 254,
+    pattern: /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d-]+\.)+[a-z\d-]{2,}$/i,
+    patternMessage: 'Enter an e-mail address like name@example.com.',
+  },
+  phone: { label: 'Phone number', minLength: 1, maxLength: 40 },
+  code: {
+    label: 'Code',
+    minLength: 1,
+    maxLength: 20,
+    pattern: new RegExp(`^\\d{${CODE_LENGTH}}$`),
+    patternMessage: `Enter the ${CODE_LENGTH}-digit code.`,
+  },
+  displayName: { label: 'Name', minLength: 2, maxLength: 40 },
+  city: { label: 'City', minLength: 2, maxLength: 100 },
+  bio: { label: 'About you', maxLength: 300 },
+  deviceName: { label: 'Device name', maxLength: 80 },
+};
+
+export function normalizeEmail(text) {
+  return text.trim().toLowerCase();
+}
+
+/** Returns the E.164 form of `text`, or null when it is not a valid phone number. */
+export function normalizePhone(text, defaultCountry = 'US') {
+  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+export function validatePhone(value, defaultCountry) {
+  const textError = validateText(value, ACCOUNT_RULES.phone);
+  if (textError) return textError;
+  if (!normalizePhone(value, defaultCountry)) return 'Enter a phone number with its area code.';
+  return undefined;
+}
+
+/** Returns the ISO 3166 country code of an E.164 number. */
+export function getPhoneCountry(phone) {
+  return parsePhoneNumberFromString(phone).country;
+}
+
+export function formatPhone(phone) {
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  const isNorthAmerican = phoneNumber.countryCallingCode === '1';
+  return isNorthAmerican ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}

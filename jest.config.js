@@ -1,0 +1,1 @@
+export default { projects: ['<rootDir>/{backend,dev,domain,mobile}/jest.config.js'] };
