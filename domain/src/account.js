@@ -39,7 +39,7 @@ export function normalizePhone(text, defaultCountry = 'US') {
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
-export function validatePhone(value, defaultCountry) {
+export function validatePhoneNumber(value, defaultCountry) {
   const textError = validateText(value, ACCOUNT_RULES.phone);
   if (textError) return textError;
   if (!normalizePhone(value, defaultCountry)) return 'Enter a phone number with its area code.';
