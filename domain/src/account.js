@@ -7,6 +7,9 @@ export const CODE_MAX_ATTEMPTS = 5;
 export const CODE_RESEND_SECONDS = 30;
 export const SESSION_IDLE_DAYS = 90;
 
+/** Raising it makes every member accept the terms and the privacy notice again. */
+export const TERMS_VERSION = 1;
+
 export const ACCOUNT_RULES = {
   email: {
     label: 'E-mail address',
@@ -55,4 +58,12 @@ export function formatPhone(phone) {
   const phoneNumber = parsePhoneNumberFromString(phone);
   const isNorthAmerican = phoneNumber.countryCallingCode === '1';
   return isNorthAmerican ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}
+
+export function hasAcceptedCurrentTerms(user) {
+  return user.termsVersion === TERMS_VERSION;
+}
+
+export function isFullyVerified(user) {
+  return user.idVerified && user.phoneVerified;
 }

@@ -1,0 +1,74 @@
+enum UserStatus {
+  active
+  suspended
+  deleted
+}
+
+model User {
+  id               String     @id @default(uuid(7)) @db.Uuid
+  /// The `sub` claim of the user's session tokens.
+  authSubject      String     @unique @default(uuid(4))
+  email            String?    @unique
+  /// E.164. Set only after its code is confirmed.
+  phone            String?    @unique
+  displayName      String     @default("")
+  city             String     @default("")
+  bio              String?
+  photoId          String?    @unique @db.Uuid
+  idVerified       Boolean    @default(false)
+  phoneVerified    Boolean    @default(false)
+  rating           Float?
+  reviewCount      Int        @default(0)
+  termsAcceptedAt  DateTime?  @db.Timestamptz(3)
+  termsVersion     Int?
+  status           UserStatus @default(active)
+  suspensionReason String?
+  createdAt        DateTime   @db.Timestamptz(3)
+
+  photo          Photo?    @relation("ProfilePhoto", fields: [photoId], references: [id])
+  uploadedPhotos Photo[]   @relation("PhotoOwner")
+  sessions       Session[]
+
+  listings Listing[]
+
+  renterBookings  Booking[] @relation("BookingRenter")
+  hostBookings    Booking[] @relation("BookingHost")
+  writtenReviews  Review[]  @relation("ReviewAuthor")
+  receivedReviews Review[]  @relation("ReviewSubject")
+
+  paymentMethods PaymentMethod[]
+  payoutAccount  PayoutAccount?
+  payouts        Payout[]
+
+  renterConversations Conversation[] @relation("ConversationRenter")
+  hostConversations   Conversation[] @relation("ConversationHost")
+  messages            Message[]
+  reactions           Reaction[]
+  notifications       Notification[]
+
+  claims  Claim[]
+  reports Report[]
+}
+
+model Session {
+  id         String   @id @default(uuid(4)) @db.Uuid
+  userId     String   @db.Uuid
+  deviceName String?
+  createdAt  DateTime @db.Timestamptz(3)
+  lastUsedAt DateTime @db.Timestamptz(3)
+
+  user User @relation(fields: [userId], references: [id])
+
+  @@index([userId])
+  @@index([lastUsedAt])
+}
+
+model OneTimeCode {
+  /// Keyed hash of the purpose, destination and user.
+  scopeHash    String   @id
+  codeHash     String
+  attemptCount Int
+  expiresAt    DateTime @db.Timestamptz(3)
+
+  @@index([expiresAt])
+}

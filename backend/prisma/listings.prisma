@@ -1,0 +1,123 @@
+enum SpaceType {
+  garage
+  driveway
+  parking
+  outdoor_lot
+  basement
+  closet
+  shed
+  warehouse
+  room
+}
+
+enum AccessType {
+  anytime
+  scheduled
+  by_appointment
+}
+
+enum AccessMethod {
+  key
+  code
+  host_present
+  open
+}
+
+enum SpaceFeature {
+  covered
+  lockable
+  camera
+  power
+  step_free
+}
+
+enum ItemCategory {
+  vehicle
+  boat
+  rv
+  furniture
+  boxes
+  business_goods
+  other
+}
+
+enum VehicleCondition {
+  registered
+  insured
+  no_leaks
+  on_trailer
+}
+
+enum ListingStatus {
+  draft
+  active
+  paused
+  deleted
+}
+
+/// A draft may leave any nullable field unset; publishing checks the required ones.
+model Listing {
+  id                 String             @id @default(uuid(7)) @db.Uuid
+  hostId             String             @db.Uuid
+  status             ListingStatus      @default(draft)
+  title              String?
+  description        String             @default("")
+  spaceType          SpaceType?
+  widthFt            Float?
+  lengthFt           Float?
+  heightFt           Float?
+  areaSqFt           Float?
+  entranceWidthFt    Float?
+  entranceHeightFt   Float?
+  spotCount          Int                @default(1)
+  /// Bookings that are approved, active or ending.
+  takenSpotCount     Int                @default(0)
+  monthlyPriceCents  Int?
+  currency           String             @default("USD")
+  address            String?
+  lat                Float?
+  lng                Float?
+  approxLat          Float?
+  approxLng          Float?
+  /// The public name of the area, such as "Chicago, IL".
+  locality           String?
+  timeZone           String?
+  accessType         AccessType?
+  accessMethod       AccessMethod?
+  /// [{ day: 0 (Sunday) to 6, opensAt: "08:00", closesAt: "18:00" }]
+  accessHours        Json               @default("[]")
+  accessNotes        String             @default("")
+  /// Private: shown only for an active or ending booking.
+  accessInstructions String             @default("")
+  allowedItems       ItemCategory[]     @default([])
+  vehicleConditions  VehicleCondition[] @default([])
+  houseRules         String             @default("")
+  features           SpaceFeature[]     @default([])
+  climateControlled  Boolean            @default(false)
+  rating             Float?
+  reviewCount        Int                @default(0)
+  createdAt          DateTime           @db.Timestamptz(3)
+
+  host   User           @relation(fields: [hostId], references: [id])
+  photos ListingPhoto[]
+
+  bookings Booking[]
+  reviews  Review[]
+
+  conversations Conversation[]
+
+  @@index([hostId, createdAt, id])
+}
+
+model ListingPhoto {
+  id        String @id @default(uuid(7)) @db.Uuid
+  listingId String @db.Uuid
+  photoId   String @db.Uuid
+  position  Int
+
+  listing Listing @relation(fields: [listingId], references: [id])
+  photo   Photo   @relation(fields: [photoId], references: [id], onDelete: Cascade)
+
+  @@unique([listingId, position])
+  @@index([photoId])
+}

@@ -1,0 +1,36 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { HealthModule } from './health/health.module.js';
+import { LoggingModule } from './http/logging.module.js';
+import { IdempotencyModule } from './idempotency/idempotency.module.js';
+import { IntegrationsModule } from './integrations/integrations.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
+import { KeyringModule } from './keyring/keyring.module.js';
+import { LiveModule } from './live/live.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
+import { PhotosModule } from './photos/photos.module.js';
+import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    AuthModule,
+    DatabaseModule,
+    HealthModule,
+    IdempotencyModule,
+    JobsModule,
+    KeyringModule,
+    LiveModule,
+    LoggingModule,
+    NotificationsModule,
+    PhotosModule,
+    RateLimitsModule,
+    UsersModule,
+  ],
+})
+export class AppModule {
+  static forRoot(integrations) {
+    return { module: AppModule, imports: [IntegrationsModule.forRoot(integrations)] };
+  }
+}

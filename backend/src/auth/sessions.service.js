@@ -1,0 +1,102 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { SESSION_IDLE_DAYS } from '@stowhood/domain/account';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { DatabasePool } from '../database/database-pool.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { Clock } from '../integrations/clock.js';
+import { HOURLY, Sweep } from '../jobs/job.decorators.js';
+import { LiveEventsService } from '../live/live-events.service.js';
+
+// lastUsedAt is written at most this often, so that reads stay reads.
+const LAST_USED_RESOLUTION_MINUTES = 10;
+
+// Every request runs this, so it is a prepared statement that bypasses Prisma.
+const FIND_SESSION_USER = {
+  name: 'find-session-user',
+  text: `
+    SELECT u.id, u.status, u."termsVersion", u."idVerified", u."phoneVerified",
+           s.id AS "sessionId", s."lastUsedAt"
+    FROM "Session" s JOIN "User" u ON u.id = s."userId"
+    WHERE s.id = $1 AND u."authSubject" = $2 AND u.status <> 'deleted'`,
+};
+
+@Injectable()
+@Dependencies(PrismaService, DatabasePool, JwtService, Clock, LiveEventsService)
+export class SessionsService {
+  constructor(prisma, pool, jwt, clock, liveEvents) {
+    this.prisma = prisma;
+    this.pool = pool;
+    this.jwt = jwt;
+    this.clock = clock;
+    this.liveEvents = liveEvents;
+  }
+
+  /** Returns the new session's bearer token. */
+  async createSession(user, deviceName) {
+    const now = this.clock.now();
+    const session = await this.prisma.session.create({
+      data: { userId: user.id, deviceName, createdAt: now, lastUsedAt: now },
+    });
+    return this.jwt.sign({ sub: user.authSubject, sid: session.id });
+  }
+
+  /** Returns the member that `token` belongs to, or null when its session is not valid. */
+  async authenticateToken(token) {
+    const claims = this.#verifyToken(token);
+    if (!claims) return null;
+
+    const { rows } = await this.pool.query({
+      ...FIND_SESSION_USER,
+      values: [claims.sid, claims.sub],
+    });
+    if (rows.length === 0) return null;
+    const { lastUsedAt, ...user } = rows[0];
+    if (lastUsedAt <= this.#getIdleCutoff()) return null;
+
+    const now = this.clock.now();
+    if (lastUsedAt < subMinutes(now, LAST_USED_RESOLUTION_MINUTES)) {
+      await this.prisma.session.updateMany({
+        where: { id: user.sessionId },
+        data: { lastUsedAt: now },
+      });
+    }
+    return user;
+  }
+
+  /** Deletes the sessions that match the Prisma filter `where`, and announces each one's end. */
+  async endSessions(transaction, where) {
+    const sessions = await transaction.session.findMany({ where });
+    await transaction.session.deleteMany({ where: { id: { in: sessions.map(({ id }) => id) } } });
+    for (const { id, userId } of sessions) {
+      await this.liveEvents.publishEvent(transaction, [userId], {
+        type: 'session_ended',
+        sessionId: id,
+      });
+    }
+  }
+
+  async endSession(sessionId) {
+    await this.prisma.$transaction((transaction) =>
+      this.endSessions(transaction, { id: sessionId }),
+    );
+  }
+
+  @Sweep('sessions:end-idle', HOURLY)
+  async endIdleSessions() {
+    await this.endSessions(this.prisma, { lastUsedAt: { lte: this.#getIdleCutoff() } });
+  }
+
+  #getIdleCutoff() {
+    return subHours(this.clock.now(), SESSION_IDLE_DAYS * 24);
+  }
+
+  #verifyToken(token) {
+    try {
+      return this.jwt.verify(token);
+    } catch {
+      return null;
+    }
+  }
+}

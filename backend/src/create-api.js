@@ -1,0 +1,32 @@
+import { NestFactory } from '@nestjs/core';
+import helmet from 'helmet';
+import { Logger } from 'nestjs-pino';
+import { AppModule } from './app.module.js';
+import { DtoValidationPipe } from './http/dto-validation.pipe.js';
+import { ErrorFilter } from './http/error.filter.js';
+import { createJsonBodyMiddleware } from './http/json-body.js';
+import { serveOpenApi } from './http/openapi.js';
+
+const CORS_PREFLIGHT_TTL_SECONDS = 7200;
+
+/** Builds the HTTP application around `integrations`; the caller makes it listen. */
+export async function createApi(integrations) {
+  const { settings } = integrations;
+  const app = await NestFactory.create(AppModule.forRoot(integrations), {
+    abortOnError: false,
+    bodyParser: false,
+    bufferLogs: true,
+  });
+
+  app.useLogger(app.get(Logger));
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  app.set('etag', false);
+  // Upgrading requests would break the hosted pages wherever PUBLIC_URL is plain HTTP.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.enableCors({ origin: settings.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_TTL_SECONDS });
+  app.use(createJsonBodyMiddleware());
+  app.useGlobalPipes(new DtoValidationPipe());
+  app.useGlobalFilters(new ErrorFilter());
+  serveOpenApi(app);
+  return app;
+}

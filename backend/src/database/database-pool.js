@@ -1,0 +1,30 @@
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import pg from 'pg';
+import { SETTINGS } from '../settings/settings.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Shared by Prisma, the job runner, and hot paths that use prepared statements. */
+@Injectable()
+@Dependencies(SETTINGS)
+export class DatabasePool extends pg.Pool {
+  constructor(settings) {
+    super({
+      connectionString: settings.DATABASE_URL,
+      max: settings.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // Prisma's adapter exchanges timestamps without an offset.
+      options: '-c TimeZone=UTC',
+    });
+
+    // Without listeners, a dropped connection is an uncaught exception.
+    const logger = new Logger(DatabasePool.name);
+    const logError = (error) => logger.warn(`PostgreSQL connection lost: ${error.message}`);
+    this.on('error', logError);
+    this.on('connect', (client) => client.on('error', logError));
+  }
+
+  async onApplicationShutdown() {
+    await this.end();
+  }
+}

@@ -1,0 +1,65 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+/** An error that the client receives as `{ code, message, fields? }`. `message` is fit to show. */
+export class ApiError extends Error {
+  constructor(status, code, message, fields) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export class UnauthorizedError extends ApiError {
+  constructor(message = 'Sign in to continue.') {
+    super(401, 'unauthorized', message);
+  }
+}
+
+export class PaymentDeclinedError extends ApiError {
+  constructor(reason) {
+    super(402, 'payment_declined', reason);
+  }
+}
+
+export class ForbiddenError extends ApiError {
+  constructor(code, message) {
+    super(403, code, message);
+  }
+}
+
+/** Also for a record that exists but is not the caller's. */
+export class NotFoundError extends ApiError {
+  constructor(resourceName = 'page') {
+    super(404, 'not_found', `We couldn’t find that ${resourceName}.`);
+  }
+}
+
+export class ConflictError extends ApiError {
+  constructor(code, message) {
+    super(409, code, message);
+  }
+}
+
+/** `fields` maps each invalid field's name to its message. */
+export class ValidationError extends ApiError {
+  constructor(fields, code = 'invalid_input') {
+    super(422, code, Object.values(fields)[0], fields);
+  }
+}
+
+export class RateLimitError extends ApiError {
+  constructor(message, retryAfterSeconds) {
+    const delay = formatDistanceStrict(0, retryAfterSeconds * 1000, { roundingMethod: 'ceil' });
+    super(429, 'rate_limited', `${message} Try again in ${delay}.`);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+/** An integration failed. `cause` is logged and never sent to the client. */
+export class UnavailableError extends ApiError {
+  constructor(message, cause) {
+    super(503, 'unavailable', message);
+    this.cause = cause;
+  }
+}

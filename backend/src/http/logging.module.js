@@ -1,0 +1,24 @@
+import { LoggerModule } from 'nestjs-pino';
+import { SETTINGS } from '../settings/settings.js';
+
+// URLs, headers and bodies can hold tokens and addresses, so only the route pattern is logged.
+function buildLoggerOptions(settings) {
+  const describeRequest = (request) => `${request.method} ${request.route?.path ?? '(no route)'}`;
+  return {
+    pinoHttp: {
+      level: settings.LOG_LEVEL,
+      customSuccessMessage: describeRequest,
+      customErrorMessage: describeRequest,
+      serializers: {
+        req: ({ id }) => ({ id }),
+        res: ({ statusCode }) => ({ statusCode }),
+        err: ({ type, message, code, stack }) => ({ type, message, code, stack }),
+      },
+    },
+  };
+}
+
+export const LoggingModule = LoggerModule.forRootAsync({
+  inject: [SETTINGS],
+  useFactory: buildLoggerOptions,
+});

@@ -1,0 +1,87 @@
+import {
+  cleanEnv,
+  email,
+  EnvMissingError,
+  host,
+  makeValidator,
+  num,
+  port,
+  str,
+  url,
+} from 'envalid';
+
+/** Injection token for the object that `loadSettings` returns. */
+export const SETTINGS = Symbol('settings');
+
+const MIN_SECRET_LENGTH = 32;
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+
+const secret = makeValidator((value) => {
+  if (value.length < MIN_SECRET_LENGTH) {
+    throw new Error(`must have at least ${MIN_SECRET_LENGTH} characters`);
+  }
+  return value;
+});
+
+// envalid's url() echoes an invalid value, and these URLs hold passwords.
+function secretUrl({ placeholders = [], ...spec }) {
+  return makeValidator((value) => {
+    if (!URL.canParse(value)) throw new Error('must be a URL');
+    const missing = placeholders.filter((placeholder) => !value.includes(placeholder));
+    if (missing.length > 0) throw new Error(`must contain ${missing.join(' and ')}`);
+    return value;
+  })(spec);
+}
+
+const list = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
+const origin = makeValidator((value) => new URL(value).origin);
+
+const SETTING_SPECS = {
+  DATABASE_URL: secretUrl({ desc: 'PostgreSQL connection URL' }),
+  DATABASE_POOL_SIZE: num({ default: 10 }),
+  APP_SECRET: secret({ desc: 'root of the signing, hashing and encryption keys' }),
+  HOST: host({ default: '127.0.0.1' }),
+  PORT: port({ default: 4000 }),
+  PUBLIC_URL: origin({ desc: 'origin at which phones and browsers reach the API' }),
+  APP_LINK_PREFIX: str({ default: 'stowhood://' }),
+  CORS_ORIGINS: list({ default: [] }),
+  TRUSTED_PROXIES: list({ default: [] }),
+  PHOTO_DIRECTORY: str({ desc: 'directory for uploaded images' }),
+  SMTP_URL: secretUrl({ desc: 'smtp:// or smtps:// URL of the mail server' }),
+  MAIL_FROM: str({ desc: 'From header of outgoing mail' }),
+  SUPPORT_EMAIL: email({ desc: 'address at which members reach support' }),
+  SMS_URL_TEMPLATE: secretUrl({ desc: 'URL of the SMS gateway', placeholders: ['{to}', '{text}'] }),
+  SMS_COUNTRIES: list({ default: ['US', 'CA'] }),
+  GATEWAY_URL: url({ desc: 'base URL of the payment gateway' }),
+  GATEWAY_API_KEY: secret({ desc: 'bearer token for the payment gateway' }),
+  GATEWAY_EVENT_SECRET: secret({ desc: 'key with which the payment gateway signs events' }),
+  CODES_PER_IP_PER_HOUR: num({ default: 30 }),
+  WRITES_PER_USER_PER_MINUTE: num({ default: 240 }),
+  WORKER_CONCURRENCY: num({ default: 24 }),
+  LOG_LEVEL: str({ choices: LOG_LEVELS, default: 'info' }),
+};
+
+export class SettingsError extends Error {}
+
+/**
+ * Validates `environment` and throws a SettingsError that names every missing or invalid setting.
+ * `names` limits the check to the settings that a command needs.
+ */
+export function loadSettings(environment, names = Object.keys(SETTING_SPECS)) {
+  const specs = Object.fromEntries(names.map((name) => [name, SETTING_SPECS[name]]));
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const settings = cleanEnv(Object.fromEntries(nonEmptyEntries), specs, {
+    reporter: throwOnInvalidSettings,
+  });
+  // Nest probes providers for lifecycle hooks, which envalid's strict proxy would reject.
+  return Object.freeze({ ...settings });
+}
+
+function throwOnInvalidSettings({ errors }) {
+  const lines = Object.entries(errors).map(([name, error]) =>
+    error instanceof EnvMissingError
+      ? `  ${name}: missing (${SETTING_SPECS[name].desc})`
+      : `  ${name}: ${error.message}`,
+  );
+  if (lines.length > 0) throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+}

@@ -1,0 +1,5 @@
+import { createTemplateDatabase } from '@stowhood/dev/stack/template-database.js';
+
+export default async function setUpTemplateDatabase() {
+  process.env.TEMPLATE_DATABASE_NAME = await createTemplateDatabase();
+}
