@@ -1,0 +1,26 @@
+const MAX_MESSAGE_COUNT = 2000;
+
+/** Holds the mail and SMS that the backend sent: `{ channel, to, text, subject?, html? }`. */
+export class Inbox {
+  #messages = [];
+
+  /** While false, the SMTP server and the SMS endpoint answer with a temporary failure. */
+  isAvailable = true;
+
+  addMessage(message) {
+    this.#messages.unshift({ id: crypto.randomUUID(), receivedAt: new Date(), ...message });
+    this.#messages.splice(MAX_MESSAGE_COUNT);
+  }
+
+  /** Newest first. Without `to`, lists every recipient's messages. */
+  listMessages(to) {
+    return this.#messages.filter((message) => !to || message.to === to);
+  }
+
+  findLatestCode(to) {
+    const codes = this.listMessages(to).map(
+      ({ subject, text }) => (subject ?? text).match(/^\d{6}\b/)?.[0],
+    );
+    return codes.find(Boolean);
+  }
+}

@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+/** Port 0 takes a free port. */
+export async function startHttpServer(handler, { host = LOOPBACK_HOST, port = 0 } = {}) {
+  const server = createServer(handler).listen(port, host);
+  await once(server, 'listening');
+  const boundPort = server.address().port;
+  return {
+    port: boundPort,
+    url: `http://${host}:${boundPort}`,
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import which from 'which';
+import { WEB_BUILD_URLS } from './web-build.js';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright launch options for the installed Chromium, with the web build routed to `stack`. */
+export function buildLaunchOptions(stack) {
+  const hostRules = Object.entries(WEB_BUILD_URLS).map(
+    ([key, url]) => `MAP ${new URL(url).host} ${new URL(stack[key]).host}`,
+  );
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args: [`--host-resolver-rules=${hostRules.join(',')}`, '--disable-gpu', '--disable-quic'],
+  };
+}
+
+function findChromium() {
+  const executablePath = EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+    Boolean,
+  );
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}

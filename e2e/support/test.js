@@ -1,0 +1,33 @@
+import { test as baseTest } from '@playwright/test';
+import { startTemporaryStack } from '@stowhood/dev/stack/temporary-stack.js';
+import { createToolboxRouter } from '@stowhood/dev/toolbox/toolbox-router.js';
+import { buildLaunchOptions } from './chromium.js';
+import { serveWebBuild } from './web-build.js';
+
+export { expect } from '@playwright/test';
+
+export const test = baseTest.extend({
+  /** One whole stack per worker, with its own database and clock. */
+  stack: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+    async ({}, use) => {
+      const appServer = await serveWebBuild();
+      const stack = await startTemporaryStack({
+        templateName: process.env.TEMPLATE_DATABASE_NAME,
+        environment: { APP_LINK_PREFIX: `${appServer.url}/`, CORS_ORIGINS: appServer.url },
+      });
+      stack.toolboxApp.use(createToolboxRouter(stack));
+      await stack.startWorker();
+
+      await use({ ...stack, appUrl: appServer.url });
+
+      await stack.stop();
+      await appServer.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  launchOptions: [({ stack }, use) => use(buildLaunchOptions(stack)), { scope: 'worker' }],
+
+  baseURL: ({ stack }, use) => use(stack.appUrl),
+});
