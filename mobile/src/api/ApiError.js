@@ -1,0 +1,28 @@
+const NETWORK_ERROR_MESSAGE = 'We couldn’t reach Stowhood. Check your connection and try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
+
+/** A failed API call. `message` is fit to show. `status` is 0 when no response arrived. */
+export class ApiError extends Error {
+  constructor({ status, code, message, fields }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+    this.isNetworkError = status === 0;
+  }
+}
+
+export function createNetworkError() {
+  return new ApiError({ status: 0, code: 'network_error', message: NETWORK_ERROR_MESSAGE });
+}
+
+/** `body` lacks the API's error shape when a proxy sent the response. */
+export function createResponseError(status, body) {
+  return new ApiError({
+    status,
+    code: body?.code ?? 'unexpected_response',
+    message: body?.message ?? UNEXPECTED_ERROR_MESSAGE,
+    fields: body?.fields,
+  });
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+/** A row with a `label`, a `hint`, and buttons that move `value` by `step` between `min` and `max`. */
+export function Stepper({
+  label,
+  hint,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.copy}>
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="quiet">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        variant="outlined"
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        variant="outlined"
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  copy: { flex: 1 },
+  value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,72 @@
+import { useContext, useEffect, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/useTheme';
+import { LayerContext, pushLayer, removeLayer, useIsTopLayer, useModalStack } from './modalStack';
+import { OverlayHost } from './OverlayHost';
+import { useActiveDialog } from './useDialog';
+
+const TRANSITION_MS = 240;
+
+/**
+ * The app's only native modal; other props go to react-native-modal. A layer opened while a
+ * sibling is showing waits until that one has closed, because iOS would drop it. To stack two
+ * layers, render one inside the other.
+ */
+export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...modalProps }) {
+  const layerId = useId();
+  const parentId = useContext(LayerContext);
+  const isParentOnTop = useIsTopLayer(parentId);
+  const isPresented = useModalStack(({ layerIds }) => layerIds.includes(layerId));
+  const activeDialog = useActiveDialog();
+  const frame = useSafeAreaFrame();
+  const { colors } = useTheme();
+  // react-native-modal treats a duration of 0 as unset.
+  const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
+
+  useEffect(() => {
+    if (isVisible && isParentOnTop) pushLayer(layerId, parentId);
+  }, [isVisible, isParentOnTop, layerId, parentId]);
+
+  useEffect(() => () => removeLayer(layerId), [layerId]);
+
+  function handleHidden() {
+    removeLayer(layerId);
+    onClosed?.();
+  }
+
+  if (!isPresented) return null;
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      onBackButtonPress={activeDialog?.dismiss ?? onClose}
+      onModalHide={handleHidden}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.55}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      useNativeDriver
+      style={styles.modal}
+      {...modalProps}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <LayerContext value={layerId}>
+          <OverlayHost>{children}</OverlayHost>
+        </LayerContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ modal: { margin: 0 } });

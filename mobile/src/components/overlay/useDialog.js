@@ -1,0 +1,64 @@
+import { createContext, useContext, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+const DialogApiContext = createContext(undefined);
+const ActiveDialogContext = createContext(undefined);
+
+function createDialogApi(setQueue) {
+  function openDialog({ dismissValue, ...content }) {
+    Keyboard.dismiss();
+    return new Promise((resolve) => {
+      const dialog = { ...content, close, dismiss: () => close(dismissValue) };
+      function close(value) {
+        setQueue((queue) => queue.filter((queued) => queued !== dialog));
+        resolve(value);
+      }
+      setQueue((queue) => [...queue, dialog]);
+    });
+  }
+
+  return {
+    alert({ title, message, closeLabel = 'OK' }) {
+      return openDialog({ title, message, actions: [{ label: closeLabel }] });
+    },
+    confirm({ title, message, confirmLabel = 'Confirm', cancelLabel = 'Cancel', isDestructive }) {
+      const actions = [
+        { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
+        { label: cancelLabel, value: false, variant: 'secondary' },
+      ];
+      return openDialog({ title, message, actions, dismissValue: false });
+    },
+    choose({ title, message, options }) {
+      const actions = [
+        ...options.map((option) => ({ variant: 'secondary', ...option })),
+        { label: 'Cancel', variant: 'quiet' },
+      ];
+      return openDialog({ title, message, actions });
+    },
+  };
+}
+
+export function DialogProvider({ children }) {
+  const [queue, setQueue] = useState([]);
+  const dialogApi = useMemo(() => createDialogApi(setQueue), []);
+  return (
+    <DialogApiContext value={dialogApi}>
+      <ActiveDialogContext value={queue[0]}>{children}</ActiveDialogContext>
+    </DialogApiContext>
+  );
+}
+
+/**
+ * Promise-based dialogs, safe to open over a Sheet:
+ * - `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves to a boolean.
+ * - `alert({ title, message, closeLabel })` resolves once closed.
+ * - `choose({ title, message, options: [{ value, label, icon?, variant? }] })` resolves to the
+ *   chosen `value`, or undefined.
+ */
+export function useDialog() {
+  return useContext(DialogApiContext);
+}
+
+export function useActiveDialog() {
+  return useContext(ActiveDialogContext);
+}

@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Icon } from './Icon';
+
+const FADE_IN_MS = 150;
+
+/**
+ * Shows `photo` (`{ url, thumbnailUrl?, blurhash?, id? }`), or `fallbackIcon` when it is null.
+ * `style` sets the size and radius. `isThumbnail` loads the small rendition. `label` is its alt text.
+ */
+export function Photo({
+  photo,
+  label = '',
+  isThumbnail = false,
+  contentFit = 'cover',
+  fallbackIcon = 'image-outline',
+  style,
+}) {
+  const styles = useStyles();
+  const rendition = isThumbnail && photo?.thumbnailUrl ? 'thumbnailUrl' : 'url';
+  return (
+    <View style={[styles.frame, style]}>
+      {photo ? (
+        <Image
+          // A signed URL changes between responses, so the disk cache is keyed by id.
+          source={{ uri: photo[rendition], cacheKey: photo.id && `${photo.id}.${rendition}` }}
+          placeholder={photo.blurhash ? { blurhash: photo.blurhash } : undefined}
+          placeholderContentFit={contentFit}
+          contentFit={contentFit}
+          recyclingKey={photo.id}
+          transition={FADE_IN_MS}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={fallbackIcon} tone="accent" size={28} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accentTint,
+  },
+}));

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `options` is `[{ value, label }]`. `label` names the control for screen readers. */
+export function SegmentedControl({ label, options, value, onChange, style }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.thumb]}
+          >
+            <Text variant="smallLabel" tone={isSelected ? 'onAccent' : 'quiet'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+  },
+  thumb: { backgroundColor: colors.accent },
+}));

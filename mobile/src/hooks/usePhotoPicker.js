@@ -1,0 +1,66 @@
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { useDialog } from '../components/overlay/useDialog';
+
+const SOURCE_OPTIONS = [
+  { value: 'library', label: 'Choose from library', icon: 'images-outline' },
+  { value: 'camera', label: 'Take a photo', icon: 'camera-outline' },
+];
+
+const PICKER_OPTIONS = {
+  mediaTypes: ['images'],
+  quality: 0.8,
+  // Makes iOS transcode HEIC to JPEG.
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+/**
+ * Returns `pickPhotos({ limit = 1, source })`, which resolves to expo-image-picker assets, or to []
+ * when the user cancels. `source` is 'library' or 'camera'; without it the user is asked.
+ */
+export function usePhotoPicker() {
+  const dialog = useDialog();
+
+  async function takePhoto() {
+    const permission = await ImagePicker.requestCameraPermissionsAsync();
+    if (permission.granted)
+      return (await ImagePicker.launchCameraAsync(PICKER_OPTIONS)).assets ?? [];
+
+    const shouldOpenSettings = await dialog.confirm({
+      title: 'Camera access is off',
+      message: 'Allow Stowhood to use the camera in Settings, or choose from your library.',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    });
+    if (shouldOpenSettings) await Linking.openSettings();
+    return [];
+  }
+
+  async function chooseFromLibrary(limit) {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      ...PICKER_OPTIONS,
+      allowsMultipleSelection: limit > 1,
+      orderedSelection: true,
+      selectionLimit: limit,
+    });
+    // Older Android pickers ignore `selectionLimit`.
+    return (assets ?? []).slice(0, limit);
+  }
+
+  return async function pickPhotos({ limit = 1, source } = {}) {
+    const title = limit > 1 ? 'Add photos' : 'Add a photo';
+    const chosenSource = source ?? (await dialog.choose({ title, options: SOURCE_OPTIONS }));
+    if (!chosenSource) return [];
+
+    try {
+      return await (chosenSource === 'camera' ? takePhoto() : chooseFromLibrary(limit));
+    } catch {
+      await dialog.alert({
+        title: 'That photo couldn’t be opened',
+        message: 'Try again, or choose a different photo.',
+      });
+      return [];
+    }
+  };
+}

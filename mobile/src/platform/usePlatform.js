@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+export const PlatformContext = createContext(undefined);
+
+/**
+ * Returns the adapters that the entry point passed to `<App platform>`:
+ * `{ MapView, DatePicker, tokenStore, uploadFile, shareFile, pushService? }`.
+ * The native adapters in this directory document each interface.
+ */
+export function usePlatform() {
+  return useContext(PlatformContext);
+}
