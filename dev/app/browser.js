@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+import './browser/ignoreNativeOnlyLogs.js';
+import './browser/page.css';
+import { App } from '@stowhood/mobile/src/App';
+import { registerRootComponent } from 'expo';
+import { DatePicker } from './browser/DatePicker.js';
+import { shareFile } from './browser/shareFile.js';
+import { tokenStore } from './browser/tokenStore.js';
+import { uploadFile } from './browser/uploadFile.js';
+
+const browserPlatform = {
+  DatePicker,
+  shareFile,
+  tokenStore,
+  uploadFile,
+};
+
+function BrowserRoot() {
+  return <App platform={browserPlatform} />;
+}
+
+registerRootComponent(BrowserRoot);

@@ -1,0 +1,14 @@
+/* Phones have overlay scroll bars, and text fields draw their own focus ring. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+body {
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}

@@ -1,0 +1,3 @@
+const { createAppConfig } = require('./createAppConfig');
+
+module.exports = createAppConfig('./assets');

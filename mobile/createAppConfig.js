@@ -1,0 +1,64 @@
+const { PALETTES } = require('@stowhood/domain/palette');
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'com.stowhood.app';
+
+/** Returns the Expo config. `assetDirectory` is mobile/assets, relative to the Expo project. */
+exports.createAppConfig = (assetDirectory) => ({
+  name: 'Stowhood',
+  slug: 'stowhood',
+  description: 'Storage next door.',
+  version,
+  scheme: 'stowhood',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${assetDirectory}/icon.png`,
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // Cached conversations and addresses stay out of device backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+      monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+      backgroundColor: PALETTES.light.accent,
+    },
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${assetDirectory}/splash.png`,
+        imageWidth: 96,
+        backgroundColor: PALETTES.light.page,
+        dark: {
+          image: `${assetDirectory}/splash.png`,
+          backgroundColor: PALETTES.dark.page,
+        },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Stowhood uses the photos you choose for your profile, listings and messages.',
+        cameraPermission:
+          'Stowhood uses the camera to photograph your space, your items and your ID.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Stowhood uses your location to show storage spaces near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+  ],
+});

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import { PendingLinkOpener } from './PendingLinkOpener';
+import { TermsPrompt } from './TermsPrompt';
+
+/** Components that stay mounted, inside the navigator, for as long as a user is signed in. */
+export function BackgroundServices() {
+  // The navigator stores its initial state in a mount effect, which would undo an earlier navigation.
+  const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
+  useEffect(() => setIsNavigatorMounted(true), []);
+  if (!isNavigatorMounted) return null;
+
+  return (
+    <>
+      <PendingLinkOpener />
+      <TermsPrompt />
+    </>
+  );
+}

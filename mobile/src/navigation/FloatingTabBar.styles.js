@@ -1,0 +1,19 @@
+import { createStyleHook } from '../theme/createStyleHook';
+
+export const useStyles = createStyleHook(({ colors, shadows, sizes, spacing }) => ({
+  bar: {
+    position: 'absolute',
+    left: sizes.tabBarMargin,
+    right: sizes.tabBarMargin,
+    flexDirection: 'row',
+    height: sizes.tabBar,
+    paddingHorizontal: spacing.sm,
+    borderRadius: 30,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    ...shadows.floating,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: { position: 'absolute', top: 6, left: '56%' },
+}));

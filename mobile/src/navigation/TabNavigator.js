@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BackgroundServices } from './BackgroundServices';
+import { FloatingTabBar } from './FloatingTabBar';
+import { TAB_ROUTES } from './routes/tabs';
+import { useInboxBadgeCount } from './useInboxBadgeCount';
+
+const Tab = createBottomTabNavigator();
+
+export function TabNavigator() {
+  const badgeCounts = { Inbox: useInboxBadgeCount() };
+  return (
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <FloatingTabBar {...props} />}
+      >
+        {TAB_ROUTES.map(({ name, component, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ icon, tabBarBadge: badgeCounts[name] }}
+          />
+        ))}
+      </Tab.Navigator>
+      <BackgroundServices />
+    </>
+  );
+}
