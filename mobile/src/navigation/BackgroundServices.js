@@ -4,7 +4,7 @@ import { TermsPrompt } from './TermsPrompt';
 
 /** Components that stay mounted, inside the navigator, for as long as a user is signed in. */
 export function BackgroundServices() {
-  // The navigator stores its initial state in a mount effect, which would undo an earlier navigation.
+  // A navigation dispatched during the navigator's first commit is lost.
   const [isNavigatorMounted, setIsNavigatorMounted] = useState(false);
   useEffect(() => setIsNavigatorMounted(true), []);
   if (!isNavigatorMounted) return null;

@@ -1,10 +1,10 @@
 import { useContext, useEffect, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme/useTheme';
+import { createStyleHook } from '../../theme/createStyleHook';
 import { LayerContext, pushLayer, removeLayer, useIsTopLayer, useModalStack } from './modalStack';
 import { OverlayHost } from './OverlayHost';
 import { useActiveDialog } from './useDialog';
@@ -23,7 +23,7 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
   const isPresented = useModalStack(({ layerIds }) => layerIds.includes(layerId));
   const activeDialog = useActiveDialog();
   const frame = useSafeAreaFrame();
-  const { colors } = useTheme();
+  const styles = useStyles();
   // react-native-modal treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
 
@@ -49,7 +49,7 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.backdrop}
+      customBackdrop={<View style={styles.backdrop} />}
       backdropOpacity={0.55}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
@@ -69,4 +69,7 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 } });
+const useStyles = createStyleHook(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+}));

@@ -31,7 +31,8 @@ const useStyles = createStyleHook(({ spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
-    padding: spacing.gutter,
+    paddingVertical: spacing.gutter,
+    paddingHorizontal: spacing.sm,
   },
   copy: { maxWidth: 320, gap: spacing.sm },
 }));

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useUpdateMe } from '../../api/me';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { TermsAgreement } from '../../components/legal/TermsAgreement';
 import { showToast } from '../../components/overlay/Toast';
 import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { Notice } from '../../components/ui/Notice';
 
 export function TermsUpdateScreen({ navigation }) {
   const updateMe = useUpdateMe();
@@ -40,12 +41,12 @@ export function TermsUpdateScreen({ navigation }) {
         />
       }
     >
-      <EmptyState
-        icon="document-text-outline"
+      <ScreenIntro
         title="Our terms have changed"
-        message="Accept them to keep messaging, booking and publishing. Until then you can still browse and manage your rentals."
+        message="Accept them to keep messaging, booking and publishing."
       />
       <TermsAgreement value={isAccepted} onChange={setIsAccepted} />
+      <Notice message="Until you accept, you can still browse, end a rental, file a claim or delete your account." />
     </Screen>
   );
 }
