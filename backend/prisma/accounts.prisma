@@ -46,6 +46,11 @@ model User {
   reactions           Reaction[]
   notifications       Notification[]
 
+  participations          ConversationParticipant[]
+  notificationPreferences NotificationPreference[]
+  createdBlocks           Block[]                   @relation("BlockBlocker")
+  receivedBlocks          Block[]                   @relation("BlockBlocked")
+
   claims  Claim[]
   reports Report[]
 }

@@ -61,6 +61,8 @@ model Booking {
 
   claims Claim[]
 
+  conversations Conversation[]
+
   @@index([renterId, createdAt, id])
   @@index([hostId, createdAt, id])
   @@index([listingId, status])
