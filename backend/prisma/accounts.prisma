@@ -38,6 +38,7 @@ model User {
 
   paymentMethods PaymentMethod[]
   payoutAccount  PayoutAccount?
+  gatewaySetups  GatewaySetup[]
   payouts        Payout[]
 
   renterConversations Conversation[] @relation("ConversationRenter")

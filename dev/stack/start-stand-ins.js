@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import express from 'express';
+import { createGatewayRouter } from '../gateway/gateway-router.js';
+import { Sandbox } from '../gateway/sandbox.js';
 import { Inbox } from '../inbox/inbox.js';
 import { createSmsRouter } from '../inbox/sms-router.js';
 import { startSmtpServer } from '../inbox/smtp-server.js';
@@ -11,17 +13,25 @@ import { startHttpServer } from './servers.js';
  * Starts the mail, SMS and payment servers that the backend's production clients talk to, and
  * returns the `environment` that points a backend served at `apiUrl` to them.
  */
-export async function startStandIns({ stateDirectory, apiUrl, host, port }) {
+export async function startStandIns({ stateDirectory, clock, apiUrl, host, port }) {
   const secrets = loadSecrets(path.join(stateDirectory, 'secrets.json'));
   const inbox = new Inbox();
   const toolboxApp = express();
   const httpServer = await startHttpServer(toolboxApp, { host, port });
   const smtpServer = await startSmtpServer(inbox);
+  const sandbox = new Sandbox({
+    clock,
+    journalPath: path.join(stateDirectory, 'gateway.jsonl'),
+    eventUrl: `${apiUrl}/gateway/events`,
+    eventSecret: secrets.GATEWAY_EVENT_SECRET,
+  });
 
   toolboxApp.use('/sms', createSmsRouter(inbox));
+  toolboxApp.use('/gateway', createGatewayRouter(sandbox, secrets.GATEWAY_API_KEY));
 
   return {
     inbox,
+    sandbox,
     toolboxApp,
     toolboxUrl: httpServer.url,
     environment: {
@@ -38,6 +48,7 @@ export async function startStandIns({ stateDirectory, apiUrl, host, port }) {
       LOG_LEVEL: 'warn',
     },
     async stop() {
+      sandbox.events.stop();
       await Promise.all([httpServer.stop(), smtpServer.stop()]);
     },
   };

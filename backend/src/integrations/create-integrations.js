@@ -1,4 +1,5 @@
 import { Clock } from './clock.js';
+import { GatewayClient } from './gateway-client.js';
 import { MailClient } from './mail-client.js';
 import { SmsClient } from './sms-client.js';
 
@@ -9,5 +10,6 @@ export function createIntegrations(settings) {
     clock: new Clock(),
     mail: new MailClient(settings),
     sms: new SmsClient(settings),
+    gateway: new GatewayClient(settings),
   };
 }

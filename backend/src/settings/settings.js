@@ -55,6 +55,7 @@ const SETTING_SPECS = {
   GATEWAY_URL: url({ desc: 'base URL of the payment gateway' }),
   GATEWAY_API_KEY: secret({ desc: 'bearer token for the payment gateway' }),
   GATEWAY_EVENT_SECRET: secret({ desc: 'key with which the payment gateway signs events' }),
+  GATEWAY_TIMEOUT_MS: num({ default: 10_000 }),
   CODES_PER_IP_PER_HOUR: num({ default: 30 }),
   WRITES_PER_USER_PER_MINUTE: num({ default: 240 }),
   WORKER_CONCURRENCY: num({ default: 24 }),

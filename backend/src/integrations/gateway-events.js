@@ -1,0 +1,21 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+export const EVENT_SIGNATURE_HEADER = 'gateway-signature';
+
+/**
+ * The job that a chargeback event becomes, so that billing handles it without a module dependency.
+ * Its payload is `{ chargebackRef, chargeRef, idempotencyKey, amountCents, reason }`. It may run
+ * twice, and before the result of the charge is known.
+ */
+export const CHARGEBACK_JOB = 'gateway:record-chargeback';
+
+export function signEvent(rawBody, secret) {
+  return `sha256=${createHmac('sha256', secret).update(rawBody).digest('hex')}`;
+}
+
+/** Signatures carry no expiry: events may arrive late, and handling one twice changes nothing. */
+export function isValidEventSignature(rawBody, signature, secret) {
+  const expected = Buffer.from(signEvent(rawBody, secret));
+  const actual = Buffer.from(signature);
+  return actual.length === expected.length && timingSafeEqual(actual, expected);
+}
