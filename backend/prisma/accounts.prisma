@@ -31,10 +31,11 @@ model User {
 
   listings Listing[]
 
-  renterBookings  Booking[] @relation("BookingRenter")
-  hostBookings    Booking[] @relation("BookingHost")
-  writtenReviews  Review[]  @relation("ReviewAuthor")
-  receivedReviews Review[]  @relation("ReviewSubject")
+  renterBookings  Booking[]  @relation("BookingRenter")
+  hostBookings    Booking[]  @relation("BookingHost")
+  handovers       Handover[]
+  writtenReviews  Review[]   @relation("ReviewAuthor")
+  receivedReviews Review[]   @relation("ReviewSubject")
 
   paymentMethods PaymentMethod[]
   payoutAccount  PayoutAccount?

@@ -23,6 +23,8 @@ model Claim {
   booking Booking @relation(fields: [bookingId], references: [id])
   filer   User    @relation(fields: [filerId], references: [id])
 
+  payout Payout?
+
   @@index([bookingId])
   @@index([filerId])
   @@index([status, createdAt, id])

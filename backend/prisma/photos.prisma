@@ -23,7 +23,8 @@ model Photo {
 
   listingPhotos ListingPhoto[]
 
-  itemPhotos BookingItemPhoto[]
+  itemPhotos     BookingItemPhoto[]
+  handoverPhotos HandoverPhoto[]
 
   messages Message[]
 
