@@ -2,6 +2,7 @@ import { test as baseTest } from '@playwright/test';
 import { startTemporaryStack } from '@stowhood/dev/stack/temporary-stack.js';
 import { createToolboxRouter } from '@stowhood/dev/toolbox/toolbox-router.js';
 import { buildLaunchOptions } from './chromium.js';
+import { provideOpenApp } from './open-app.js';
 import { serveWebBuild } from './web-build.js';
 
 export { expect } from '@playwright/test';
@@ -30,4 +31,6 @@ export const test = baseTest.extend({
   launchOptions: [({ stack }, use) => use(buildLaunchOptions(stack)), { scope: 'worker' }],
 
   baseURL: ({ stack }, use) => use(stack.appUrl),
+
+  openApp: provideOpenApp,
 });

@@ -6,6 +6,8 @@ import { createNetworkError, createResponseError } from './ApiError';
 export const API_URL = process.env.EXPO_PUBLIC_API_URL;
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+if (!API_URL) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
+
 /** The app's one HTTP client. Failed calls reject with an ApiError. */
 export const apiClient = axios.create({
   baseURL: API_URL,

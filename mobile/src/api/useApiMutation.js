@@ -4,25 +4,29 @@ import { sendRequest } from './client';
 import { createUuid } from './createUuid';
 import { invalidateResources } from './queryClient';
 
+function isOutcomeUnknown(error) {
+  return error.isNetworkError || error.status >= 500 || error.code === 'request_in_progress';
+}
+
 /**
  * `useMutation` for a write. `buildRequest(variables)` returns `{ method, url, data }`, and
- * `invalidates` lists the resource names to refetch afterwards. A request that is repeated after a
- * network error reuses its Idempotency-Key, so the server applies it once.
+ * `invalidates` lists the resource names to refetch afterwards. A request that is repeated while
+ * its outcome is unknown reuses its Idempotency-Key, so the server applies it once.
  */
 export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...mutationOptions }) {
   const queryClient = useQueryClient();
-  const unresolvedKeys = useRef(new Map());
+  const unresolvedAttempt = useRef(undefined);
 
   async function sendIdempotently(variables) {
     const request = buildRequest(variables);
     const fingerprint = JSON.stringify(request);
-    const idempotencyKey = unresolvedKeys.current.get(fingerprint) ?? createUuid();
-    // Only an immediate repeat is a retry. After any other write, the same request is a new one.
-    unresolvedKeys.current.clear();
+    const isRetry = unresolvedAttempt.current?.fingerprint === fingerprint;
+    const idempotencyKey = isRetry ? unresolvedAttempt.current.idempotencyKey : createUuid();
+    unresolvedAttempt.current = undefined;
     try {
       return await sendRequest({ ...request, headers: { 'Idempotency-Key': idempotencyKey } });
     } catch (error) {
-      if (error.isNetworkError) unresolvedKeys.current.set(fingerprint, idempotencyKey);
+      if (isOutcomeUnknown(error)) unresolvedAttempt.current = { fingerprint, idempotencyKey };
       throw error;
     }
   }

@@ -14,7 +14,7 @@ export function TermsPrompt() {
 
   useEffect(() => {
     return subscribeToErrors((error) => {
-      if (error.code === 'terms_not_accepted') navigation.navigate('TermsUpdate');
+      if (error.code === 'terms_required') navigation.navigate('TermsUpdate');
     });
   }, [navigation]);
 
