@@ -25,9 +25,10 @@ model User {
   suspensionReason String?
   createdAt        DateTime   @db.Timestamptz(3)
 
-  photo          Photo?    @relation("ProfilePhoto", fields: [photoId], references: [id])
-  uploadedPhotos Photo[]   @relation("PhotoOwner")
+  photo          Photo?          @relation("ProfilePhoto", fields: [photoId], references: [id])
+  uploadedPhotos Photo[]         @relation("PhotoOwner")
   sessions       Session[]
+  identityChecks IdentityCheck[]
 
   listings Listing[]
 
@@ -58,11 +59,16 @@ model User {
 }
 
 model Session {
-  id         String   @id @default(uuid(4)) @db.Uuid
-  userId     String   @db.Uuid
-  deviceName String?
-  createdAt  DateTime @db.Timestamptz(3)
-  lastUsedAt DateTime @db.Timestamptz(3)
+  id           String    @id @default(uuid(4)) @db.Uuid
+  userId       String    @db.Uuid
+  deviceName   String?
+  createdAt    DateTime  @db.Timestamptz(3)
+  lastUsedAt   DateTime  @db.Timestamptz(3)
+  /// When this session last confirmed a step-up code.
+  steppedUpAt  DateTime? @db.Timestamptz(3)
+  /// Where this session last sent a code to add or change a contact.
+  pendingPhone String?
+  pendingEmail String?
 
   user User @relation(fields: [userId], references: [id])
 

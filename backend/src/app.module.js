@@ -13,6 +13,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { UsersModule } from './users/users.module.js';
+import { VerificationModule } from './verification/verification.module.js';
 
 @Module({
   imports: [
@@ -29,6 +30,7 @@ import { UsersModule } from './users/users.module.js';
     PhotosModule,
     RateLimitsModule,
     UsersModule,
+    VerificationModule,
   ],
 })
 export class AppModule {

@@ -3,12 +3,17 @@ import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { KeyringService } from '../keyring/keyring.service.js';
 import { UsersModule } from '../users/users.module.js';
+import { BansService } from './bans.service.js';
 import { CodeDeliveryService } from './code-delivery.service.js';
 import { CodesService } from './codes.service.js';
+import { OwnSessionsService } from './own-sessions.service.js';
 import { SessionGuard } from './session.guard.js';
+import { SessionsController } from './sessions.controller.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInController } from './sign-in.controller.js';
 import { SignInService } from './sign-in.service.js';
+import { StepUpController } from './step-up.controller.js';
+import { StepUpService } from './step-up.service.js';
 
 @Module({
   imports: [
@@ -21,14 +26,17 @@ import { SignInService } from './sign-in.service.js';
       }),
     }),
   ],
-  controllers: [SignInController],
+  controllers: [SessionsController, SignInController, StepUpController],
   providers: [
+    BansService,
     CodeDeliveryService,
     CodesService,
+    OwnSessionsService,
     SessionsService,
     SignInService,
+    StepUpService,
     { provide: APP_GUARD, useClass: SessionGuard },
   ],
-  exports: [CodesService, SessionsService],
+  exports: [BansService, CodesService, SessionsService, StepUpService],
 })
 export class AuthModule {}

@@ -3,16 +3,18 @@ import { PrismaService } from '../database/prisma.service.js';
 import { ValidationError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { UserMapper } from '../users/user.mapper.js';
+import { BansService } from './bans.service.js';
 import { CodesService } from './codes.service.js';
 import { SessionsService } from './sessions.service.js';
 
 @Injectable()
-@Dependencies(PrismaService, Clock, CodesService, SessionsService, UserMapper)
+@Dependencies(PrismaService, Clock, CodesService, BansService, SessionsService, UserMapper)
 export class SignInService {
-  constructor(prisma, clock, codes, sessions, userMapper) {
+  constructor(prisma, clock, codes, bans, sessions, userMapper) {
     this.prisma = prisma;
     this.clock = clock;
     this.codes = codes;
+    this.bans = bans;
     this.sessions = sessions;
     this.userMapper = userMapper;
   }
@@ -25,6 +27,7 @@ export class SignInService {
   async signIn({ code, deviceName, ...input }) {
     const contact = selectContact(input);
     await this.codes.consumeCode({ purpose: 'sign_in', ...contact }, code);
+    if (contact.phone) await this.bans.assertPhoneAllowed(contact.phone);
 
     const user = await this.#findOrCreateUser(contact);
     const token = await this.sessions.createSession(user, deviceName);

@@ -1,0 +1,46 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { MailClient } from '../integrations/mail-client.js';
+import { enqueueJob } from '../jobs/enqueue-job.js';
+import { JobHandler } from '../jobs/job.decorators.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+import { SETTINGS } from '../settings/settings.js';
+import { CONTACT_CHANNELS } from './contact-channels.js';
+
+const ALERT_PREVIOUS_ADDRESS_JOB = 'verification:alert-previous-address';
+
+/** Tells a member that a contact was replaced, so that a takeover does not go unnoticed. */
+@Injectable()
+@Dependencies(NotificationsService, MailClient, SETTINGS)
+export class ContactAlertsService {
+  constructor(notifications, mail, settings) {
+    this.notifications = notifications;
+    this.mail = mail;
+    this.settings = settings;
+  }
+
+  async announceChange(transaction, previousUser, channel) {
+    await this.notifications.notifyUser(transaction, {
+      ...this.#describeChange(channel),
+      userId: previousUser.id,
+      topic: 'account',
+      path: 'sign-in-security',
+    });
+    if (channel === 'email') {
+      await enqueueJob(transaction, ALERT_PREVIOUS_ADDRESS_JOB, { to: previousUser.email });
+    }
+  }
+
+  @JobHandler(ALERT_PREVIOUS_ADDRESS_JOB)
+  async alertPreviousAddress({ to }) {
+    const { title, body } = this.#describeChange('email');
+    await this.mail.sendMail({ to, subject: title, text: body });
+  }
+
+  #describeChange(channel) {
+    const { label } = CONTACT_CHANNELS[channel];
+    return {
+      title: `Your ${label} was changed`,
+      body: `Your Stowhood account now has a new ${label}. If that wasn’t you, write to ${this.settings.SUPPORT_EMAIL} right away.`,
+    };
+  }
+}

@@ -1,0 +1,11 @@
+import { EmailAddressField, PhoneNumberField } from '../../auth/dto/contact-fields.js';
+
+export class PhoneCheckDto {
+  @PhoneNumberField()
+  phone;
+}
+
+export class EmailCheckDto {
+  @EmailAddressField()
+  email;
+}
