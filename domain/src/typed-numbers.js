@@ -2,6 +2,7 @@
  * Money and lengths as people type them. Each parser returns `{ value }` or `{ error }`, where
  * `error` is a message for the user. Blank text yields `{ value: null }`.
  */
+import { validateNumber } from './field-rules.js';
 
 const INCHES_PER_FOOT = 12;
 const DECIMAL = String.raw`\d+\.?\d*|\.\d+`;
@@ -40,6 +41,13 @@ export function parseFeet(typedText) {
 
   if (/,\d/.test(text)) return { error: AMBIGUOUS_COMMA_MESSAGE };
   return { error: 'Enter feet like 10.5, or feet and inches like 10\'6".' };
+}
+
+/** Checks a parser's result against a number `rule`. Returns a message, or undefined when valid. */
+export function validateParsedNumber({ value, error }, rule, { isOptional = false } = {}) {
+  if (error) return error;
+  if (value === null) return isOptional ? undefined : `${rule.label} is required.`;
+  return validateNumber(value, rule);
 }
 
 /** Rounds to the inch: 10.5 is "10 ft 6 in", 10 is "10 ft" and 0.5 is "6 in". */

@@ -1,0 +1,58 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
+import { usePagedQuery } from './usePagedQuery';
+
+// Pausing or deleting a listing also declines its open requests.
+const AFFECTED_RESOURCES = ['listings', 'bookings'];
+
+function buildListingKey(listingId) {
+  return ['listings', 'detail', listingId];
+}
+
+export function useListing(listingId, queryOptions) {
+  return useApiQuery({
+    queryKey: buildListingKey(listingId),
+    url: `/listings/${listingId}`,
+    ...queryOptions,
+  });
+}
+
+/** Each item is a listing with its `takenSpotCount` and `openRequestCount`. */
+export function useOwnListings() {
+  return usePagedQuery({ queryKey: ['listings', 'own'], url: '/me/listings' });
+}
+
+function useListingMutation(buildRequest) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    buildRequest,
+    invalidates: AFFECTED_RESOURCES,
+    onSuccess: (listing) => queryClient.setQueryData(buildListingKey(listing.id), listing),
+  });
+}
+
+/** Variables: `{ listingId?, fields }`. Without `listingId` it creates a draft. */
+export function useSaveListing() {
+  return useListingMutation(({ listingId, fields }) =>
+    listingId
+      ? { method: 'PATCH', url: `/listings/${listingId}`, data: fields }
+      : { method: 'POST', url: '/listings', data: fields },
+  );
+}
+
+/** `action` is 'publish', 'pause' or 'duplicate'. Variables: the listing's id. */
+export function useListingAction(action) {
+  return useListingMutation((listingId) => ({
+    method: 'POST',
+    url: `/listings/${listingId}/${action}`,
+  }));
+}
+
+/** Variables: the listing's id. */
+export function useDeleteListing() {
+  return useApiMutation({
+    buildRequest: (listingId) => ({ method: 'DELETE', url: `/listings/${listingId}` }),
+    invalidates: AFFECTED_RESOURCES,
+  });
+}

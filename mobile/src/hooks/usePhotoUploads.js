@@ -1,0 +1,81 @@
+import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from '@stowhood/domain/photos';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { createUuid } from '../api/createUuid';
+import { useUploadPhoto } from '../api/photos';
+import { usePhotoPicker } from './usePhotoPicker';
+
+const REFUSED_FILE_STATUSES = [413, 422];
+
+function createItem({ uri, mimeType, fileSize }) {
+  const item = { key: createUuid(), asset: { uri, mimeType } };
+  if (fileSize > MAX_PHOTO_BYTES) item.failure = { message: PHOTO_TOO_LARGE_MESSAGE };
+  return item;
+}
+
+function describePendingWork(items) {
+  if (items.some(({ failure }) => failure)) return 'Retry or remove each photo that didn’t upload.';
+  return items.every(({ photo }) => photo) ? undefined : 'Your photos are still uploading.';
+}
+
+/**
+ * The state of a PhotoUploadGrid: up to `maxCount` photos for `purpose`, uploaded one at a time.
+ * Submit `photoIds`, and pass `missing` to SubmitBar: it holds a sentence until every photo is stored.
+ * An item is `{ key, asset?, photo?, failure? }` and can be persisted for `initialItems`.
+ */
+export function usePhotoUploads({ purpose, maxCount, initialItems = [] }) {
+  const pickPhotos = usePhotoPicker();
+  const uploadPhoto = useUploadPhoto();
+  const [items, setItems] = useState(initialItems);
+  const [progress, setProgress] = useState(0);
+
+  function updateItem(key, changes) {
+    setItems((current) =>
+      current.map((item) => (item.key === key ? { ...item, ...changes } : item)),
+    );
+  }
+
+  const {
+    mutate: startUpload,
+    isPending,
+    variables: activeItem,
+  } = useMutation({
+    mutationFn: ({ asset }) => uploadPhoto({ asset, purpose, onProgress: setProgress }),
+    onMutate: () => setProgress(0),
+    onSuccess: (photo, { key }) => updateItem(key, { photo }),
+    onError: ({ message, status }, { key }) =>
+      updateItem(key, { failure: { message, canRetry: !REFUSED_FILE_STATUSES.includes(status) } }),
+  });
+
+  const queuedItem = items.find(({ photo, failure }) => !photo && !failure);
+  useEffect(() => {
+    if (queuedItem && !isPending) startUpload(queuedItem);
+  }, [queuedItem, isPending, startUpload]);
+
+  /** `source` is 'library' or 'camera'; without it the user is asked. */
+  async function addPhotos(source) {
+    const assets = await pickPhotos({ limit: maxCount - items.length, source });
+    const newItems = assets.map(createItem);
+    setItems((current) => [...current, ...newItems]);
+  }
+
+  function moveItem(fromIndex, toIndex) {
+    setItems((current) => {
+      const reordered = current.filter((_item, index) => index !== fromIndex);
+      reordered.splice(toIndex, 0, current[fromIndex]);
+      return reordered;
+    });
+  }
+
+  return {
+    items,
+    maxCount,
+    photoIds: items.filter(({ photo }) => photo).map(({ photo }) => photo.id),
+    missing: describePendingWork(items),
+    getProgress: (key) => (isPending && key === activeItem.key ? progress : 0),
+    addPhotos,
+    moveItem,
+    retryItem: (key) => updateItem(key, { failure: undefined }),
+    removeItem: (key) => setItems((current) => current.filter((item) => item.key !== key)),
+  };
+}
