@@ -3,6 +3,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
+import { HostedPagesModule } from './hosted-pages/hosted-pages.module.js';
 import { LoggingModule } from './http/logging.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { IntegrationsModule } from './integrations/integrations.module.js';
@@ -21,6 +22,7 @@ import { VerificationModule } from './verification/verification.module.js';
     BlocksModule,
     DatabaseModule,
     HealthModule,
+    HostedPagesModule,
     IdempotencyModule,
     JobsModule,
     KeyringModule,
