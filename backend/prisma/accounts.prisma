@@ -30,7 +30,8 @@ model User {
   sessions       Session[]
   identityChecks IdentityCheck[]
 
-  listings Listing[]
+  listings     Listing[]
+  publicPoints PublicPoint[]
 
   renterBookings  Booking[]  @relation("BookingRenter")
   hostBookings    Booking[]  @relation("BookingHost")

@@ -121,3 +121,19 @@ model ListingPhoto {
   @@unique([listingId, position])
   @@index([photoId])
 }
+
+/// The point that members see in place of an exact location. It outlives the listings that use it,
+/// so that relisting the same place never yields a second sample to average.
+model PublicPoint {
+  id        Int    @id @default(autoincrement())
+  hostId    String @db.Uuid
+  /// The exact location that the point was drawn for.
+  originLat Float
+  originLng Float
+  lat       Float
+  lng       Float
+
+  host User @relation(fields: [hostId], references: [id])
+
+  @@index([hostId])
+}

@@ -9,6 +9,7 @@ import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { IntegrationsModule } from './integrations/integrations.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { KeyringModule } from './keyring/keyring.module.js';
+import { ListingsModule } from './listings/listings.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
@@ -26,6 +27,7 @@ import { VerificationModule } from './verification/verification.module.js';
     IdempotencyModule,
     JobsModule,
     KeyringModule,
+    ListingsModule,
     LiveModule,
     LoggingModule,
     NotificationsModule,

@@ -1,0 +1,87 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { computeArea } from '@stowhood/domain/listing-rules';
+import { instanceToPlain } from 'class-transformer';
+import { assertGoodStanding } from '../auth/member-requirements.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { Clock } from '../integrations/clock.js';
+import { assertConsistentChanges, assertPublishable } from './listing-assertions.js';
+import { ListingLocationService } from './listing-location.service.js';
+import { ListingPhotosService } from './listing-photos.service.js';
+import { LISTING_INCLUDE, listPhotoIds, lockHost, lockOwnListing } from './listing-queries.js';
+import { ListingMapper } from './listing.mapper.js';
+
+const COLUMNS_NOT_DUPLICATED = {
+  id: true,
+  status: true,
+  takenSpotCount: true,
+  rating: true,
+  reviewCount: true,
+};
+
+@Injectable()
+@Dependencies(PrismaService, Clock, ListingLocationService, ListingPhotosService, ListingMapper)
+export class ListingEditorService {
+  constructor(prisma, clock, listingLocation, listingPhotos, listingMapper) {
+    this.prisma = prisma;
+    this.clock = clock;
+    this.listingLocation = listingLocation;
+    this.listingPhotos = listingPhotos;
+    this.listingMapper = listingMapper;
+  }
+
+  createDraft(hostId, fields) {
+    return this.prisma.$transaction(async (transaction) => {
+      await lockHost(transaction, hostId);
+      const draft = await this.#insertDraft(transaction, { hostId });
+      return this.#applyChanges(transaction, draft, fields);
+    });
+  }
+
+  updateListing(hostId, listingId, fields) {
+    return this.prisma.$transaction(async (transaction) => {
+      const listing = await lockOwnListing(transaction, hostId, listingId);
+      return this.#applyChanges(transaction, listing, fields);
+    });
+  }
+
+  duplicateListing(hostId, listingId) {
+    return this.prisma.$transaction(async (transaction) => {
+      const original = await lockOwnListing(transaction, hostId, listingId);
+      const columns = await transaction.listing.findUniqueOrThrow({
+        where: { id: listingId },
+        omit: COLUMNS_NOT_DUPLICATED,
+      });
+      const draft = await this.#insertDraft(transaction, columns);
+      return this.#applyChanges(transaction, draft, { photoIds: listPhotoIds(original) });
+    });
+  }
+
+  #insertDraft(transaction, columns) {
+    return transaction.listing.create({
+      data: { ...columns, createdAt: this.clock.now() },
+      include: LISTING_INCLUDE,
+    });
+  }
+
+  async #applyChanges(transaction, listing, fields) {
+    const { photoIds, ...changes } = instanceToPlain(fields, { exposeUnsetFields: false });
+    const result = { ...listing, ...changes, photoIds: photoIds ?? listPhotoIds(listing) };
+    assertConsistentChanges(listing, changes);
+    // An edit to a listing that members can already read publishes that edit.
+    if (listing.status !== 'draft') {
+      assertGoodStanding(listing.host);
+      assertPublishable(result);
+    }
+
+    if (photoIds) await this.listingPhotos.replacePhotos(transaction, listing, photoIds);
+    const publicLocation =
+      changes.lat !== undefined &&
+      (await this.listingLocation.resolvePublicLocation(transaction, listing.hostId, result));
+    const updatedListing = await transaction.listing.update({
+      where: { id: listing.id },
+      data: { ...changes, ...publicLocation, areaSqFt: computeArea(result) },
+      include: LISTING_INCLUDE,
+    });
+    return this.listingMapper.toOwnListing(updatedListing);
+  }
+}

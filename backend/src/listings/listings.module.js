@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { PhotosModule } from '../photos/photos.module.js';
+import { UsersModule } from '../users/users.module.js';
+import { ListingEditorService } from './listing-editor.service.js';
+import { ListingLocationService } from './listing-location.service.js';
+import { ListingPhotosService } from './listing-photos.service.js';
+import { ListingReaderService } from './listing-reader.service.js';
+import { ListingStatusService } from './listing-status.service.js';
+import { ListingMapper } from './listing.mapper.js';
+import { ListingsController } from './listings.controller.js';
+
+@Module({
+  imports: [PhotosModule, UsersModule],
+  controllers: [ListingsController],
+  providers: [
+    ListingEditorService,
+    ListingLocationService,
+    ListingMapper,
+    ListingPhotosService,
+    ListingReaderService,
+    ListingStatusService,
+  ],
+  exports: [ListingStatusService],
+})
+export class ListingsModule {}
