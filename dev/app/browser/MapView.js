@@ -1,0 +1,114 @@
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+import { getLongitudeSpan, normalizeBounds } from '@stowhood/domain/geo';
+import { divIcon } from 'leaflet';
+import { useEffect, useImperativeHandle, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { Circle, MapContainer, Marker, TileLayer, useMapEvents } from 'react-leaflet';
+
+const TILES_URL = `${process.env.EXPO_PUBLIC_TOOLBOX_URL}/tiles`;
+const ATTRIBUTION = '© OpenStreetMap contributors';
+
+function toCorners(bounds) {
+  return [
+    [bounds.south, bounds.west],
+    [bounds.north, bounds.west + getLongitudeSpan(bounds)],
+  ];
+}
+
+function toPaddingOptions({ top, bottom }) {
+  return { paddingTopLeft: [0, top], paddingBottomRight: [0, bottom] };
+}
+
+/** The browser's stand-in for mobile/src/platform/MapView, over the toolbox's base map. */
+export function MapView({ initialBounds, colorScheme, isInteractive, markers, circle, ...camera }) {
+  return (
+    <div className={`map map-${colorScheme}`} inert={!isInteractive}>
+      <MapContainer
+        bounds={toCorners(initialBounds)}
+        boundsOptions={toPaddingOptions(camera.insets)}
+        minZoom={2}
+        maxZoom={18}
+        zoomSnap={0.25}
+        zoomControl={false}
+        attributionControl={false}
+        trackResize={false}
+        worldCopyJump
+      >
+        <TileLayer url={`${TILES_URL}/${colorScheme}/{z}/{x}/{y}.png`} />
+        <Camera {...camera} />
+        {circle && (
+          <Circle
+            center={[circle.lat, circle.lng]}
+            radius={circle.radiusMeters}
+            interactive={false}
+            pathOptions={{
+              color: circle.strokeColor,
+              weight: 2,
+              fillColor: circle.fillColor,
+              fillOpacity: 1,
+            }}
+          />
+        )}
+        {markers.map(({ key, ...marker }, index) => (
+          <ContentMarker key={key} zIndex={index} {...marker} />
+        ))}
+      </MapContainer>
+      <small className="map-attribution" style={{ bottom: camera.insets.bottom }}>
+        {ATTRIBUTION}
+      </small>
+    </div>
+  );
+}
+
+function Camera({ ref, insets, onBoundsChange, onPress }) {
+  const map = useMapEvents({
+    click: ({ latlng }) => onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
+    moveend() {
+      const { x: width, y: height } = map.getSize();
+      const { lat: north, lng: west } = map.containerPointToLatLng([0, insets.top]);
+      const { lat: south, lng: east } = map.containerPointToLatLng([width, height - insets.bottom]);
+      onBoundsChange?.(normalizeBounds({ west, south, east, north }));
+    },
+  });
+
+  useImperativeHandle(ref, () => ({
+    showBounds: (bounds) => map.fitBounds(toCorners(bounds), toPaddingOptions(insets)),
+  }));
+
+  useEffect(() => {
+    // A screen that is covered by another one has no size.
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      if (contentRect.height > 0) map.invalidateSize();
+    });
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
+  }, [map]);
+
+  return null;
+}
+
+function ContentMarker({ lat, lng, width, height, content, label, zIndex, onPress }) {
+  const [icon] = useState(() =>
+    divIcon({ html: document.createElement('div'), iconSize: [width, height], className: '' }),
+  );
+  const Element = onPress ? 'button' : 'div';
+  return (
+    <Marker
+      position={[lat, lng]}
+      icon={icon}
+      // Leaflet adds the marker's vertical position in pixels to this offset.
+      zIndexOffset={zIndex * 1000}
+      interactive={Boolean(onPress)}
+      keyboard={false}
+      eventHandlers={onPress && { click: onPress }}
+    >
+      {createPortal(
+        <Element aria-label={label} className="map-marker" style={{ width, height }}>
+          {content}
+        </Element>,
+        icon.options.html,
+      )}
+    </Marker>
+  );
+}

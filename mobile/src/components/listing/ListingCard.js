@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { computeDistanceMeters, formatDistance } from '@stowhood/domain/geo';
+import { SPACE_TYPE_LABELS } from '@stowhood/domain/listing-options';
+import { formatPrice } from '@stowhood/domain/money';
+import { buildQuote } from '@stowhood/domain/pricing';
+import { formatDimensions } from '@stowhood/domain/typed-numbers';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Photo } from '../ui/Photo';
+import { Rating } from '../ui/Rating';
+import { Text } from '../ui/Text';
+import { getPublicPoint } from './getPublicPoint';
+import { SaveButton } from './SaveButton';
+
+function describeSpace(card, origin) {
+  const location = origin
+    ? formatDistance(computeDistanceMeters(origin, getPublicPoint(card)))
+    : card.locality;
+  return [SPACE_TYPE_LABELS[card.spaceType], formatDimensions(card), location]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function selectBadge({ isAvailable, climateControlled, accessType }) {
+  if (!isAvailable) return { label: 'Not available now', icon: 'pause-circle' };
+  if (climateControlled) return { label: 'Climate controlled', icon: 'snow' };
+  if (accessType === 'anytime') return { label: '24/7 access', icon: 'time' };
+  return null;
+}
+
+/**
+ * A search result that opens its listing; `onOpen` runs when it does. It shows the distance from
+ * `origin`, or else the town. `isCompact` puts the photo beside the text, and `photoStyle` sizes it.
+ */
+export function ListingCard({ card, origin, isCompact = false, onOpen, photoStyle, style }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const badge = !isCompact && selectBadge(card);
+
+  function openListing() {
+    onOpen?.();
+    navigation.navigate('ListingDetail', { listingId: card.id });
+  }
+
+  return (
+    <View style={[styles.container, style]}>
+      <Card
+        role="link"
+        isPadded={false}
+        onPress={openListing}
+        style={isCompact && styles.compactCard}
+      >
+        <Photo
+          photo={card.photo}
+          isThumbnail
+          style={[isCompact ? styles.compactPhoto : styles.photo, photoStyle]}
+        />
+        <View style={[styles.body, isCompact && styles.compactBody]}>
+          <View style={styles.titleRow}>
+            <Text variant="label" numberOfLines={isCompact ? 1 : 2} style={styles.title}>
+              {card.title}
+            </Text>
+            {!isCompact && (
+              <Rating rating={card.rating} reviewCount={card.reviewCount} style={styles.rating} />
+            )}
+          </View>
+          <Text variant="small" tone="quiet" numberOfLines={2}>
+            {describeSpace(card, origin)}
+          </Text>
+          <View style={styles.priceRow}>
+            <Text variant="subtitle">
+              {formatPrice(card.monthlyPriceCents)}
+              <Text variant="small"> / month</Text>
+            </Text>
+            <Text variant="small" tone="quiet">
+              {formatPrice(buildQuote(card.monthlyPriceCents).totalCents)} with fee
+            </Text>
+          </View>
+        </View>
+        {badge && <Badge {...badge} tone="onScrim" style={styles.badge} />}
+      </Card>
+      <SaveButton
+        listingId={card.id}
+        style={isCompact ? styles.compactSaveButton : styles.saveButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, spacing }) => ({
+  container: { borderRadius: radii.lg },
+  compactCard: { flexDirection: 'row' },
+  photo: { width: '100%', aspectRatio: 16 / 10 },
+  compactPhoto: { width: 96 },
+  body: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactBody: { flex: 1, paddingHorizontal: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flex: 1 },
+  rating: { marginTop: 1 },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  compactSaveButton: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+}));

@@ -1,0 +1,3 @@
+export function getPublicPoint({ approxLat, approxLng }) {
+  return { lat: approxLat, lng: approxLng };
+}
