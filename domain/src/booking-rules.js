@@ -1,4 +1,4 @@
-import { addCalendarDays, formatCalendarDate } from './calendar-dates.js';
+import { addCalendarDays, countDaysBetween, formatCalendarDate } from './calendar-dates.js';
 import { formatPrice } from './money.js';
 
 export const REQUEST_TTL_HOURS = 48;
@@ -47,6 +47,12 @@ export function validateStartDate(startDate, today) {
 /** The last day that the period covers. */
 export function getPeriodEnd(periodStart) {
   return addCalendarDays(periodStart, PERIOD_DAYS - 1);
+}
+
+/** The end of the period that holds `today`, or of the first period before `startDate`. */
+export function getCurrentPeriodEnd(startDate, today) {
+  const periodIndex = Math.max(0, Math.floor(countDaysBetween(startDate, today) / PERIOD_DAYS));
+  return getPeriodEnd(addCalendarDays(startDate, periodIndex * PERIOD_DAYS));
 }
 
 export function getPayoutDate(periodStart) {

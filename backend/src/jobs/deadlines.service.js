@@ -1,0 +1,50 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import pMap from 'p-map';
+import { Clock } from '../integrations/clock.js';
+import { SETTINGS } from '../settings/settings.js';
+
+const BATCH_SIZE = 200;
+
+@Injectable()
+@Dependencies(SETTINGS, Clock)
+export class DeadlinesService {
+  constructor(settings, clock) {
+    this.settings = settings;
+    this.clock = clock;
+  }
+
+  /**
+   * Calls `processRow(id)` for each row of a Prisma model whose `deadlineField` has passed, with
+   * one batch in memory. A row that throws does not stop the others; the errors are thrown together
+   * at the end. `processRow` must recheck the deadline, as another worker may have had the row.
+   */
+  async processDueRows(model, deadlineField, processRow) {
+    await pMap(
+      iterateDueRows(model, deadlineField, this.clock.now()),
+      async ({ id }) => {
+        await processRow(id);
+      },
+      { concurrency: this.settings.WORKER_CONCURRENCY, stopOnError: false },
+    );
+  }
+}
+
+async function* iterateDueRows(model, deadlineField, now) {
+  let where = { [deadlineField]: { lte: now } };
+  while (true) {
+    const rows = await model.findMany({
+      where,
+      select: { id: true, [deadlineField]: true },
+      orderBy: [{ [deadlineField]: 'asc' }, { id: 'asc' }],
+      take: BATCH_SIZE,
+    });
+    yield* rows;
+    if (rows.length < BATCH_SIZE) return;
+
+    const { id, [deadlineField]: deadline } = rows.at(-1);
+    where = {
+      [deadlineField]: { gte: deadline, lte: now },
+      OR: [{ [deadlineField]: { gt: deadline } }, { id: { gt: id } }],
+    };
+  }
+}
