@@ -1,1 +1,6 @@
-export default { projects: ['<rootDir>/{backend,dev,domain,mobile}/jest.config.js'] };
+export default {
+  projects: [
+    '<rootDir>/{backend,dev,domain,mobile}/jest.config.js',
+    '<rootDir>/mobile/jest.android.config.js',
+  ],
+};

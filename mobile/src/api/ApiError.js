@@ -3,12 +3,13 @@ const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong on our side. Try again in
 
 /** A failed API call. `message` is fit to show. `status` is 0 when no response arrived. */
 export class ApiError extends Error {
-  constructor({ status, code, message, fields }) {
+  constructor({ status, code, message, fields, details }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.details = details;
     this.isNetworkError = status === 0;
   }
 }
@@ -24,5 +25,6 @@ export function createResponseError(status, body) {
     code: body?.code ?? 'unexpected_response',
     message: body?.message ?? UNEXPECTED_ERROR_MESSAGE,
     fields: body?.fields,
+    details: body?.details,
   });
 }

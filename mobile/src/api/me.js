@@ -4,7 +4,6 @@ import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 const ME_QUERY_KEY = ['me'];
-const ME_STALE_TIME_MS = 10_000;
 
 export function useMeQuery(queryOptions) {
   const { token, initialUser } = useSessionStore();
@@ -13,14 +12,13 @@ export function useMeQuery(queryOptions) {
     url: '/me',
     enabled: token !== null,
     initialData: initialUser,
-    staleTime: ME_STALE_TIME_MS,
     ...queryOptions,
   });
 }
 
 /** Returns the signed-in user. It is loaded before any signed-in screen mounts. */
 export function useCurrentUser() {
-  return useMeQuery().data;
+  return useMeQuery({ refetchOnMount: false }).data;
 }
 
 /** Variables: `{ displayName?, city?, bio?, photoId?, acceptTerms? }`. */

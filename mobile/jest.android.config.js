@@ -1,0 +1,3 @@
+const { createJestConfig } = require('./test/support/createJestConfig');
+
+module.exports = createJestConfig('android', ['<rootDir>/test/platform/*.test.js']);

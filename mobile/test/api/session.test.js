@@ -1,0 +1,84 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { signOut } from '../../src/api/auth';
+import { sendRequest } from '../../src/api/client';
+import { createUserStore } from '../../src/session/createUserStore';
+import { getSessionToken, startSession } from '../../src/session/sessionStore';
+import { tokenStore } from '../../src/platform/tokenStore';
+import { HttpError } from '../fakeApi/HttpError';
+import { installFakeApi } from '../fakeApi/installFakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const useDraftStore = createUserStore('testDraft', () => ({ text: '' }));
+
+let api;
+let user;
+
+beforeEach(async () => {
+  api = installFakeApi();
+  user = api.createUser();
+  await renderApp({ api, user });
+  useDraftStore.setState({ text: 'Unsent' });
+});
+
+function receiveUnauthorizedResponse() {
+  api.failNextRequest('GET /me', new HttpError(401));
+  return act(() => expect(sendRequest({ url: '/me' })).rejects.toMatchObject({ status: 401 }));
+}
+
+async function signInAs(nextUser) {
+  await act(() => startSession({ token: api.createToken(nextUser), user: nextUser }));
+  await advanceTime();
+}
+
+test('a 401 clears the token and returns to Welcome', async () => {
+  await receiveUnauthorizedResponse();
+
+  expect(await screen.findByText('Storage next door.')).toBeOnTheScreen();
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('stored data waits for the same user after a 401', async () => {
+  await receiveUnauthorizedResponse();
+
+  await signInAs(user);
+
+  expect(useDraftStore.getState().text).toBe('Unsent');
+});
+
+test('stored data is hidden from another user after a 401', async () => {
+  await receiveUnauthorizedResponse();
+
+  await signInAs(api.createUser());
+
+  expect(useDraftStore.getState().text).toBe('');
+});
+
+test('a late 401 for an earlier token leaves the new session alone', async () => {
+  let rejectRequest;
+  api.setRoute('GET /slow', () => new Promise((_resolve, reject) => (rejectRequest = reject)));
+  const slowRequest = sendRequest({ url: '/slow' });
+  await signInAs(api.createUser());
+
+  rejectRequest(new HttpError(401));
+  await expect(slowRequest).rejects.toMatchObject({ status: 401 });
+
+  expect(getSessionToken()).not.toBeNull();
+});
+
+test('signing out revokes the token', async () => {
+  await act(signOut);
+
+  expect(api.usersByToken.size).toBe(0);
+});
+
+test('signing out erases the data of the user, also offline', async () => {
+  api.isReachable = false;
+
+  await act(signOut);
+  await advanceTime(5000);
+
+  const keys = await AsyncStorage.getAllKeys();
+  expect(keys.filter((key) => key.includes(user.id))).toEqual([]);
+  expect(await tokenStore.read()).toBeNull();
+});

@@ -1,0 +1,112 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { sendRequest } from '../../src/api/client';
+import { HttpError } from '../fakeApi/HttpError';
+import { installFakeApi } from '../fakeApi/installFakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+let api;
+
+beforeEach(() => {
+  api = installFakeApi();
+});
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+describe('code entry', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Continue with e-mail');
+    await enterText('E-mail address', ' Maya@Example.com ');
+    await pressButton('Send code');
+  });
+
+  test('accepts a code pasted with a space', async () => {
+    const code = api.codesByDestination.get('maya@example.com');
+
+    await enterText('Code', `${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(await screen.findByText('Profile setup')).toBeOnTheScreen();
+  });
+
+  test('clears a wrong code and shows the reason', async () => {
+    api.codesByDestination.clear();
+
+    await enterText('Code', '123456');
+
+    expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+  });
+
+  test('offers a new code only after the countdown', async () => {
+    await advanceTime(28_000);
+    expect(screen.queryByText('Send a new code')).toBeNull();
+
+    await advanceTime(3000);
+    await pressButton('Send a new code');
+
+    expect(api.getRequests('POST /auth/code')).toHaveLength(2);
+  });
+});
+
+describe('Profile setup', () => {
+  let user;
+
+  beforeEach(async () => {
+    user = api.createUser({ displayName: null, city: null, termsAcceptedAt: null });
+    await renderApp({ api, user });
+    await enterText('Name', 'Maya Chen');
+    await enterText('City', 'Chic');
+    await pressButton('Chicago, IL');
+    fireEvent.press(screen.getByRole('checkbox'));
+  });
+
+  test('keeps the form and retries after a timeout', async () => {
+    api.failNextRequest('PATCH /me', 'timeout');
+    await pressButton('Continue');
+    await advanceTime(15_000);
+
+    await pressButton('Try again');
+
+    expect(user).toMatchObject({ displayName: 'Maya Chen', city: 'Chicago, IL' });
+  });
+
+  test('shows the field errors of a 422', async () => {
+    api.failNextRequest(
+      'PATCH /me',
+      new HttpError(422, { fields: { displayName: 'Choose another name.' } }),
+    );
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Choose another name.')).toBeOnTheScreen();
+  });
+});
+
+describe('new terms', () => {
+  beforeEach(async () => {
+    await renderApp({ api, user: api.createUser({ hasAcceptedCurrentTerms: false }) });
+  });
+
+  test('can be postponed', async () => {
+    await pressButton('Not now');
+
+    expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
+  });
+
+  test('are shown again when the API requires them', async () => {
+    await pressButton('Not now');
+    api.failNextRequest('POST /bookings', new HttpError(403, { code: 'terms_required' }));
+
+    await act(() => expect(sendRequest({ method: 'POST', url: '/bookings' })).rejects.toThrow());
+
+    expect(await screen.findByText('Our terms have changed')).toBeOnTheScreen();
+  });
+});

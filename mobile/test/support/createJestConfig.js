@@ -1,0 +1,28 @@
+// Packages that publish JSX or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+];
+
+exports.createJestConfig = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  fakeTimers: { enableGlobally: true },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/mockNativeModules.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/resetDevice.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+});
