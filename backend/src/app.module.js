@@ -13,6 +13,7 @@ import { ListingsModule } from './listings/listings.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
+import { PlacesModule } from './places/places.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VerificationModule } from './verification/verification.module.js';
@@ -32,6 +33,7 @@ import { VerificationModule } from './verification/verification.module.js';
     LoggingModule,
     NotificationsModule,
     PhotosModule,
+    PlacesModule,
     RateLimitsModule,
     UsersModule,
     VerificationModule,

@@ -3,6 +3,8 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { runMigrations } from 'graphile-worker';
+import { loadGazetteer } from '../places/gazetteer/load-gazetteer.js';
+import { withConnection } from './with-connection.js';
 
 const BACKEND_DIRECTORY = path.join(import.meta.dirname, '../..');
 const PRISMA_CLI_PATH = createRequire(import.meta.url).resolve('prisma/build/index.js');
@@ -14,8 +16,9 @@ export function runPrismaCommand(databaseUrl, commandArguments) {
   });
 }
 
-/** Creates the database if it is missing, and applies our migrations and the job queue's. */
+/** Creates the database if it is missing, applies all migrations, and loads towns and ZIP codes. */
 export async function migrateDatabase(databaseUrl) {
   await runPrismaCommand(databaseUrl, ['migrate', 'deploy']);
   await runMigrations({ connectionString: databaseUrl });
+  await withConnection(databaseUrl, loadGazetteer);
 }
