@@ -35,9 +35,11 @@ export class NotFoundError extends ApiError {
   }
 }
 
+/** `details` holds the ids of the records in the way, so that the client can link to them. */
 export class ConflictError extends ApiError {
-  constructor(code, message) {
+  constructor(code, message, details) {
     super(409, code, message);
+    this.details = details;
   }
 }
 

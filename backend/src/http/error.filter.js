@@ -6,7 +6,7 @@ export class ErrorFilter {
   #logger = new Logger(ErrorFilter.name);
 
   catch(error, host) {
-    const { status, code, message, fields, retryAfterSeconds } = toApiError(error);
+    const { status, code, message, fields, details, retryAfterSeconds } = toApiError(error);
     if (status >= 500) this.#logger.error(error);
 
     const response = host.switchToHttp().getResponse();
@@ -15,7 +15,7 @@ export class ErrorFilter {
       return;
     }
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).type('json').json({ code, message, fields });
+    response.status(status).type('json').json({ code, message, fields, details });
   }
 }
 
