@@ -1,0 +1,77 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { addStarsToRating } from '@stowhood/domain/review-rules';
+import { lockRow } from '../database/lock-row.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { Clock } from '../integrations/clock.js';
+import { Sweep } from '../jobs/job.decorators.js';
+import { LiveEventsService } from '../live/live-events.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
+
+const SWEEP_BATCH_SIZE = 200;
+
+/** Locks the rows whose ratings the reviews of `booking` change. */
+export async function lockRatedRows(transaction, { renterId, hostId, listingId }) {
+  for (const userId of [renterId, hostId].sort()) await lockRow(transaction, 'User', userId);
+  await lockRow(transaction, 'Listing', listingId);
+}
+
+/** A review counts toward ratings only once published; an earlier change would reveal its stars. */
+@Injectable()
+@Dependencies(PrismaService, Clock, LiveEventsService, NotificationsService)
+export class ReviewPublishingService {
+  constructor(prisma, clock, liveEvents, notifications) {
+    this.prisma = prisma;
+    this.clock = clock;
+    this.liveEvents = liveEvents;
+    this.notifications = notifications;
+  }
+
+  @Sweep('reviews:publish-due')
+  async publishDueReviews() {
+    let reviews;
+    do {
+      reviews = await this.prisma.review.findMany({
+        where: { publishDueAt: { lte: this.clock.now() }, publishedAt: null },
+        select: { booking: true },
+        orderBy: { publishDueAt: 'asc' },
+        take: SWEEP_BATCH_SIZE,
+      });
+      for (const { booking } of reviews) {
+        await this.prisma.$transaction(async (transaction) => {
+          await lockRatedRows(transaction, booking);
+          await this.publishReviews(transaction, booking);
+        });
+      }
+    } while (reviews.length === SWEEP_BATCH_SIZE);
+  }
+
+  /** Publishes the hidden reviews of `booking`. The caller has called `lockRatedRows`. */
+  async publishReviews(transaction, booking) {
+    const reviews = await transaction.review.updateManyAndReturn({
+      where: { bookingId: booking.id, publishedAt: null },
+      data: { publishedAt: this.clock.now(), publishDueAt: null },
+    });
+    for (const { subjectId, listingId, stars } of reviews) {
+      await addStars(transaction.user, subjectId, stars);
+      if (listingId) await addStars(transaction.listing, listingId, stars);
+      await this.notifications.notifyUser(transaction, {
+        userId: subjectId,
+        topic: 'reviews',
+        title: 'You have a new review',
+        body: `See what your ${listingId ? 'renter' : 'host'} said about the rental of “${booking.listingTitle}”.`,
+        path: `rentals/${booking.id}`,
+      });
+    }
+    await this.liveEvents.publishChange(
+      transaction,
+      [booking.renterId, booking.hostId],
+      ['reviews', 'me', 'users', 'listings'],
+    );
+  }
+}
+
+async function addStars(model, id, stars) {
+  const select = { rating: true, reviewCount: true };
+  const currentRating = await model.findUniqueOrThrow({ where: { id }, select });
+  await model.update({ where: { id }, data: addStarsToRating(currentRating, stars), select });
+}
