@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HostedPagesModule } from './hosted-pages/hosted-pages.module.js';
 import { LoggingModule } from './http/logging.module.js';
@@ -15,6 +16,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
+import { ReviewsModule } from './reviews/reviews.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VerificationModule } from './verification/verification.module.js';
 
@@ -23,6 +25,7 @@ import { VerificationModule } from './verification/verification.module.js';
     AuthModule,
     BlocksModule,
     DatabaseModule,
+    GatewayModule,
     HealthModule,
     HostedPagesModule,
     IdempotencyModule,
@@ -35,6 +38,7 @@ import { VerificationModule } from './verification/verification.module.js';
     PhotosModule,
     PlacesModule,
     RateLimitsModule,
+    ReviewsModule,
     UsersModule,
     VerificationModule,
   ],

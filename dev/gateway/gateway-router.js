@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CURRENCY } from '@stowhood/domain/money';
 import express from 'express';
+import { createHostedPagesRouter } from './hosted-pages-router.js';
 import { MONEY_OPERATIONS } from './money-operations.js';
 import { SandboxError } from './sandbox-error.js';
 
@@ -9,6 +10,7 @@ const SETUP_KINDS = ['card', 'payout_account'];
 /** Serves `sandbox` under the contract in docs/payment-gateway.md. */
 export function createGatewayRouter(sandbox, apiKey) {
   const router = express.Router();
+  router.use('/hosted', createHostedPagesRouter(sandbox));
 
   router.use(express.json(), (request, _response, next) => {
     if (request.get('Authorization') !== `Bearer ${apiKey}`) {

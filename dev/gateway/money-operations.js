@@ -22,6 +22,7 @@ function applyCharge(store, { cardId }) {
 function applyRefund(store, { chargeId, amountCents }) {
   const charge = store.findRecord('charges', chargeId);
   if (charge?.status !== 'succeeded') return 'There is no such charge to refund.';
+  if (charge.isChargedBack) return 'The bank has already returned this charge.';
   const refundedCents = (charge.refundedCents ?? 0) + amountCents;
   if (refundedCents > charge.amountCents) return 'The refund is larger than the charge.';
   store.saveRecord('charges', { ...charge, refundedCents });

@@ -11,7 +11,6 @@ const CARD_VALIDITY_YEARS = 3;
 
 /** A payment gateway that moves no real money. gateway-router.js serves it over HTTP. */
 export class Sandbox {
-  #clock;
   #store;
 
   /** Delays every money call. */
@@ -27,7 +26,7 @@ export class Sandbox {
   chooseFault = null;
 
   constructor({ clock, journalPath, eventUrl, eventSecret }) {
-    this.#clock = clock;
+    this.clock = clock;
     this.#store = new RecordStore(journalPath);
     this.events = new EventSender(this.#store, { eventUrl, eventSecret });
   }
@@ -54,7 +53,7 @@ export class Sandbox {
   }
 
   getDefaultCardExpiry() {
-    return { expiryMonth: 12, expiryYear: this.#clock.now().getFullYear() + CARD_VALIDITY_YEARS };
+    return { expiryMonth: 12, expiryYear: this.clock.now().getFullYear() + CARD_VALIDITY_YEARS };
   }
 
   deleteCard(cardId) {
@@ -85,7 +84,7 @@ export class Sandbox {
 
   getSetup(setupId) {
     const setup = this.#getRecord('setups', setupId);
-    const isPastExpiry = addHours(setup.createdAt, SETUP_TTL_HOURS) <= this.#clock.now();
+    const isPastExpiry = addHours(setup.createdAt, SETUP_TTL_HOURS) <= this.clock.now();
     return setup.status === 'open' && isPastExpiry ? { ...setup, status: 'expired' } : setup;
   }
 
@@ -99,7 +98,7 @@ export class Sandbox {
         ? { card: this.createCard(setup.customerId, behavior, expiry) }
         : { payoutAccount: this.createAccount(setup.customerId, behavior) };
     this.#store.saveRecord('setups', { ...setup, ...result, status: 'completed' });
-    return this.#publishEvent('setup.completed', { setupId });
+    return this.#publishEvent('setup.completed', setupId);
   }
 
   /** Runs a "charge", "refund" or "transfer" once per `idempotencyKey`, and returns its record. */
@@ -127,22 +126,26 @@ export class Sandbox {
     return record;
   }
 
-  async createChargeback(chargeId, reason = 'The cardholder does not recognize this charge.') {
-    const { amountCents, idempotencyKey } = this.#getRecord('charges', chargeId);
-    const fields = { chargeId, idempotencyKey, amountCents, reason };
-    const chargeback = this.#createRecord('chargebacks', { ...fields, status: 'succeeded' });
-    await this.#publishEvent('chargeback.created', { chargebackId: chargeback.id, ...fields });
+  async createChargeback(chargeId) {
+    const charge = this.#getRecord('charges', chargeId);
+    this.#store.saveRecord('charges', { ...charge, isChargedBack: true });
+    const chargeback = this.#createRecord('chargebacks', {
+      chargeId,
+      amountCents: charge.amountCents,
+      status: 'succeeded',
+    });
+    await this.#publishEvent('charge.charged_back', chargeId);
     return chargeback;
   }
 
-  async #publishEvent(type, data) {
-    const event = { id: randomUUID(), type, data };
+  async #publishEvent(type, objectId) {
+    const event = { id: randomUUID(), type, objectId };
     await this.events.publishEvent(event);
     return event;
   }
 
   #createRecord(collectionName, fields) {
-    const createdAt = this.#clock.now().toISOString();
+    const createdAt = this.clock.now().toISOString();
     return this.#store.saveRecord(collectionName, { ...fields, id: randomUUID(), createdAt });
   }
 

@@ -4,10 +4,9 @@ export const EVENT_SIGNATURE_HEADER = 'gateway-signature';
 
 /**
  * The job that a chargeback event becomes, so that billing handles it without a module dependency.
- * Its payload is `{ chargebackRef, chargeRef, idempotencyKey, amountCents, reason }`. It may run
- * twice, and before the result of the charge is known.
+ * Its payload is `{ chargeRef }`. It may run twice, and before the result of the charge is known.
  */
-export const CHARGEBACK_JOB = 'gateway:record-chargeback';
+export const CHARGEBACK_JOB = 'billing:record-chargeback';
 
 export function signEvent(rawBody, secret) {
   return `sha256=${createHmac('sha256', secret).update(rawBody).digest('hex')}`;
