@@ -66,8 +66,3 @@ export function computeArea({ widthFt, lengthFt }) {
 export function isListingFull({ spotCount, takenSpotCount }) {
   return takenSpotCount >= spotCount;
 }
-
-export function validateSpotCount(spotCount, takenSpotCount) {
-  if (spotCount >= takenSpotCount) return undefined;
-  return `${takenSpotCount} spots are rented, so you need at least ${takenSpotCount}.`;
-}

@@ -1,26 +1,23 @@
 import { validateAccessHours } from '@stowhood/domain/access-hours';
 import { SPOT_HOLDING_STATUSES } from '@stowhood/domain/booking-lifecycle';
-import { listPublishBlockers, validateSpotCount } from '@stowhood/domain/listing-rules';
+import { listPublishBlockers } from '@stowhood/domain/listing-rules';
 import { ConflictError, ForbiddenError, ValidationError } from '../http/api-errors.js';
 
-class ListingRentedError extends ConflictError {
-  constructor(action, bookingId) {
-    super(
-      'listing_has_rentals',
-      `You can’t ${action} this listing while it has an active rental. End the rental first, and try again once the renter has moved out.`,
-    );
-    this.details = { bookingId };
-  }
+/** Checks the rules that span several fields of a request. */
+export function assertConsistentFields({ lat, lng, accessHours = [] }) {
+  if (typeof lat !== typeof lng)
+    throw new ValidationError({ lat: 'lat and lng must be sent together.' });
+
+  const hoursMessage = validateAccessHours(accessHours);
+  if (hoursMessage) throw new ValidationError({ accessHours: hoursMessage });
 }
 
-/** Checks the rules that span several fields of `changes`, or depend on the stored `listing`. */
-export function assertConsistentChanges(listing, { lat, lng, accessHours, spotCount }) {
-  const errors = Object.entries({
-    lat: typeof lat !== typeof lng && 'lat and lng must be sent together.',
-    accessHours: accessHours && validateAccessHours(accessHours),
-    spotCount: spotCount && validateSpotCount(spotCount, listing.takenSpotCount),
-  }).filter(([, message]) => message);
-  if (errors.length > 0) throw new ValidationError(Object.fromEntries(errors));
+export function assertEnoughSpots({ spotCount, takenSpotCount }) {
+  if (spotCount < takenSpotCount) {
+    throw new ValidationError({
+      spotCount: `${takenSpotCount} spots are rented, so you need at least ${takenSpotCount}.`,
+    });
+  }
 }
 
 /** `fields` holds the listing's columns and its `photoIds`. */
@@ -45,5 +42,11 @@ export async function assertNotRented(transaction, listingId, action) {
     orderBy: { status: 'asc' },
     select: { id: true },
   });
-  if (booking) throw new ListingRentedError(action, booking.id);
+  if (booking) {
+    throw new ConflictError(
+      'listing_has_rentals',
+      `You can’t ${action} this listing while it has an active rental. End the rental first, and try again once the renter has moved out.`,
+      { bookingId: booking.id },
+    );
+  }
 }

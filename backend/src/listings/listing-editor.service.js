@@ -4,7 +4,11 @@ import { instanceToPlain } from 'class-transformer';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
-import { assertConsistentChanges, assertPublishable } from './listing-assertions.js';
+import {
+  assertConsistentFields,
+  assertEnoughSpots,
+  assertPublishable,
+} from './listing-assertions.js';
 import { ListingLocationService } from './listing-location.service.js';
 import { ListingPhotosService } from './listing-photos.service.js';
 import { LISTING_INCLUDE, listPhotoIds, lockHost, lockOwnListing } from './listing-queries.js';
@@ -29,18 +33,20 @@ export class ListingEditorService {
     this.listingMapper = listingMapper;
   }
 
-  createDraft(hostId, fields) {
+  async createDraft(hostId, fields) {
+    const changes = await this.#prepareChanges(hostId, fields);
     return this.prisma.$transaction(async (transaction) => {
       await lockHost(transaction, hostId);
       const draft = await this.#insertDraft(transaction, { hostId });
-      return this.#applyChanges(transaction, draft, fields);
+      return this.#applyChanges(transaction, draft, changes);
     });
   }
 
-  updateListing(hostId, listingId, fields) {
+  async updateListing(hostId, listingId, fields) {
+    const changes = await this.#prepareChanges(hostId, fields);
     return this.prisma.$transaction(async (transaction) => {
       const listing = await lockOwnListing(transaction, hostId, listingId);
-      return this.#applyChanges(transaction, listing, fields);
+      return this.#applyChanges(transaction, listing, changes);
     });
   }
 
@@ -63,23 +69,26 @@ export class ListingEditorService {
     });
   }
 
-  async #applyChanges(transaction, listing, fields) {
-    const { photoIds, ...changes } = instanceToPlain(fields, { exposeUnsetFields: false });
-    const result = { ...listing, ...changes, photoIds: photoIds ?? listPhotoIds(listing) };
-    assertConsistentChanges(listing, changes);
+  async #prepareChanges(hostId, fieldsDto) {
+    const fields = instanceToPlain(fieldsDto, { exposeUnsetFields: false });
+    assertConsistentFields(fields);
+    if (fields.lat === undefined) return fields;
+    return { ...fields, ...(await this.listingLocation.resolvePublicLocation(hostId, fields)) };
+  }
+
+  async #applyChanges(transaction, listing, { photoIds, ...columns }) {
+    const editedListing = { ...listing, ...columns, photoIds: photoIds ?? listPhotoIds(listing) };
+    assertEnoughSpots(editedListing);
     // An edit to a listing that members can already read publishes that edit.
     if (listing.status !== 'draft') {
       assertGoodStanding(listing.host);
-      assertPublishable(result);
+      assertPublishable(editedListing);
     }
 
     if (photoIds) await this.listingPhotos.replacePhotos(transaction, listing, photoIds);
-    const publicLocation =
-      changes.lat !== undefined &&
-      (await this.listingLocation.resolvePublicLocation(transaction, listing.hostId, result));
     const updatedListing = await transaction.listing.update({
       where: { id: listing.id },
-      data: { ...changes, ...publicLocation, areaSqFt: computeArea(result) },
+      data: { ...columns, areaSqFt: computeArea(editedListing) },
       include: LISTING_INCLUDE,
     });
     return this.listingMapper.toOwnListing(updatedListing);

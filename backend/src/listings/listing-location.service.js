@@ -1,24 +1,37 @@
-import { Injectable } from '@nestjs/common';
+import { Dependencies, Injectable } from '@nestjs/common';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { computeDistanceMeters } from '@stowhood/domain/geo';
+import { PrismaService } from '../database/prisma.service.js';
+import { PlacesService } from '../places/places.service.js';
 import { drawPublicPoint } from './draw-public-point.js';
+import { lockHost } from './listing-queries.js';
 
 const REUSE_RADIUS_METERS = 50;
 const UNSET_LOCATION = { approxLat: null, approxLng: null, locality: null, timeZone: null };
 
 @Injectable()
+@Dependencies(PrismaService, PlacesService)
 export class ListingLocationService {
+  constructor(prisma, places) {
+    this.prisma = prisma;
+    this.places = places;
+  }
+
   /**
-   * Returns the public location columns for `exactPoint`. All of them derive from the public
-   * point, so none narrows down the exact one. The caller must hold the lock on the host.
+   * Returns the columns that follow from `exactPoint`. All of them derive from the public point, so
+   * none narrows down the exact one. Call it outside any transaction.
    */
-  async resolvePublicLocation(transaction, hostId, exactPoint) {
+  async resolvePublicLocation(hostId, exactPoint) {
     if (exactPoint.lat === null) return UNSET_LOCATION;
 
-    const { lat, lng } = await this.#findOrCreatePublicPoint(transaction, hostId, exactPoint);
+    const { lat, lng } = await this.prisma.$transaction(async (transaction) => {
+      await lockHost(transaction, hostId);
+      return this.#findOrCreatePublicPoint(transaction, hostId, exactPoint);
+    });
     return {
       approxLat: lat,
       approxLng: lng,
+      locality: await this.places.findLocality({ lat, lng }),
       timeZone: lookUpTimeZone(lat, lng),
     };
   }

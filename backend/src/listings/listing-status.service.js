@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError } from '../http/api-errors.js';
 import {
@@ -20,12 +21,13 @@ const DELETED_LISTING = {
 };
 
 @Injectable()
-@Dependencies(PrismaService, ListingPhotosService, ListingMapper)
+@Dependencies(PrismaService, ListingPhotosService, ListingMapper, OpenRequestsService)
 export class ListingStatusService {
-  constructor(prisma, listingPhotos, listingMapper) {
+  constructor(prisma, listingPhotos, listingMapper, openRequests) {
     this.prisma = prisma;
     this.listingPhotos = listingPhotos;
     this.listingMapper = listingMapper;
+    this.openRequests = openRequests;
   }
 
   publishListing(hostId, listingId) {
@@ -47,6 +49,7 @@ export class ListingStatusService {
         );
       }
       await assertNotRented(transaction, listingId, 'pause');
+      await this.openRequests.closeOpenRequests(transaction, { listingId }, 'listing_paused');
       return this.#setStatus(transaction, listingId, 'paused');
     });
   }
@@ -55,6 +58,7 @@ export class ListingStatusService {
     await this.prisma.$transaction(async (transaction) => {
       const listing = await lockOwnListing(transaction, hostId, listingId);
       await assertNotRented(transaction, listingId, 'delete');
+      await this.openRequests.closeOpenRequests(transaction, { listingId }, 'listing_deleted');
       await this.listingPhotos.releaseDeletedListingPhotos(transaction, listing);
       await transaction.listing.update({ where: { id: listingId }, data: DELETED_LISTING });
     });
@@ -69,6 +73,7 @@ export class ListingStatusService {
       where: { hostId },
       data: { ...DELETED_LISTING, description: '', accessNotes: '', houseRules: '' },
     });
+    await this.openRequests.closeOpenRequests(transaction, { hostId }, 'account_deleted');
     await this.listingPhotos.releaseHostPhotos(transaction, hostId);
     await transaction.publicPoint.deleteMany({ where: { hostId } });
   }

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { BookingLifecycleModule } from '../booking-lifecycle/booking-lifecycle.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
+import { PlacesModule } from '../places/places.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ListingEditorService } from './listing-editor.service.js';
 import { ListingLocationService } from './listing-location.service.js';
@@ -10,7 +12,7 @@ import { ListingMapper } from './listing.mapper.js';
 import { ListingsController } from './listings.controller.js';
 
 @Module({
-  imports: [PhotosModule, UsersModule],
+  imports: [BookingLifecycleModule, PhotosModule, PlacesModule, UsersModule],
   controllers: [ListingsController],
   providers: [
     ListingEditorService,
