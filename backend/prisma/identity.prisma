@@ -44,7 +44,7 @@ model IdentityCheck {
   readingRetryAt      DateTime?              @db.Timestamptz(3)
   /// Name, birth date, expiry date and issuer. Erased with the images.
   encryptedFields     Bytes?
-  /// Keyed hash of the document's issuer and number.
+  /// Keyed hash of the document's type and number and its holder's birth date.
   documentHash        String?
   rejectionReason     String?
   rejectionNote       String?
