@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
+import { ConversationsModule } from './conversations/conversations.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -11,6 +12,7 @@ import { IntegrationsModule } from './integrations/integrations.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { KeyringModule } from './keyring/keyring.module.js';
 import { ListingsModule } from './listings/listings.module.js';
+import { LiveGatewayModule } from './live/live-gateway.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
@@ -24,6 +26,7 @@ import { VerificationModule } from './verification/verification.module.js';
   imports: [
     AuthModule,
     BlocksModule,
+    ConversationsModule,
     DatabaseModule,
     GatewayModule,
     HealthModule,
@@ -32,6 +35,7 @@ import { VerificationModule } from './verification/verification.module.js';
     JobsModule,
     KeyringModule,
     ListingsModule,
+    LiveGatewayModule,
     LiveModule,
     LoggingModule,
     NotificationsModule,

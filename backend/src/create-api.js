@@ -1,4 +1,5 @@
 import { NestFactory } from '@nestjs/core';
+import { WsAdapter } from '@nestjs/platform-ws';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
@@ -27,6 +28,7 @@ export async function createApi(integrations) {
   app.use(createJsonBodyMiddleware());
   app.useGlobalPipes(new DtoValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
+  app.useWebSocketAdapter(new WsAdapter(app));
   serveOpenApi(app);
   return app;
 }

@@ -16,6 +16,8 @@ export const MESSAGE_RULES = {
 /** How long a message stays unread before it is mailed. */
 export const UNREAD_MAIL_DELAY_MINUTES = 15;
 
+const MAX_PREVIEW_LENGTH = 240;
+
 export const BOOKING_EVENT_TITLES = {
   requested: 'Booking requested',
   approved: 'Request approved',
@@ -35,5 +37,11 @@ export function toggleReaction(currentEmoji, pickedEmoji) {
 /** One line that stands for `message` in the inbox, a banner or an e-mail. */
 export function formatMessagePreview({ body, bookingStatus }) {
   if (bookingStatus) return BOOKING_EVENT_TITLES[bookingStatus];
-  return body ? body.replace(/\s+/g, ' ') : 'Photo';
+  return body ? truncatePreview(body) : 'Photo';
+}
+
+export function truncatePreview(text) {
+  const characters = Array.from(text.replace(/\s+/g, ' '));
+  const ellipsis = characters.length > MAX_PREVIEW_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_PREVIEW_LENGTH).join('') + ellipsis;
 }

@@ -4,6 +4,7 @@ import { secondsInHour } from 'date-fns/constants';
 import { UnavailableError, ValidationError } from '../http/api-errors.js';
 import { MailClient } from '../integrations/mail-client.js';
 import { SmsClient } from '../integrations/sms-client.js';
+import { renderCodeMail } from '../mail/code-mail.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import { SETTINGS } from '../settings/settings.js';
 
@@ -46,7 +47,7 @@ export class CodeDeliveryService {
     const subject = `${code} is your Stowhood code`;
     const text = `${subject}. It expires in ${CODE_TTL_MINUTES} minutes. Never share it.`;
     try {
-      if (email) await this.mail.sendMail({ to: email, subject, text });
+      if (email) await this.mail.sendMail({ to: email, ...renderCodeMail(subject, code) });
       else await this.sms.sendSms({ to: phone, text });
     } catch (error) {
       await this.rateLimits.refundHit(RESEND_LIMIT, [purpose, email ?? phone]);

@@ -8,6 +8,10 @@ import { MESSAGE_INCLUDE, MessageMapper } from './message.mapper.js';
 // Leaves room for the envelope within NOTIFY's limit of 8,000 bytes.
 const MAX_INLINE_MESSAGE_BYTES = 7500;
 
+export function getUnreadMailTime(sentAt) {
+  return addMinutes(sentAt, UNREAD_MAIL_DELAY_MINUTES);
+}
+
 @Injectable()
 @Dependencies(Clock, LiveEventsService, MessageMapper)
 export class ThreadsService {
@@ -73,7 +77,7 @@ export class ThreadsService {
 
   async #updateInboxes(transaction, { id, conversationId, senderId, bookingStatus, sentAt }) {
     // A booking event has a notification of its own, so it starts no unread mail.
-    const mailDueAt = bookingStatus ? null : addMinutes(sentAt, UNREAD_MAIL_DELAY_MINUTES);
+    const mailDueAt = bookingStatus ? null : getUnreadMailTime(sentAt);
     await transaction.$executeRaw`
       WITH conversation AS (
         UPDATE "Conversation" SET "lastMessageId" = ${id}::uuid, "lastMessageAt" = ${sentAt}

@@ -1,0 +1,69 @@
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { OPTIONAL_TOPICS, selectDeliveryChannel } from '@stowhood/domain/notifications';
+import { PrismaService } from '../database/prisma.service.js';
+import { MailClient } from '../integrations/mail-client.js';
+import { SmsClient } from '../integrations/sms-client.js';
+import { renderMail } from '../mail/render-mail.js';
+import { SETTINGS } from '../settings/settings.js';
+import { buildAppLinkUrl } from './app-link.js';
+import { PreferencesService } from './preferences.service.js';
+
+/** Takes a notice to a member outside the app, on the channel that they have and allow. */
+@Injectable()
+@Dependencies(PrismaService, SETTINGS, MailClient, SmsClient, PreferencesService)
+export class NoticeSenderService {
+  #logger = new Logger(NoticeSenderService.name);
+
+  constructor(prisma, settings, mail, sms, preferences) {
+    this.prisma = prisma;
+    this.settings = settings;
+    this.mail = mail;
+    this.sms = sms;
+    this.preferences = preferences;
+  }
+
+  /**
+   * `notice` is `{ topic, title, body, path, quotes?, actionLabel? }`. Returns false when the send
+   * must be tried again, and true when it is done or not possible.
+   */
+  async sendNotice(userId, notice) {
+    const user = await this.prisma.user.findUniqueOrThrow({ where: { id: userId } });
+    const preference = await this.preferences.getPreference(userId, notice.topic);
+    const channel = selectDeliveryChannel(user, notice.topic);
+    if (!channel || !preference[channel]) return true;
+
+    try {
+      if (channel === 'email') await this.#sendMail(user.email, notice);
+      else await this.#sendSms(user.phone, notice);
+      return true;
+    } catch (error) {
+      // An SMTP error's message can quote the recipient's address.
+      const cause = error.responseCode ?? error.code ?? error.message;
+      this.#logger.warn(`Sending ${channel} to user ${userId} failed: ${cause}`);
+      return isUnknownMailbox(error);
+    }
+  }
+
+  #sendMail(to, { topic, title, body, path, quotes, actionLabel = 'Open in Stowhood' }) {
+    const mail = renderMail({
+      subject: title,
+      paragraphs: [body],
+      quotes,
+      action: { label: actionLabel, url: buildAppLinkUrl(this.settings, path) },
+      preferencesUrl:
+        OPTIONAL_TOPICS.includes(topic) && buildAppLinkUrl(this.settings, 'notification-settings'),
+    });
+    return this.mail.sendMail({ to, ...mail });
+  }
+
+  async #sendSms(to, { title, body, path }) {
+    if (!this.sms.canReachPhone(to)) return;
+    const text = [`Stowhood: ${title}`, body, buildAppLinkUrl(this.settings, path)].join('\n');
+    await this.sms.sendSms({ to, text });
+  }
+}
+
+// A permanent refusal of the recipient. Status 5.7.x is the relay's policy, which an operator can fix.
+function isUnknownMailbox({ command, responseCode, response }) {
+  return command === 'RCPT TO' && responseCode >= 550 && !response.includes('5.7.');
+}

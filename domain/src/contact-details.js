@@ -1,0 +1,47 @@
+import { isHoldingSpot } from './booking-lifecycle.js';
+
+const DIGIT_WORDS = [
+  'zero',
+  'one',
+  'two',
+  'three',
+  'four',
+  'five',
+  'six',
+  'seven',
+  'eight',
+  'nine',
+];
+const DIGIT_WORD_PATTERN = new RegExp(`\\b(${DIGIT_WORDS.join('|')})\\b`, 'g');
+
+const CONTACT_PATTERNS = [
+  // North American numbers: (312) 555-0142, 312.555.0142, 1 312 555 0142, 3125550142.
+  /(^|[^\w$#])(1[ .-]?)?\(?[2-9]\d{2}\)?[ ./-]{0,3}[2-9]\d{2}[ ./-]{0,3}\d{4}(?!\d)/,
+  // The same, one digit at a time.
+  /\b[2-9]([ ,.-]{1,3}\d\b){9}/,
+  // Seven digits could be a price range, so they count only after a word such as "call".
+  /\b(call|text|phone|cell|whatsapp)\b[^\d$]{0,15}[2-9]\d{2}[ .-]\d{4}\b/,
+  // International numbers.
+  /\+[1-9]([ .()-]{0,2}\d){9,14}/,
+  // name@example.com, name (at) example (dot) com, name at example dot com, name at gmail.
+  /\w ?@ ?[a-z\d-]+\.[a-z]{2,}/,
+  /\w ?[([]at[)\]] ?[a-z\d-]+(\.| ?[([]?dot\b)/,
+  /\w (at|@) [a-z\d-]+ dot (com|net|org|edu|io|me|co)\b/,
+  /\w( at | ?@ ?)(gmail|yahoo|hotmail|icloud|protonmail|(outlook|aol)\.com)\b/,
+];
+
+/** Tells whether `text` seems to hold a phone number or an e-mail address. */
+export function hasContactDetails(text) {
+  const normalizedText = text
+    .toLowerCase()
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/\s+/g, ' ')
+    .replace(DIGIT_WORD_PATTERN, (word) => DIGIT_WORDS.indexOf(word));
+  return CONTACT_PATTERNS.some((pattern) => pattern.test(normalizedText));
+}
+
+/** `bookingStatus` is that of the conversation's booking, or undefined when it has none. */
+export function needsContactWarning(text, bookingStatus) {
+  const isApproved = isHoldingSpot(bookingStatus) || bookingStatus === 'completed';
+  return !isApproved && hasContactDetails(text);
+}
