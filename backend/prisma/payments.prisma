@@ -26,7 +26,7 @@ model Payment {
   amountCents   Int
   periodStart   DateTime      @db.Date
   status        PaymentStatus
-  providerRef   String?
+  providerRef   String?       @unique
   attempt       Int
   /// Null when the renter had no card.
   cardRef       String?
@@ -101,4 +101,10 @@ model Payout {
   @@index([status, createdAt, id])
   @@index([bookingId])
   @@index([nextCallAt, id], where: raw("(\"nextCallAt\" IS NOT NULL)"))
+}
+
+/// A chargeback event whose payment has not been found yet.
+model UnmatchedChargeback {
+  chargeRef String   @id
+  createdAt DateTime @db.Timestamptz(3)
 }

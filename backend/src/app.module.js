@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { ConversationsModule } from './conversations/conversations.module.js';
+import { BookingsModule } from './bookings/bookings.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -27,6 +28,7 @@ import { VerificationModule } from './verification/verification.module.js';
     AuthModule,
     BlocksModule,
     ConversationsModule,
+    BookingsModule,
     DatabaseModule,
     GatewayModule,
     HealthModule,

@@ -21,6 +21,10 @@ export const BOOKING_RULES = {
     isInteger: true,
     format: formatPrice,
   },
+  itemLengthFt: { label: 'Length', min: 0.1, max: 200 },
+  itemWidthFt: { label: 'Width', min: 0.1, max: 200 },
+  itemHeightFt: { label: 'Height', min: 0.1, max: 200 },
+  itemAreaSqFt: { label: 'Area', min: 0.1, max: 100_000 },
   itemPhotoIds: { maxCount: 6, maxCountMessage: 'You can add up to 6 photos.' },
   reason: { label: 'Reason', maxLength: 300 },
 };

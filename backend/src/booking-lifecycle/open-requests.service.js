@@ -6,6 +6,7 @@ import { isDue } from './booking-state.js';
 import { TransitionsService } from './transitions.service.js';
 
 const CLOSURES = {
+  request_expired: { event: 'expire' },
   listing_full: { event: 'decline', reason: 'The last spot in this space was taken.' },
   listing_paused: { event: 'decline', reason: 'This space isn’t taking requests right now.' },
   listing_deleted: { event: 'decline', reason: 'This space is no longer listed.' },
@@ -37,7 +38,7 @@ export class OpenRequestsService {
       if (booking.status !== 'requested') continue;
 
       const isExpired = isDue(booking.expiresAt, this.clock.now());
-      const closure = isExpired ? { event: 'expire' } : CLOSURES[cause];
+      const closure = CLOSURES[isExpired ? 'request_expired' : cause];
       await this.transitions.applyEvent(transaction, booking, closure);
     }
   }

@@ -31,7 +31,7 @@ export async function awaitKnownResult(gatewayCall) {
     return await gatewayCall;
   } catch (error) {
     if (!(error instanceof GatewayUnavailableError)) throw error;
-    logger.warn(`Gateway result unknown; the call will be repeated: ${error.cause ?? error}`);
+    logger.warn(`Gateway result unknown; the call will be repeated: ${error.message}`);
     return null;
   }
 }

@@ -1,0 +1,38 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
+import { findPage } from '../database/find-page.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { buildPartyFilter, findOwnBooking } from './booking-access.js';
+import { BookingDetailMapper, DETAIL_INCLUDE } from './booking-detail.mapper.js';
+import { BookingMapper, SUMMARY_INCLUDE } from './booking.mapper.js';
+
+const ROLE_COLUMNS = { renter: 'renterId', host: 'hostId' };
+
+@Injectable()
+@Dependencies(PrismaService, BookingMapper, BookingDetailMapper)
+export class BookingQueriesService {
+  constructor(prisma, bookingMapper, detailMapper) {
+    this.prisma = prisma;
+    this.bookingMapper = bookingMapper;
+    this.detailMapper = detailMapper;
+  }
+
+  listBookings(userId, { role, group, listingId, conversationId, cursor }) {
+    return findPage(this.prisma.booking, {
+      cursor,
+      where: {
+        ...(role ? { [ROLE_COLUMNS[role]]: userId } : buildPartyFilter(userId)),
+        ...(group && { status: { in: BOOKING_STATUS_GROUPS[group] } }),
+        listingId,
+        conversationId,
+      },
+      include: SUMMARY_INCLUDE,
+      mapRow: (booking) => this.bookingMapper.toSummary(booking, userId),
+    });
+  }
+
+  async getBooking(userId, bookingId) {
+    const booking = await findOwnBooking(this.prisma, userId, bookingId, DETAIL_INCLUDE);
+    return this.detailMapper.toDetail(booking, userId);
+  }
+}
