@@ -26,8 +26,8 @@ export class EventSender {
     if (!this.isPaused) await this.deliverEvent(event);
   }
 
-  serializeEvent({ isDelivered, ...event }) {
-    const body = JSON.stringify(event);
+  serializeEvent({ id, type, objectId }) {
+    const body = JSON.stringify({ id, type, objectId });
     return { body, signature: signEvent(body, this.#secret) };
   }
 
