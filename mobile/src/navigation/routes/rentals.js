@@ -1,1 +1,15 @@
-export const rentalsRoutes = [];
+import { EarningsScreen } from '../../screens/EarningsScreen';
+import { HandoverScreen } from '../../screens/HandoverScreen';
+import { PaymentMethodsScreen } from '../../screens/PaymentMethodsScreen';
+import { ReceiptScreen } from '../../screens/ReceiptScreen';
+import { RentalDetailScreen } from '../../screens/RentalDetailScreen';
+import { WriteReviewScreen } from '../../screens/WriteReviewScreen';
+
+export const rentalsRoutes = [
+  { name: 'RentalDetail', component: RentalDetailScreen, path: 'rentals/:bookingId' },
+  { name: 'Receipt', component: ReceiptScreen },
+  { name: 'Handover', component: HandoverScreen },
+  { name: 'WriteReview', component: WriteReviewScreen },
+  { name: 'PaymentMethods', component: PaymentMethodsScreen, path: 'payment-methods' },
+  { name: 'Earnings', component: EarningsScreen, path: 'earnings' },
+];

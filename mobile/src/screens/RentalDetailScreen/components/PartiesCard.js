@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { SPACE_TYPE_LABELS } from '@stowhood/domain/listing-options';
+import { View } from 'react-native';
+import { getCounterparty } from '../../../components/bookings/bookingPresentation';
+import { Avatar } from '../../../components/ui/Avatar';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Photo } from '../../../components/ui/Photo';
+import { Rating } from '../../../components/ui/Rating';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { createStyleHook } from '../../../theme/createStyleHook';
+
+/** Links to the space, the other party and the conversation with them. */
+export function PartiesCard({ booking }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { listing, conversationId, role } = booking;
+  const {
+    id: userId,
+    displayName,
+    photoUrl,
+    idVerified,
+    rating,
+    reviewCount,
+  } = getCounterparty(booking);
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={
+          <Photo
+            photo={listing.coverPhoto}
+            isThumbnail
+            fallbackIcon="cube-outline"
+            style={styles.photo}
+          />
+        }
+        title={listing.title}
+        subtitle={[SPACE_TYPE_LABELS[listing.spaceType], listing.locality]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+      />
+      <View style={styles.partyRow}>
+        <Touchable
+          onPress={() => navigation.navigate('PublicProfile', { userId })}
+          style={styles.party}
+        >
+          <Avatar name={displayName} photoUrl={photoUrl} isVerified={idVerified} />
+          <View style={styles.names}>
+            <Text variant="label">{displayName}</Text>
+            <View style={styles.facts}>
+              <Text variant="small" tone="quiet">
+                {idVerified ? 'Verified' : 'Your'} {role === 'host' ? 'renter' : 'host'}
+              </Text>
+              <Rating rating={rating} reviewCount={reviewCount} />
+            </View>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="chatbubble-ellipses"
+          label={`Message ${displayName}`}
+          variant="tinted"
+          onPress={() => navigation.navigate('Conversation', { conversationId }, { pop: true })}
+        />
+      </View>
+    </ListGroup>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, spacing }) => ({
+  photo: { width: 72, height: 72, marginVertical: spacing.xs, borderRadius: radii.md },
+  partyRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  party: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

@@ -1,0 +1,78 @@
+import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
+import { useBooking } from '../../api/bookings';
+import { QueryState } from '../../components/layout/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Timeline } from '../../components/ui/Timeline';
+import { useBookingActions } from '../../hooks/useBookingActions';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { buildTimelineSteps } from './buildTimelineSteps';
+import { HandoverRecords } from './components/HandoverRecords';
+import { LocationCard } from './components/LocationCard';
+import { MoneyHistory } from './components/MoneyHistory';
+import { PartiesCard } from './components/PartiesCard';
+import { PriceCard } from './components/PriceCard';
+import { RentalReviews } from './components/RentalReviews';
+import { RulesCard } from './components/RulesCard';
+import { StatusHeader } from './components/StatusHeader';
+
+const FOOTER_EVENTS = ['approve', 'decline', 'pay'];
+
+export function RentalDetailScreen({ route }) {
+  const styles = useStyles();
+  const query = useBooking(route.params.bookingId);
+  const { actions, actionSheet } = useBookingActions(query.data);
+  const footerActions = actions.filter(({ event }) => FOOTER_EVENTS.includes(event)).reverse();
+  const closingActions = actions.filter(({ event }) => !FOOTER_EVENTS.includes(event));
+
+  const footerButtons = footerActions.map(({ event, buttonProps }) => (
+    <Button key={event} {...buttonProps} style={styles.footerButton} />
+  ));
+  return (
+    <Screen
+      title="Rental"
+      onRefresh={query.refetch}
+      footer={footerButtons.length > 0 && footerButtons}
+      footerStyle={styles.footer}
+    >
+      <QueryState query={query}>
+        {(booking) => (
+          <>
+            <RentalSections booking={booking} />
+            {closingActions.map(({ event, buttonProps }) => (
+              <Button key={event} {...buttonProps} />
+            ))}
+          </>
+        )}
+      </QueryState>
+      {actionSheet}
+    </Screen>
+  );
+}
+
+function RentalSections({ booking }) {
+  const isHost = booking.role === 'host';
+  const isPast = BOOKING_STATUS_GROUPS.past.includes(booking.status);
+  return (
+    <>
+      <StatusHeader booking={booking} />
+      {booking.status === 'completed' && <RentalReviews booking={booking} />}
+      <PartiesCard booking={booking} />
+      {!isHost && !isPast && <LocationCard booking={booking} />}
+      <PriceCard booking={booking} />
+      <MoneyHistory booking={booking} />
+      <HandoverRecords booking={booking} />
+      {isHost && !isPast && <LocationCard booking={booking} />}
+      <RulesCard booking={booking} />
+      <Card title="Timeline">
+        <Timeline steps={buildTimelineSteps(booking)} />
+      </Card>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  footer: { flexDirection: 'row', gap: spacing.md },
+  footerButton: { flex: 1 },
+}));
