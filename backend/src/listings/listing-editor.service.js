@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { computeArea } from '@stowhood/domain/listing-rules';
 import { instanceToPlain } from 'class-transformer';
 import { assertGoodStanding } from '../auth/member-requirements.js';
+import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import {
@@ -23,14 +24,22 @@ const COLUMNS_NOT_DUPLICATED = {
 };
 
 @Injectable()
-@Dependencies(PrismaService, Clock, ListingLocationService, ListingPhotosService, ListingMapper)
+@Dependencies(
+  PrismaService,
+  Clock,
+  ListingLocationService,
+  ListingPhotosService,
+  ListingMapper,
+  OpenRequestsService,
+)
 export class ListingEditorService {
-  constructor(prisma, clock, listingLocation, listingPhotos, listingMapper) {
+  constructor(prisma, clock, listingLocation, listingPhotos, listingMapper, openRequests) {
     this.prisma = prisma;
     this.clock = clock;
     this.listingLocation = listingLocation;
     this.listingPhotos = listingPhotos;
     this.listingMapper = listingMapper;
+    this.openRequests = openRequests;
   }
 
   async createDraft(hostId, fields) {
@@ -91,6 +100,9 @@ export class ListingEditorService {
       data: { ...columns, areaSqFt: computeArea(editedListing) },
       include: LISTING_INCLUDE,
     });
+    if (updatedListing.spotCount < listing.spotCount) {
+      await this.openRequests.closeRequestsIfFull(transaction, listing.id);
+    }
     return this.listingMapper.toOwnListing(updatedListing);
   }
 }
