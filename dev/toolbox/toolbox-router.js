@@ -1,11 +1,13 @@
 import { normalizeEmail, normalizePhone } from '@stowhood/domain/account';
 import { validateNumber } from '@stowhood/domain/field-rules';
 import express from 'express';
+import { createTileRouter } from '../base-map/tile-router.js';
 
 const ADVANCE_HOURS_RULE = { label: 'advanceHours', min: 0, max: 366 * 24 };
 
 export function createToolboxRouter(stack) {
   const router = express.Router();
+  router.use('/tiles', createTileRouter(stack));
 
   router.get('/api/inbox', ({ query }, response) => {
     const to = String(query.to ?? '');
