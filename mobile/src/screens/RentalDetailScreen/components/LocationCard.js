@@ -1,7 +1,7 @@
 import { formatAccessHours } from '@stowhood/domain/access-hours';
 import { ACCESS_METHOD_LABELS, ACCESS_TYPE_LABELS } from '@stowhood/domain/listing-options';
 import * as Clipboard from 'expo-clipboard';
-import { Linking, View } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
 import { LocationMap } from '../../../components/map/LocationMap';
 import { showToast } from '../../../components/overlay/Toast';
 import { AmountRow } from '../../../components/ui/AmountRow';
