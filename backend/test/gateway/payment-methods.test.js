@@ -1,3 +1,4 @@
+import { createActiveBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { addCard } from '@stowhood/dev/fixtures/payments.js';
 import { GatewayUnavailableError } from '../../src/integrations/gateway-client.js';
@@ -130,6 +131,20 @@ describe('saved cards', () => {
       id: card.providerRef,
       isDeleted: true,
     });
+  });
+
+  test('the last card under a running rental stays, even when two are removed at once', async () => {
+    const { renter } = await createActiveBooking(stack);
+    const cards = [renter.card, await addCard(stack, renter)];
+
+    const responses = await Promise.all(
+      cards.map(({ id }) => renter.api.delete(`/payment-methods/${id}`)),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect((await renter.api.get('/payment-methods')).body.items).toMatchObject([
+      { isDefault: true },
+    ]);
   });
 
   test('another member’s card is not found', async () => {
