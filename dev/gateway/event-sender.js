@@ -26,8 +26,8 @@ export class EventSender {
     if (!this.isPaused) await this.deliverEvent(event);
   }
 
-  serializeEvent({ id, type, objectId }) {
-    const body = JSON.stringify({ id, type, objectId });
+  serializeEvent({ isDelivered, ...event }) {
+    const body = JSON.stringify(event);
     return { body, signature: signEvent(body, this.#secret) };
   }
 

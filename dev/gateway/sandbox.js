@@ -98,7 +98,7 @@ export class Sandbox {
         ? { card: this.createCard(setup.customerId, behavior, expiry) }
         : { payoutAccount: this.createAccount(setup.customerId, behavior) };
     this.#store.saveRecord('setups', { ...setup, ...result, status: 'completed' });
-    return this.#publishEvent('setup.completed', setupId);
+    return this.#publishEvent({ type: 'setup.completed', objectId: setupId });
   }
 
   /** Runs a "charge", "refund" or "transfer" once per `idempotencyKey`, and returns its record. */
@@ -134,12 +134,17 @@ export class Sandbox {
       amountCents: charge.amountCents,
       status: 'succeeded',
     });
-    await this.#publishEvent('charge.charged_back', chargeId);
+    await this.#publishEvent({
+      type: 'charge.charged_back',
+      objectId: chargeId,
+      idempotencyKey: charge.idempotencyKey,
+      amountCents: charge.amountCents,
+    });
     return chargeback;
   }
 
-  async #publishEvent(type, objectId) {
-    const event = { id: randomUUID(), type, objectId };
+  async #publishEvent(fields) {
+    const event = { id: randomUUID(), ...fields };
     await this.events.publishEvent(event);
     return event;
   }

@@ -23,11 +23,12 @@ export class GatewayEventsController {
   @HttpCode(204)
   @ApiOperation({ summary: 'Receive a signed event from the payment gateway' })
   @Bind(ValidBody(GatewayEventDto))
-  async receiveEvent({ type, objectId }) {
+  async receiveEvent({ type, objectId, idempotencyKey, amountCents }) {
     if (type === 'setup.completed') {
       await enqueueJob(this.prisma, SYNC_SETUP_JOB, { setupRef: objectId });
     } else {
-      await enqueueJob(this.prisma, CHARGEBACK_JOB, { chargeRef: objectId });
+      const payload = { chargeRef: objectId, idempotencyKey, amountCents };
+      await enqueueJob(this.prisma, CHARGEBACK_JOB, payload);
     }
   }
 }

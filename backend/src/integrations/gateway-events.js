@@ -4,7 +4,8 @@ export const EVENT_SIGNATURE_HEADER = 'gateway-signature';
 
 /**
  * The job that a chargeback event becomes, so that billing handles it without a module dependency.
- * Its payload is `{ chargeRef }`. It may run twice, and before the result of the charge is known.
+ * Its payload is `{ chargeRef, idempotencyKey, amountCents }`, all of the charge. It may run twice,
+ * and before the result of the charge is known.
  */
 export const CHARGEBACK_JOB = 'billing:record-chargeback';
 
