@@ -53,9 +53,9 @@ export function addLandscape(scene) {
   return season;
 }
 
-function drawCloud({ random, light }, x) {
+function drawCloud({ random, light, camera }, x) {
   return `<path d="M-110 0a26 26 0 0 1 34-25a42 42 0 0 1 76-20a34 34 0 0 1 56 16a30 30 0 0 1 46 29Z" fill="${light.cloud}"
-    fill-opacity="${random.float(0.45, 0.9)}" transform="translate(${x + random.float(0, 240)} ${horizon * random.float(0.16, 0.58)}) scale(${random.float(0.5, 1.3)})"/>`;
+    fill-opacity="${random.float(0.45, 0.9)}" transform="translate(${x + random.float(0, 240)} ${camera.horizon * random.float(0.16, 0.58)}) scale(${random.float(0.5, 1.3)})"/>`;
 }
 
 // Three tiers of leaves in a unit circle, each smaller, lighter and nearer to the sun.
