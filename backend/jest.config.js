@@ -9,7 +9,7 @@ export default {
   transform: { '\\.js$': ['@swc/jest', { jsc, swcrc: false }] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`,
-    '/generated/',
+    '/backend/generated/',
     '/backend/dist/',
   ],
   moduleNameMapper: { '^@stowhood/backend/(.*)$': '<rootDir>/src/$1.js' },

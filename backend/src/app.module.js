@@ -9,6 +9,7 @@ import { HealthModule } from './health/health.module.js';
 import { HostedPagesModule } from './hosted-pages/hosted-pages.module.js';
 import { LoggingModule } from './http/logging.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
+import { IdentityModule } from './identity/identity.module.js';
 import { IntegrationsModule } from './integrations/integrations.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { KeyringModule } from './keyring/keyring.module.js';
@@ -34,6 +35,7 @@ import { VerificationModule } from './verification/verification.module.js';
     HealthModule,
     HostedPagesModule,
     IdempotencyModule,
+    IdentityModule,
     JobsModule,
     KeyringModule,
     ListingsModule,

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { MailClient } from '../integrations/mail-client.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { JobHandler } from '../jobs/job.decorators.js';
+import { renderMail } from '../mail/render-mail.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { SETTINGS } from '../settings/settings.js';
 import { CONTACT_CHANNELS } from './contact-channels.js';
@@ -33,7 +34,7 @@ export class ContactAlertsService {
   @JobHandler(ALERT_PREVIOUS_ADDRESS_JOB)
   async alertPreviousAddress({ to }) {
     const { title, body } = this.#describeChange('email');
-    await this.mail.sendMail({ to, subject: title, text: body });
+    await this.mail.sendMail({ to, ...renderMail({ subject: title, paragraphs: [body] }) });
   }
 
   #describeChange(channel) {

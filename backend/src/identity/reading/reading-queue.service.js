@@ -1,0 +1,60 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DOCUMENT_TYPES } from '@stowhood/domain/identity';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { PrismaService } from '../../database/prisma.service.js';
+import { Clock } from '../../integrations/clock.js';
+import { enqueueJob } from '../../jobs/enqueue-job.js';
+import { Sweep } from '../../jobs/job.decorators.js';
+import { lockCheck } from '../lock-check.js';
+import { READING_TIMEOUT_MS } from './read-document.js';
+
+export const READ_DOCUMENT_JOB = 'identity:read-document';
+export const PENDING_READING = { status: 'in_progress', readingStatus: 'pending' };
+
+const MAX_READING_ATTEMPTS = 3;
+const RETRY_DELAY_MS = 2 * READING_TIMEOUT_MS;
+
+@Injectable()
+@Dependencies(PrismaService, Clock)
+export class ReadingQueueService {
+  constructor(prisma, clock) {
+    this.prisma = prisma;
+    this.clock = clock;
+  }
+
+  async enqueueReading(transaction, image, readingAttemptCount = 1) {
+    const readingRetryAt = addMilliseconds(this.clock.now(), RETRY_DELAY_MS);
+    await transaction.identityCheck.update({
+      where: { id: image.checkId },
+      data: { readingStatus: 'pending', readingAttemptCount, readingRetryAt },
+    });
+    await enqueueJob(transaction, READ_DOCUMENT_JOB, { imageId: image.id });
+  }
+
+  /** The job of a killed worker stays locked for hours, far longer than a check's link lasts. */
+  @Sweep('identity:retry-lost-readings')
+  async retryLostReadings() {
+    const checks = await this.prisma.identityCheck.findMany({
+      where: { ...PENDING_READING, readingRetryAt: { lte: this.clock.now() } },
+      select: { id: true, userId: true },
+    });
+    for (const check of checks) {
+      await this.prisma.$transaction(async (transaction) =>
+        this.#retryReading(transaction, await lockCheck(transaction, check)),
+      );
+    }
+  }
+
+  async #retryReading(transaction, check) {
+    if (check.readingStatus !== 'pending') return;
+
+    if (check.readingAttemptCount >= MAX_READING_ATTEMPTS) {
+      const data = { readingStatus: 'unreadable' };
+      await transaction.identityCheck.update({ where: { id: check.id }, data });
+      return;
+    }
+    const { readableKind } = DOCUMENT_TYPES[check.documentType];
+    const image = check.images.find(({ kind }) => kind === readableKind);
+    await this.enqueueReading(transaction, image, check.readingAttemptCount + 1);
+  }
+}
