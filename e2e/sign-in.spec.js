@@ -3,7 +3,7 @@ import { createPlainImage } from '@stowhood/dev/fixtures/photos.js';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import { expect, test } from './support/test.js';
 
-const NEW_PROFILE = { displayName: null, city: null, termsAcceptedAt: null, termsVersion: null };
+const NEW_PROFILE = { displayName: '', city: '', termsAcceptedAt: null, termsVersion: null };
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });

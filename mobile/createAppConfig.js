@@ -57,6 +57,7 @@ exports.createAppConfig = (assetDirectory) => ({
         locationWhenInUsePermission: 'Stowhood uses your location to show storage spaces near you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],

@@ -3,8 +3,8 @@ import { CODE_LENGTH, CODE_RESEND_SECONDS } from '@stowhood/domain/account';
 import { HttpError } from './HttpError';
 
 const NEW_PROFILE = {
-  displayName: null,
-  city: null,
+  displayName: '',
+  city: '',
   termsAcceptedAt: null,
   hasAcceptedCurrentTerms: false,
 };

@@ -60,7 +60,7 @@ describe('Profile setup', () => {
   let user;
 
   beforeEach(async () => {
-    user = api.createUser({ displayName: null, city: null, termsAcceptedAt: null });
+    user = api.createUser({ displayName: '', city: '', termsAcceptedAt: null });
     await renderApp({ api, user });
     await enterText('Name', 'Maya Chen');
     await enterText('City', 'Chic');
