@@ -46,10 +46,10 @@ export function formatAccessHours(accessHours) {
 }
 
 /** "08:00" is "8 AM", "17:30" is "5:30 PM" and "24:00" is "Midnight". */
-export function formatTimeOfDay(time) {
+export function formatTimeOfDay(time, { showsZeroMinutes = false } = {}) {
   if (time === '00:00' || time === '24:00') return 'Midnight';
   const [hour, minute] = time.split(':');
-  const minuteText = minute === '00' ? '' : `:${minute}`;
+  const minuteText = minute === '00' && !showsZeroMinutes ? '' : `:${minute}`;
   return `${Number(hour) % 12 || 12}${minuteText} ${Number(hour) < 12 ? 'AM' : 'PM'}`;
 }
 
@@ -57,7 +57,7 @@ export function abbreviateWeekday(day) {
   return WEEKDAY_NAMES[day].slice(0, 3);
 }
 
-function formatTimeRange({ opensAt, closesAt }) {
+export function formatTimeRange({ opensAt, closesAt }) {
   if (opensAt === '00:00' && closesAt === '24:00') return 'All day';
   return `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`;
 }

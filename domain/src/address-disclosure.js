@@ -15,10 +15,16 @@ export const ADDRESS_DISCLOSURE_WARNING =
 /** True when `text` holds the house number of `address` followed by its street name. */
 export function disclosesAddress(text, address) {
   const textPairs = listNumberWordPairs(text);
-  return address
-    .split(',')
-    .flatMap(listNumberWordPairs)
-    .some((pair) => textPairs.includes(pair));
+  return listStreetKeys(address).some((streetKey) => textPairs.includes(streetKey));
+}
+
+/** False for text that names only an area, such as "Chicago, IL 60647". */
+export function hasHouseNumber(address) {
+  return listStreetKeys(address).length > 0;
+}
+
+function listStreetKeys(address) {
+  return address.split(',').flatMap(listNumberWordPairs);
 }
 
 // "2140 North Damen Avenue" and "2140 N. Damen" both yield ["2140 damen"].

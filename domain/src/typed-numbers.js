@@ -43,6 +43,12 @@ export function parseFeet(typedText) {
   return { error: 'Enter feet like 10.5, or feet and inches like 10\'6".' };
 }
 
+export function parseCount(typedText) {
+  const text = normalizeNumberText(typedText);
+  if (text === '') return { value: null };
+  return /^\d+$/.test(text) ? { value: Number(text) } : { error: 'Enter a whole number.' };
+}
+
 /** Checks a parser's result against a number `rule`. Returns a message, or undefined when valid. */
 export function validateParsedNumber({ value, error }, rule, { isOptional = false } = {}) {
   if (error) return error;

@@ -32,13 +32,18 @@ function useListingMutation(buildRequest) {
   });
 }
 
-/** Variables: `{ listingId?, fields }`. Without `listingId` it creates a draft. */
-export function useSaveListing() {
-  return useListingMutation(({ listingId, fields }) =>
-    listingId
-      ? { method: 'PATCH', url: `/listings/${listingId}`, data: fields }
-      : { method: 'POST', url: '/listings', data: fields },
-  );
+/** Creates an empty draft. Every attempt has the same body, so a retry never creates a second. */
+export function useCreateListing() {
+  return useListingMutation(() => ({ method: 'POST', url: '/listings', data: {} }));
+}
+
+/** Variables: `{ listingId, fields }`. */
+export function useUpdateListing() {
+  return useListingMutation(({ listingId, fields }) => ({
+    method: 'PATCH',
+    url: `/listings/${listingId}`,
+    data: fields,
+  }));
 }
 
 /** `action` is 'publish', 'pause' or 'duplicate'. Variables: the listing's id. */

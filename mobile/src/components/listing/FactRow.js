@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** One fact about a listing: an `icon`, its `label` and an optional `detail`. */
+export function FactRow({ icon, label, detail, tone = 'accent' }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.row}>
+      <Icon name={icon} tone={tone} size={22} />
+      <View style={styles.copy}>
+        <Text>{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="quiet">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.md },
+  copy: { flex: 1 },
+}));

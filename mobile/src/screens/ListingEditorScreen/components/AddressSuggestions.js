@@ -1,0 +1,53 @@
+import { useCurrentUser } from '../../../api/me';
+import { usePlacesQuery, usePlaceSuggestions } from '../../../api/places';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
+
+const MAX_SUGGESTIONS = 4;
+const UNITED_STATES = { lat: 39.83, lng: -98.58, precision: 'country' };
+
+function describeLookup({ places, isSearching, error }) {
+  if (places.length > 0) return undefined;
+  if (isSearching) return 'Looking for that address…';
+  return error
+    ? 'We can’t look up addresses right now.'
+    : 'No match yet. Try adding the city or ZIP.';
+}
+
+export function AddressSuggestions({ address, previousPin, onSelectPlace, onKeepPin }) {
+  const lookup = usePlaceSuggestions(address);
+  const profileCity = usePlacesQuery(useCurrentUser().city).data?.items[0];
+
+  if (address.trim() === '') {
+    return (
+      <Notice
+        icon="lock-closed"
+        title="Your address stays private"
+        message="Everyone else sees only a circle on the map, about half a mile across."
+      />
+    );
+  }
+  return (
+    <ListGroup>
+      {previousPin && <ListRow icon="checkmark" title="Keep the same pin" onPress={onKeepPin} />}
+      {lookup.places.slice(0, MAX_SUGGESTIONS).map((place) => (
+        <ListRow
+          key={place.label}
+          icon={place.precision === 'address' ? 'home-outline' : 'map-outline'}
+          title={place.label}
+          subtitle={place.precision === 'address' ? undefined : 'Start here, then place the pin'}
+          onPress={() => onSelectPlace(place)}
+        />
+      ))}
+      <ListRow
+        icon="pin-outline"
+        title="Find it on the map"
+        subtitle={describeLookup(lookup)}
+        onPress={() =>
+          onSelectPlace(profileCity ? { ...profileCity, precision: 'town' } : UNITED_STATES)
+        }
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,82 @@
+import { MAX_LISTING_PHOTOS } from '@stowhood/domain/listing-rules';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { deleteLocalDraft, getLocalDraft, saveLocalDraft } from '../../session/listingDraftStore';
+import { findFirstIncompleteStep, REVIEW_STEP } from './editorSteps';
+import {
+  buildEditorInput,
+  hasUnsavedInput,
+  listInputProblems,
+  parseEditorInput,
+} from './listingForm';
+import { useSavedListing } from './useSavedListing';
+
+/**
+ * The state that the editor's steps share. Input is kept on the phone until the server has it. A
+ * draft is also sent after each step; a published listing changes only on an explicit save.
+ */
+export function useListingEditor(listingId) {
+  const { listing, draftKey, save, publish } = useSavedListing(listingId);
+  const [initialInput] = useState(() => getLocalDraft(draftKey) ?? buildEditorInput(listing));
+  const form = useForm({ mode: 'onTouched', defaultValues: initialInput.values });
+  const values = useWatch({ control: form.control });
+  const uploads = usePhotoUploads({
+    purpose: 'listing',
+    maxCount: MAX_LISTING_PHOTOS,
+    initialItems: initialInput.photoItems,
+  });
+  const photoItems = uploads.items;
+
+  const { fields, errors } = parseEditorInput({ values, photoItems });
+  const uploadProblems = uploads.missing ? [{ field: 'photoItems', message: uploads.missing }] : [];
+  const problems = [...listInputProblems({ fields, errors }), ...uploadProblems];
+  const isPublished = listing !== undefined && listing.status !== 'draft';
+  const hasUnsavedChanges = hasUnsavedInput({ values, photoItems }, listing);
+
+  const [stepName, setStepName] = useState(
+    initialInput.stepName ?? findFirstIncompleteStep(problems),
+  );
+  const [hasReachedReview, setHasReachedReview] = useState(isPublished || stepName === REVIEW_STEP);
+
+  useEffect(() => {
+    if (hasUnsavedChanges) saveLocalDraft(draftKey, { values, photoItems, stepName });
+    else deleteLocalDraft(draftKey);
+  }, [draftKey, hasUnsavedChanges, values, photoItems, stepName]);
+
+  /** A failure needs no message: the input stays on the phone, and the next save sends all of it. */
+  function autosaveDraft(changedFields) {
+    const hasChanges = hasUnsavedChanges || changedFields !== undefined;
+    if (!isPublished && hasChanges) save.mutate({ ...fields, ...changedFields });
+  }
+
+  function openStep(nextStepName) {
+    autosaveDraft();
+    setStepName(nextStepName);
+    if (nextStepName === REVIEW_STEP) setHasReachedReview(true);
+  }
+
+  function setValues(changes) {
+    for (const [field, value] of Object.entries(changes)) {
+      form.setValue(field, value, { shouldValidate: form.getFieldState(field).isTouched });
+    }
+  }
+
+  return {
+    control: form.control,
+    values,
+    setValues,
+    uploads,
+    fields,
+    problems,
+    listing,
+    isPublished,
+    hasUnsavedChanges,
+    stepName,
+    hasReachedReview,
+    openStep,
+    autosaveDraft,
+    save,
+    publish,
+  };
+}
