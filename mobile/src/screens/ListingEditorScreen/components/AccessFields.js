@@ -4,12 +4,12 @@ import {
   ACCESS_TYPES,
 } from '@stowhood/domain/listing-options';
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
+import { ChipGroup } from '../../../components/form/ChipGroup';
 import { ChoiceTiles } from '../../../components/form/ChoiceTiles';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { ACCESS_METHOD_ICONS, ACCESS_TYPE_ICONS } from '../../../components/listing/optionIcons';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { ChipGroup } from './ChipGroup';
 import { PublicTextField } from './PublicTextField';
 import { DEFAULT_ACCESS_HOURS, WeeklyHours } from './WeeklyHours';
 
@@ -50,7 +50,7 @@ export function AccessFields({ editor }) {
         isOptional
         labels={ACCESS_METHOD_LABELS}
         icons={ACCESS_METHOD_ICONS}
-        selectedValues={[values.accessMethod]}
+        values={[values.accessMethod]}
         onChange={selectAccessMethod}
       />
       <PublicTextField

@@ -4,11 +4,11 @@ import {
   ITEM_CATEGORY_LABELS,
   VEHICLE_CONDITION_LABELS,
 } from '@stowhood/domain/listing-options';
+import { ChipGroup } from '../../../components/form/ChipGroup';
 import { ChoiceTiles } from '../../../components/form/ChoiceTiles';
 import { ITEM_CATEGORY_ICONS } from '../../../components/listing/optionIcons';
 import { Notice } from '../../../components/ui/Notice';
 import { hasSuggestedItems } from '../listingForm';
-import { ChipGroup } from './ChipGroup';
 import { PublicTextField } from './PublicTextField';
 
 const ITEM_OPTIONS = ITEM_CATEGORIES.map((value) => ({
@@ -42,7 +42,7 @@ export function RuleFields({ editor }) {
           isOptional
           hint="Renters must accept the conditions you pick."
           labels={VEHICLE_CONDITION_LABELS}
-          selectedValues={values.vehicleConditions}
+          values={values.vehicleConditions}
           onChange={(vehicleConditions) => setValues({ vehicleConditions })}
         />
       )}

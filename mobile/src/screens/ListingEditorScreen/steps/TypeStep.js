@@ -1,5 +1,6 @@
 import { getSuggestedItems } from '@stowhood/domain/item-suggestions';
 import { SPACE_FEATURE_LABELS } from '@stowhood/domain/listing-options';
+import { ChipGroup } from '../../../components/form/ChipGroup';
 import { ChoiceTiles } from '../../../components/form/ChoiceTiles';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import {
@@ -8,7 +9,6 @@ import {
 } from '../../../components/listing/optionIcons';
 import { SPACE_TYPE_OPTIONS } from '../../../components/listing/SpaceTypeIcon';
 import { Chip } from '../../../components/ui/Chip';
-import { ChipGroup } from '../components/ChipGroup';
 import { hasSuggestedItems } from '../listingForm';
 
 export function TypeStep({ editor }) {
@@ -33,7 +33,7 @@ export function TypeStep({ editor }) {
         isOptional
         labels={SPACE_FEATURE_LABELS}
         icons={SPACE_FEATURE_ICONS}
-        selectedValues={values.features}
+        values={values.features}
         onChange={(features) => setValues({ features })}
       >
         <Chip
