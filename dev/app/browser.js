@@ -5,13 +5,20 @@ import { App } from '@stowhood/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { DatePicker } from './browser/DatePicker.js';
 import { MapView } from './browser/MapView.js';
+import { openFileStore } from './browser/openFileStore.js';
 import { shareFile } from './browser/shareFile.js';
 import { tokenStore } from './browser/tokenStore.js';
 import { uploadFile } from './browser/uploadFile.js';
+import { InProcessPushService } from './InProcessPushService.js';
+
+// Global, so that `pushService.deliverMessage(...)` can be called from the browser's console.
+globalThis.pushService = new InProcessPushService();
 
 const browserPlatform = {
   DatePicker,
   MapView,
+  openFileStore,
+  pushService: globalThis.pushService,
   shareFile,
   tokenStore,
   uploadFile,

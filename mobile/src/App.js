@@ -1,4 +1,5 @@
 import { AppProviders } from './AppProviders';
+import { Banner } from './components/notifications/Banner';
 import { RootNavigator } from './navigation/RootNavigator';
 
 /** The whole app. An entry point passes the `platform` adapters; see `usePlatform`. */
@@ -6,6 +7,7 @@ export function App({ platform }) {
   return (
     <AppProviders platform={platform}>
       <RootNavigator />
+      <Banner />
     </AppProviders>
   );
 }

@@ -1,5 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { formatMessagePreview } from '@stowhood/domain/messages';
+import { computeBookingState } from '../booking-lifecycle/booking-state.js';
+import { Clock } from '../integrations/clock.js';
 import { PhotoMapper } from '../photos/photo.mapper.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { getCounterpart } from './conversation-access.js';
@@ -9,7 +11,7 @@ export const CONVERSATION_INCLUDE = {
   host: true,
   participants: true,
   lastMessage: true,
-  booking: { select: { id: true, status: true } },
+  booking: true,
   listing: {
     select: {
       id: true,
@@ -22,9 +24,10 @@ export const CONVERSATION_INCLUDE = {
 };
 
 @Injectable()
-@Dependencies(UserMapper, PhotoMapper)
+@Dependencies(Clock, UserMapper, PhotoMapper)
 export class ConversationMapper {
-  constructor(userMapper, photoMapper) {
+  constructor(clock, userMapper, photoMapper) {
+    this.clock = clock;
     this.userMapper = userMapper;
     this.photoMapper = photoMapper;
   }
@@ -40,7 +43,7 @@ export class ConversationMapper {
       role: conversation.hostId === viewerId ? 'host' : 'renter',
       counterpart: this.userMapper.toSummary(getCounterpart(conversation, viewerId)),
       listing: this.#toListing(conversation.listing),
-      booking: booking && { id: booking.id, status: booking.status },
+      booking: booking && { id: booking.id, ...computeBookingState(booking, this.clock.now()) },
       lastMessage: lastMessage && {
         senderId: lastMessage.senderId,
         isBookingEvent: lastMessage.bookingStatus !== null,

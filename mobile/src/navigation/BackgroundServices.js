@@ -1,4 +1,7 @@
 import { useEffect, useState } from 'react';
+import { LiveUpdates } from '../live/LiveUpdates';
+import { NoticeListener } from '../live/NoticeListener';
+import { OutboxSender } from '../outbox/OutboxSender';
 import { PendingLinkOpener } from './PendingLinkOpener';
 import { TermsPrompt } from './TermsPrompt';
 
@@ -11,6 +14,9 @@ export function BackgroundServices() {
 
   return (
     <>
+      <LiveUpdates />
+      <NoticeListener />
+      <OutboxSender />
       <PendingLinkOpener />
       <TermsPrompt />
     </>

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useUnreadMessageCount } from '../api/conversations';
 import { BackgroundServices } from './BackgroundServices';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TAB_ROUTES } from './routes/tabs';
-import { useInboxBadgeCount } from './useInboxBadgeCount';
 
 const Tab = createBottomTabNavigator();
 
 export function TabNavigator() {
-  const badgeCounts = { Inbox: useInboxBadgeCount() };
+  const badgeCounts = { Inbox: useUnreadMessageCount() };
   return (
     <>
       <Tab.Navigator

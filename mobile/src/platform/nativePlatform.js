@@ -1,5 +1,6 @@
 import { DatePicker } from './DatePicker';
 import { MapView } from './MapView';
+import { openFileStore } from './openFileStore';
 import { shareFile } from './shareFile';
 import { tokenStore } from './tokenStore';
 import { uploadFile } from './uploadFile';
@@ -7,6 +8,7 @@ import { uploadFile } from './uploadFile';
 export const nativePlatform = {
   DatePicker,
   MapView,
+  openFileStore,
   shareFile,
   tokenStore,
   uploadFile,

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatPrice } from '@stowhood/domain/money';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useBooking } from '../../../api/bookings';
+import { BookingStatusBadge } from '../../../components/bookings/BookingStatusBadge';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Photo } from '../../../components/ui/Photo';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useBookingActions } from '../../../hooks/useBookingActions';
+import { createStyleHook } from '../../../theme/createStyleHook';
+import { BookingTerms, BookingTiming } from './BookingFacts';
+
+// Withdrawing, ending and cancelling stay on Rental detail, one tap away.
+const CARD_EVENTS = ['approve', 'decline', 'pay'];
+
+function CardSummary({ listing, hint, onPress, children }) {
+  const styles = useStyles();
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container accessibilityHint={hint} onPress={onPress} style={styles.summary}>
+      <Photo photo={listing.coverPhoto} isThumbnail style={styles.photo} />
+      <View style={styles.details}>
+        <Text variant="smallLabel" numberOfLines={1}>
+          {listing.title}
+        </Text>
+        <View style={styles.status}>{children}</View>
+      </View>
+      {onPress && <Icon name="chevron-forward" tone="quiet" size={18} />}
+    </Container>
+  );
+}
+
+function ListingSummary({ listing }) {
+  const navigation = useNavigation();
+  const isDeleted = listing.status === 'deleted';
+  const openListing = () => navigation.navigate('ListingDetail', { listingId: listing.id });
+  return (
+    <CardSummary
+      listing={listing}
+      hint="Opens the listing"
+      onPress={isDeleted ? undefined : openListing}
+    >
+      <Text variant="small" tone="quiet">
+        {isDeleted
+          ? 'No longer listed'
+          : `${formatPrice(listing.monthlyPriceCents)}/mo · No request yet`}
+      </Text>
+    </CardSummary>
+  );
+}
+
+function BookingSummary({ conversation }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const bookingId = conversation.booking.id;
+  const { data: booking, dataUpdatedAt } = useBooking(bookingId);
+  const { actions, actionSheet } = useBookingActions(booking);
+  const cardActions = actions.filter(({ event }) => CARD_EVENTS.includes(event));
+  // On a small phone the full card and the keyboard would leave no room for the thread.
+  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  return (
+    <>
+      <CardSummary
+        listing={conversation.listing}
+        hint="Opens the booking"
+        onPress={() => navigation.navigate('RentalDetail', { bookingId })}
+      >
+        <BookingStatusBadge booking={booking ?? conversation.booking} />
+        {booking && <BookingTiming booking={booking} fetchedAt={dataUpdatedAt} />}
+      </CardSummary>
+      {!isCompact && booking?.status === 'requested' && <BookingTerms booking={booking} />}
+      {!isCompact && cardActions.length > 0 && (
+        <View style={styles.actions}>
+          {cardActions.map(({ event, buttonProps }) => (
+            <Button key={event} size="small" style={styles.action} {...buttonProps} />
+          ))}
+        </View>
+      )}
+      {actionSheet}
+    </>
+  );
+}
+
+/** What the conversation is about: its latest booking, or the listing until there is one. */
+export function ContextCard({ conversation }) {
+  const styles = useStyles();
+  return (
+    <Card
+      role="region"
+      aria-label={conversation.booking ? 'Booking' : 'Listing'}
+      style={styles.card}
+    >
+      {conversation.booking ? (
+        <BookingSummary conversation={conversation} />
+      ) : (
+        <ListingSummary listing={conversation.listing} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ radii, spacing }) => ({
+  card: { gap: spacing.sm, marginHorizontal: spacing.md, padding: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: 48, height: 48, borderRadius: radii.md },
+  details: { flex: 1, gap: spacing.xs },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  actions: { flexDirection: 'row-reverse', gap: spacing.sm },
+  action: { flex: 1 },
+}));

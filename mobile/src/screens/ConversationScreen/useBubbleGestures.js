@@ -1,0 +1,36 @@
+import * as Haptics from 'expo-haptics';
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const LONG_PRESS_MS = 320;
+const PRESSED_SCALE = 0.96;
+
+/** `onOpenActions(anchor)` receives the bubble's rectangle in the window. `onTap` is optional. */
+export function useBubbleGestures({ onTap, onOpenActions }) {
+  const bubbleRef = useRef(null);
+  const scale = useSharedValue(1);
+  const pressStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function openActions() {
+    bubbleRef.current.measureInWindow((x, y, width, height) => {
+      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+      Keyboard.dismiss();
+      onOpenActions({ x, y, width, height });
+    });
+  }
+
+  const longPress = Gesture.LongPress()
+    .runOnJS(true)
+    .minDuration(LONG_PRESS_MS)
+    .onBegin(() => scale.set(withTiming(PRESSED_SCALE, { duration: LONG_PRESS_MS })))
+    .onStart(() => openActions())
+    .onFinalize(() => scale.set(withTiming(1)));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(Boolean(onTap))
+    .onStart(() => onTap());
+
+  return { bubbleRef, gesture: Gesture.Race(longPress, tap), pressStyle, openActions };
+}

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useIsOffline } from '../../api/connectivity';
+import { useMarkRead } from '../../api/messages';
+import { useCurrentUserId } from '../../session/sessionStore';
+
+/**
+ * Marks incoming messages as read while the thread is on screen. Returns the id of the first
+ * message that was unread when it opened, or null.
+ */
+export function useReadMarks(conversationId, { data, isFetchedAfterMount }) {
+  const userId = useCurrentUserId();
+  const isScreenFocused = useIsFocused();
+  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isOffline = useIsOffline();
+  const { mutate: markRead } = useMarkRead(conversationId);
+  const [firstUnreadId, setFirstUnreadId] = useState();
+
+  const unreadMessages =
+    data?.items.filter(({ senderId, readAt }) => senderId !== userId && !readAt) ?? [];
+  if (firstUnreadId === undefined && isFetchedAfterMount) {
+    setFirstUnreadId(unreadMessages.at(-1)?.id ?? null);
+  }
+
+  const newestSequence = unreadMessages[0]?.sequence;
+  const canMarkRead = isFetchedAfterMount && isScreenFocused && isAppFocused && !isOffline;
+  useEffect(() => {
+    if (canMarkRead && newestSequence) markRead(newestSequence);
+  }, [canMarkRead, newestSequence, markRead]);
+
+  return firstUnreadId ?? null;
+}

@@ -1,0 +1,44 @@
+import { formatListTime } from '@stowhood/domain/relative-times';
+import { View } from 'react-native';
+import { TopicIcon } from '../../../components/notifications/TopicIcon';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+import { createStyleHook } from '../../../theme/createStyleHook';
+
+export function NotificationRow({ notification, onPress }) {
+  const styles = useStyles();
+  const { topic, title, body, createdAt, readAt } = notification;
+  const time = formatListTime(createdAt);
+  return (
+    <Card
+      aria-label={`${readAt ? '' : 'Unread. '}${title}. ${body} ${time}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <TopicIcon topic={topic} />
+      <View style={styles.copy}>
+        <Text variant={readAt ? 'label' : 'heading'}>{title}</Text>
+        <Text variant="small" tone={readAt ? 'quiet' : 'default'}>
+          {body}
+        </Text>
+        <Text variant="caption" tone={readAt ? 'quiet' : 'accent'} style={styles.time}>
+          {time}
+        </Text>
+      </View>
+      {!readAt && <View style={styles.unreadDot} />}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
+  row: { flexDirection: 'row' },
+  copy: { flex: 1, gap: 2 },
+  time: { marginTop: spacing.xs },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+}));
