@@ -102,9 +102,3 @@ model Payout {
   @@index([bookingId])
   @@index([nextCallAt, id], where: raw("(\"nextCallAt\" IS NOT NULL)"))
 }
-
-/// A chargeback event whose payment has not been found yet.
-model UnmatchedChargeback {
-  chargeRef String   @id
-  createdAt DateTime @db.Timestamptz(3)
-}

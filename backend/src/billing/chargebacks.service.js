@@ -1,15 +1,17 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { isUUID } from 'class-validator';
 import { BookingEventsService } from '../booking-lifecycle/booking-events.service.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { CHARGEBACK_JOB } from '../integrations/gateway-events.js';
-import { JobHandler, Sweep } from '../jobs/job.decorators.js';
+import { JobHandler } from '../jobs/job.decorators.js';
 import { LedgerService } from '../ledger/ledger.service.js';
 
-/** Books each chargeback once as the platform's loss. The booking and its payout are untouched. */
 @Injectable()
 @Dependencies(PrismaService, Clock, LedgerService, BookingEventsService)
 export class ChargebacksService {
+  #logger = new Logger(ChargebacksService.name);
+
   constructor(prisma, clock, ledger, bookingEvents) {
     this.prisma = prisma;
     this.clock = clock;
@@ -17,35 +19,32 @@ export class ChargebacksService {
     this.bookingEvents = bookingEvents;
   }
 
+  /**
+   * Books the platform's loss once, and leaves the booking and payout alone. The payment is found
+   * by its idempotency key, because the event can arrive before the charge's own reply.
+   */
   @JobHandler(CHARGEBACK_JOB)
-  async recordChargeback({ chargeRef }) {
-    await this.prisma.unmatchedChargeback.createMany({
-      data: { chargeRef, createdAt: this.clock.now() },
-      skipDuplicates: true,
-    });
-    await this.matchChargebacks();
-  }
-
-  /** A chargeback that arrived before the result of its charge is matched on a later run. */
-  @Sweep('billing:match-chargebacks')
-  async matchChargebacks() {
-    const matches = await this.prisma.$queryRaw`
-      SELECT "chargeRef" FROM "UnmatchedChargeback" JOIN "Payment" ON "providerRef" = "chargeRef"`;
-    for (const { chargeRef } of matches) {
-      await this.prisma.$transaction((transaction) => this.#bookLoss(transaction, chargeRef));
+  async recordChargeback({ chargeRef, idempotencyKey, amountCents }) {
+    const payment =
+      isUUID(idempotencyKey) &&
+      (await this.prisma.payment.findUnique({
+        where: { id: idempotencyKey },
+        include: { booking: true },
+      }));
+    if (!payment) {
+      this.#logger.warn(`Ignoring a chargeback of charge ${chargeRef}, which matches no payment`);
+      return;
     }
-  }
 
-  async #bookLoss(transaction, chargeRef) {
-    await transaction.unmatchedChargeback.deleteMany({ where: { chargeRef } });
-    const [payment] = await transaction.payment.updateManyAndReturn({
-      where: { providerRef: chargeRef, chargedBackAt: null },
-      data: { chargedBackAt: this.clock.now() },
-      include: { booking: true },
+    await this.prisma.$transaction(async (transaction) => {
+      const { count } = await transaction.payment.updateMany({
+        where: { id: payment.id, chargedBackAt: null },
+        data: { chargedBackAt: this.clock.now() },
+      });
+      if (count === 0) return;
+
+      await this.ledger.appendMovement(transaction, 'chargeback', { id: payment.id, amountCents });
+      await this.bookingEvents.publishChange(transaction, payment.booking);
     });
-    if (!payment) return;
-
-    await this.ledger.appendMovement(transaction, 'chargeback', payment);
-    await this.bookingEvents.publishChange(transaction, payment.booking);
   }
 }

@@ -11,7 +11,7 @@ import { createDraftListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { BOOKING_RULES } from '@stowhood/domain/booking-rules';
-import { createHostWithListing, setUpBookingStack } from './support.js';
+import { createHostWithListing, setUpBookingStack, uploadPhotoIds } from './support.js';
 
 const stack = setUpBookingStack();
 let host, listing, renter, plans;
@@ -27,12 +27,6 @@ beforeEach(async () => {
 
 async function postRequest(overrides, member = renter) {
   return member.api.post('/bookings', await buildBookingRequest(member, listing, overrides));
-}
-
-function uploadItemPhotos(photoCount) {
-  return Promise.all(
-    Array.from({ length: photoCount }, async () => (await uploadPhoto(renter, 'item')).id),
-  );
 }
 
 test('three protection plans are on sale', () => {
@@ -70,7 +64,7 @@ test('a request opens the conversation with its event', async () => {
 });
 
 test('the host sees the item, its photos and the space that it must fit', async () => {
-  const itemPhotoIds = await uploadItemPhotos(2);
+  const itemPhotoIds = await uploadPhotoIds(renter, 'item', 2);
   const { body } = await postRequest({ itemCategory: 'vehicle', itemLengthFt: 24, itemPhotoIds });
 
   expect(await fetchBooking(host, body)).toMatchObject({
@@ -213,7 +207,7 @@ describe('limits', () => {
   );
 
   test('six item photos are accepted and a seventh is refused', async () => {
-    const itemPhotoIds = await uploadItemPhotos(7);
+    const itemPhotoIds = await uploadPhotoIds(renter, 'item', 7);
 
     expect((await postRequest({ itemPhotoIds })).status).toBe(422);
     expect((await postRequest({ itemPhotoIds: itemPhotoIds.slice(1) })).status).toBe(201);

@@ -1,5 +1,6 @@
 import { NO_DEADLINES } from '@stowhood/backend/booking-lifecycle/booking-deadlines';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
+import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { addCalendarDays, getStartOfDay } from '@stowhood/domain/calendar-dates';
 import { setUpTestStack } from '../support/test-stack.js';
 
@@ -9,14 +10,24 @@ export const DECLINE_REASON = 'The card was declined by the bank.';
  * Every test starts at 09:00 on 2027-01-11 in Chicago, with a healthy gateway and with no earlier
  * test's booking left to renew.
  */
-export function setUpBookingStack(environment) {
-  const stack = setUpTestStack(environment);
-  beforeEach(async () => {
+export function setUpBookingStack() {
+  const stack = setUpTestStack({ LOG_LEVEL: 'error' });
+  // These tests read notifications from the database, so they skip the SMTP round trips.
+  beforeAll(() => {
+    jest.spyOn(stack.integrations.mail, 'sendMail').mockResolvedValue();
+  });
+  afterEach(async () => {
     stack.clock.setTime('2027-01-11T15:00:00Z');
     stack.sandbox.resetFaults();
     await stack.prisma.booking.updateMany({ data: NO_DEADLINES });
   });
   return stack;
+}
+
+export function uploadPhotoIds(member, purpose, photoCount) {
+  return Promise.all(
+    Array.from({ length: photoCount }, async () => (await uploadPhoto(member, purpose)).id),
+  );
 }
 
 export async function createHostWithListing(stack, overrides) {

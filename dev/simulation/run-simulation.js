@@ -1,0 +1,93 @@
+import { SimpleFaker } from '@faker-js/faker';
+import pMap from 'p-map';
+import { startWorkerProcess } from '../stack/worker-process.js';
+import { createMarket } from './create-market.js';
+import { generateScenarios } from './generate-scenarios.js';
+import { CONTINUOUS_CHECKS, FINAL_CHECKS, findViolations } from './money-invariants.js';
+import { createScenarioActions, ignoreRefusal } from './scenario-actions.js';
+
+const PARALLEL_SCENARIO_COUNT = 12;
+const FAULT_WEIGHTS = [
+  { weight: 85, value: undefined },
+  { weight: 5, value: 'slow' },
+  { weight: 5, value: 'server_error' },
+  { weight: 5, value: 'lost_reply' },
+];
+
+export function createRandom(seed) {
+  const random = new SimpleFaker();
+  random.seed(seed);
+  return random;
+}
+
+/**
+ * Drives the real services and two worker processes through `dayCount` days, `stepDays` at a time,
+ * and resolves to the violations of money-invariants.js. `seed` fixes what members try and the
+ * sequence of gateway faults. Members and workers run at once, so their interleaving varies.
+ */
+export async function runSimulation(stack, options) {
+  const { seed, bookingCount, dayCount, stepDays = 1, onStep } = options;
+  const random = createRandom(seed);
+  const market = await createMarket(stack, random, {
+    listingCount: Math.ceil((bookingCount * 40) / dayCount),
+    renterCount: Math.ceil(bookingCount / 3),
+    spotCounts: [1, 1, 2, 4],
+  });
+  const scenarios = generateScenarios(random, market, options);
+  const actions = createScenarioActions(stack, market);
+
+  stack.sandbox.slowDelayMs = 20;
+  stack.sandbox.chooseFault = () => random.helpers.weightedArrayElement(FAULT_WEIGHTS);
+  stack.sandbox.events.isPaused = true;
+
+  const workers = await Promise.all([startWorkerProcess(stack), startWorkerProcess(stack)]);
+  const runWorkers = () => Promise.all(workers.map((worker) => worker.runDueWork()));
+  try {
+    const violations = [];
+    for (let day = 0; day < dayCount; day += stepDays) {
+      await Promise.all([runWorkers(), runDueSteps(scenarios, actions, day + stepDays)]);
+      await deliverEvents(stack.sandbox, random, 0.3);
+      violations.push(...(await findViolations(stack, CONTINUOUS_CHECKS)));
+      onStep?.(day);
+      stack.clock.advanceTime({ days: stepDays });
+    }
+
+    await restoreGateway(stack, random, market);
+    for (let day = 0; day < 2; day += 1) {
+      stack.clock.advanceTime({ days: 1 });
+      await runWorkers();
+    }
+    return [...violations, ...(await findViolations(stack, FINAL_CHECKS))];
+  } finally {
+    await Promise.all(workers.map((worker) => worker.kill()));
+  }
+}
+
+async function runDueSteps(scenarios, actions, endDay) {
+  const hasDueStep = ({ steps }) => steps.length > 0 && steps[0].day < endDay;
+  await pMap(
+    scenarios.filter(hasDueStep),
+    async (scenario) => {
+      while (hasDueStep(scenario))
+        await ignoreRefusal(actions[scenario.steps.shift().action](scenario));
+    },
+    { concurrency: PARALLEL_SCENARIO_COUNT },
+  );
+}
+
+/** Delivers each waiting event with `probability`, so events come late, shuffled and twice. */
+async function deliverEvents(sandbox, random, probability) {
+  const events = sandbox
+    .listRecords('events')
+    .filter(({ isDelivered }) => !isDelivered && random.datatype.boolean(probability));
+  for (const event of random.helpers.shuffle([...events, ...events])) {
+    await sandbox.events.deliverEvent(event);
+  }
+}
+
+async function restoreGateway({ sandbox }, random, { listings }) {
+  sandbox.resetFaults();
+  for (const { payoutAccount } of listings)
+    sandbox.setBehavior(payoutAccount.providerRef, 'succeeds');
+  await deliverEvents(sandbox, random, 1);
+}

@@ -1,0 +1,42 @@
+/** The child's side of worker-process.js. An error ends the process, which fails the command. */
+import { GCProfiler } from 'node:v8';
+import { RenewalsService } from '@stowhood/backend/billing/renewals.service';
+import { createWorker } from '@stowhood/backend/create-worker';
+import { createIntegrations } from '@stowhood/backend/integrations/create-integrations';
+import { JobRunnerService } from '@stowhood/backend/jobs/job-runner.service';
+import { loadSettings } from '@stowhood/backend/settings/settings';
+import { ManualClock } from './clocks.js';
+
+const clock = new ManualClock(0);
+const app = await createWorker({ ...createIntegrations(loadSettings(process.env)), clock });
+
+const COMMANDS = {
+  startWorker: () => app.get(JobRunnerService).startWorker(),
+  runDueWork: () => app.get(JobRunnerService).runDueWork(),
+  measureRenewals,
+};
+
+/** `peakHeapBytes` is the most that survived any full garbage collection during the sweep. */
+async function measureRenewals() {
+  const profiler = new GCProfiler();
+  profiler.start();
+  const startTime = performance.now();
+  const startCpuUsage = process.cpuUsage();
+  await app.get(RenewalsService).renewDueBookings();
+  const durationMs = performance.now() - startTime;
+  const { user, system } = process.cpuUsage(startCpuUsage);
+
+  globalThis.gc();
+  const heapSizes = profiler
+    .stop()
+    .statistics.filter(({ gcType }) => gcType === 'MarkSweepCompact')
+    .map(({ afterGC }) => afterGC.heapStatistics.usedHeapSize);
+  return { durationMs, cpuMs: (user + system) / 1000, peakHeapBytes: Math.max(...heapSizes) };
+}
+
+process.on('message', async ({ commandName, time }) => {
+  clock.setTime(time);
+  process.send({ result: await COMMANDS[commandName]() });
+});
+process.on('disconnect', () => process.exit());
+process.send({ result: 'ready' });
