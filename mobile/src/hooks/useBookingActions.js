@@ -53,6 +53,8 @@ export function useBookingActions(booking) {
           closeReasonPrompt();
           announceResult(event, updatedBooking);
         },
+        // The sheet shows the error, and may have been closed while the request was pending.
+        onError: () => setReasonPrompt(reasonPrompt),
       },
     );
   }

@@ -24,7 +24,7 @@ export function canReviewBooking(booking) {
 
 /** "Wed, Jan 13 at 9:00 AM", in the phone's time zone. */
 export function formatDeadline(instant) {
-  return format(instant, "EEE, MMM d 'at' h:mm a");
+  return format(instant, "EEE, MMM d 'at' h:mm\u00a0a");
 }
 
 /** The date of `instant` where the space is, like every other date of a booking. */

@@ -9,12 +9,15 @@ import {
 
 /** Each returns `[title, message]` for the booking's phase, by the viewer's role. */
 const DESCRIBERS = {
-  requested: ({ expiresAt }) => ({
+  requested: ({ expiresAt, startDateIfApproved }) => ({
     renter: [
       'Waiting for the host',
       `They have until ${formatDeadline(expiresAt)}. You pay only if they approve.`,
     ],
-    host: ['New request', `Answer by ${formatDeadline(expiresAt)}, or it expires.`],
+    host: [
+      'New request',
+      `The rental would start on ${formatLongDate(startDateIfApproved)}. Answer by ${formatDeadline(expiresAt)}.`,
+    ],
   }),
   approved: () => ({
     renter: ['Confirming your payment', 'The host approved. We’ll tell you when the bank answers.'],

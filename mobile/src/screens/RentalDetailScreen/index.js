@@ -1,5 +1,7 @@
 import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
+import { useQueryClient } from '@tanstack/react-query';
 import { useBooking } from '../../api/bookings';
+import { invalidateResources } from '../../api/queryClient';
 import { QueryState } from '../../components/layout/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -21,6 +23,7 @@ const FOOTER_EVENTS = ['approve', 'decline', 'pay'];
 
 export function RentalDetailScreen({ route }) {
   const styles = useStyles();
+  const queryClient = useQueryClient();
   const query = useBooking(route.params.bookingId);
   const { actions, actionSheet } = useBookingActions(query.data);
   const footerActions = actions.filter(({ event }) => FOOTER_EVENTS.includes(event)).reverse();
@@ -32,7 +35,7 @@ export function RentalDetailScreen({ route }) {
   return (
     <Screen
       title="Rental"
-      onRefresh={query.refetch}
+      onRefresh={() => invalidateResources(queryClient, ['bookings', 'reviews', 'claims'])}
       footer={footerButtons.length > 0 && footerButtons}
       footerStyle={styles.footer}
     >

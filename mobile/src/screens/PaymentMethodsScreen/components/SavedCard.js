@@ -15,7 +15,7 @@ export function SavedCard({ card }) {
     const choice = await dialog.choose({
       title: formatCardName(card),
       message: card.isDefault
-        ? 'If you remove it, your newest other card becomes the default.'
+        ? 'This is your default card. Without it, your newest remaining card pays.'
         : undefined,
       options: card.isDefault ? [REMOVE_OPTION] : [DEFAULT_OPTION, REMOVE_OPTION],
     });

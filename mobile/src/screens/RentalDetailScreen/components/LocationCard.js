@@ -16,10 +16,10 @@ export function LocationCard({ booking }) {
   const { address, accessInstructions, role, status } = booking;
   return (
     <Card title="Location and access">
-      {address ? (
-        <ExactLocation booking={booking} />
+      {role === 'host' ? (
+        <Text variant="label">{address}</Text>
       ) : (
-        <LocationMap lat={booking.approxLat} lng={booking.approxLng} />
+        <RenterLocation booking={booking} />
       )}
       {status === 'requested' && (
         <Text variant="small" tone="quiet">
@@ -37,8 +37,9 @@ export function LocationCard({ booking }) {
   );
 }
 
-function ExactLocation({ booking: { address, lat, lng } }) {
+function RenterLocation({ booking: { address, lat, lng, approxLat, approxLng } }) {
   const styles = useStyles();
+  if (!address) return <LocationMap lat={approxLat} lng={approxLng} style={styles.map} />;
 
   async function openDirections() {
     const url = Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`;

@@ -3,6 +3,7 @@ import { SPACE_TYPE_LABELS } from '@stowhood/domain/listing-options';
 import { View } from 'react-native';
 import { getCounterparty } from '../../../components/bookings/bookingPresentation';
 import { Avatar } from '../../../components/ui/Avatar';
+import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -28,21 +29,16 @@ export function PartiesCard({ booking }) {
 
   return (
     <ListGroup>
-      <ListRow
-        leading={
-          <Photo
-            photo={listing.coverPhoto}
-            isThumbnail
-            fallbackIcon="cube-outline"
-            style={styles.photo}
-          />
-        }
-        title={listing.title}
-        subtitle={[SPACE_TYPE_LABELS[listing.spaceType], listing.locality]
-          .filter(Boolean)
-          .join(' · ')}
-        onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-      />
+      <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
+        <Photo photo={listing.coverPhoto} fallbackIcon="cube-outline" style={styles.photo} />
+        <ListRow
+          title={listing.title}
+          subtitle={[SPACE_TYPE_LABELS[listing.spaceType], listing.locality]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<Icon name="chevron-forward" tone="quiet" size={18} />}
+        />
+      </Touchable>
       <View style={styles.partyRow}>
         <Touchable
           onPress={() => navigation.navigate('PublicProfile', { userId })}
@@ -70,8 +66,8 @@ export function PartiesCard({ booking }) {
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
-  photo: { width: 72, height: 72, marginVertical: spacing.xs, borderRadius: radii.md },
+const useStyles = createStyleHook(({ spacing }) => ({
+  photo: { aspectRatio: 2.4 },
   partyRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { VEHICLE_CATEGORIES } from '@stowhood/domain/item-suggestions';
 import { VEHICLE_CONDITION_LABELS } from '@stowhood/domain/listing-options';
 import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
@@ -7,7 +8,7 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 
 export function RulesCard({ booking: { houseRules, vehicleConditions, itemCategory } }) {
   const styles = useStyles();
-  const conditions = ['vehicle', 'boat', 'rv'].includes(itemCategory) ? vehicleConditions : [];
+  const conditions = VEHICLE_CATEGORIES.includes(itemCategory) ? vehicleConditions : [];
   if (!houseRules && conditions.length === 0) return null;
 
   return (
