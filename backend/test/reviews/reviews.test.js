@@ -1,4 +1,9 @@
-import { createActiveBooking, createCompletedBooking } from '@stowhood/dev/fixtures/bookings.js';
+import {
+  createActiveBooking,
+  createCompletedBooking,
+  createParties,
+  createRequestedBooking,
+} from '@stowhood/dev/fixtures/bookings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { setUpTestStack } from '../support/test-stack.js';
 
@@ -100,4 +105,32 @@ describe('a completed rental', () => {
       expect((await submitReview(renter, booking, { stars })).status).toBe(422);
     }
   });
+});
+
+test('a host’s reviews are paged newest first', async () => {
+  const { host, listing } = await createParties(stack);
+  const reviewIds = [];
+  for (let index = 0; index < 11; index += 1) {
+    const { renter, booking } = await createRequestedBooking(stack, { host, listing });
+    stack.clock.advanceTime({ seconds: 1 });
+    const now = stack.clock.now();
+    const review = await stack.prisma.review.create({
+      data: {
+        bookingId: booking.id,
+        authorId: renter.id,
+        subjectId: host.id,
+        stars: 5,
+        text: '',
+        createdAt: now,
+        publishedAt: now,
+      },
+    });
+    reviewIds.unshift(review.id);
+  }
+
+  const path = `/users/${host.id}/reviews`;
+  const firstPage = await fetchBody(host, path);
+  const lastPage = await fetchBody(host, `${path}?cursor=${firstPage.nextCursor}`);
+
+  expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual(reviewIds);
 });
