@@ -1,12 +1,14 @@
 import { normalizeEmail, normalizePhone } from '@stowhood/domain/account';
 import { validateNumber } from '@stowhood/domain/field-rules';
 import express from 'express';
+import { createSpecimensRouter } from '../specimens/specimens-router.js';
 import { createTileRouter } from '../base-map/tile-router.js';
 
 const ADVANCE_HOURS_RULE = { label: 'advanceHours', min: 0, max: 366 * 24 };
 
 export function createToolboxRouter(stack) {
   const router = express.Router();
+  router.use(createSpecimensRouter(stack.clock));
   router.use('/tiles', createTileRouter(stack));
 
   router.get('/api/inbox', ({ query }, response) => {

@@ -146,6 +146,7 @@ button:disabled {
   justify-content: center;
   gap: 12px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .actions {

@@ -25,7 +25,7 @@ export const CONTACT_CHANNELS = {
   email: {
     title: ACCOUNT_RULES.email.label,
     addHeading: 'What’s your e-mail?',
-    changeHeading: 'What’s your new e-mail?',
+    changeHeading: 'What’s your new address?',
     message: `We’ll send it a ${CODE_LENGTH}-digit code. You can then sign in with it too.`,
     missing: 'Enter your e-mail address to continue.',
     editLabel: 'Use a different address',

@@ -10,7 +10,7 @@ const POLICY_POINTS = [
   },
   {
     icon: 'lock-closed-outline',
-    title: 'Encrypted while we hold them',
+    title: 'Stored encrypted',
     detail: 'Every view is logged. No face recognition is used.',
   },
   {
