@@ -6,9 +6,10 @@ const DEV_DIRECTORY = path.join(import.meta.dirname, '..');
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs the Expo CLI on the dev app, which calls `apiUrl` and draws map tiles from `toolboxUrl`. */
-export function spawnExpo(commandArguments, { apiUrl, toolboxUrl }) {
+export function spawnExpo(commandArguments, { apiUrl, toolboxUrl }, options = {}) {
+  const { projectDirectory = DEV_DIRECTORY, environment } = options;
   return spawn(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
-    cwd: DEV_DIRECTORY,
+    cwd: projectDirectory,
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
@@ -17,6 +18,7 @@ export function spawnExpo(commandArguments, { apiUrl, toolboxUrl }) {
       EXPO_OFFLINE: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_TOOLBOX_URL: toolboxUrl,
+      ...environment,
     },
   });
 }

@@ -1,3 +1,4 @@
+import { createDeclinedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import {
   createChat,
   listMessages,
@@ -7,6 +8,7 @@ import {
 } from '@stowhood/dev/fixtures/conversations.js';
 import { createDraftListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { addCard } from '@stowhood/dev/fixtures/payments.js';
 import { setUpTestStack } from '../support/test-stack.js';
 
 const stack = setUpTestStack();
@@ -107,4 +109,21 @@ test('the unread count stays exact under parallel sends and read marks', async (
   const unreadMessages = (await listMessages(host, conversation)).filter(({ readAt }) => !readAt);
 
   expect(await countUnread(host)).toBe(unreadMessages.length);
+});
+
+test('a request and its answer appear in the existing conversation', async () => {
+  await addCard(stack, renter);
+
+  await createDeclinedBooking(stack, { host, renter, listing });
+
+  const events = await listMessages(renter, conversation);
+  expect(events.map(({ bookingStatus }) => bookingStatus)).toEqual(['requested', 'declined']);
+});
+
+test('an inbox row has the status of its booking', async () => {
+  const { booking } = await createDeclinedBooking(stack, { host, listing });
+
+  expect(await listInbox(host)).toMatchObject([
+    { booking: { id: booking.id, status: 'declined' } },
+  ]);
 });

@@ -32,6 +32,10 @@ export function useConversation(conversationId) {
   });
 }
 
+export function getCachedConversation(queryClient, conversationId) {
+  return queryClient.getQueryData(buildConversationQuery(conversationId).queryKey);
+}
+
 export function loadConversation(queryClient, conversationId) {
   return queryClient.ensureQueryData(buildConversationQuery(conversationId));
 }

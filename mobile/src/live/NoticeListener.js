@@ -4,13 +4,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { hideBanner, showBanner } from '../components/notifications/Banner';
 import { usePlatform } from '../platform/usePlatform';
 import { refreshResources } from './applyLiveEvent';
+import { isNoticeOnScreen } from './isNoticeOnScreen';
 import { subscribeToNotices } from './notices';
 import { useOpenNotice } from './useOpenNotice';
-
-function isConversationOnScreen(navigation, path) {
-  const { name, params } = navigation.getState().routes.at(-1);
-  return name === 'Conversation' && path === `conversations/${params.conversationId}`;
-}
 
 /** Shows a banner for each live notice, and registers the PushService if the entry passed one. */
 export function NoticeListener() {
@@ -20,7 +16,8 @@ export function NoticeListener() {
   const { pushService } = usePlatform();
 
   const presentNotice = useEffectEvent((notice) => {
-    if (!isConversationOnScreen(navigation, notice.path)) {
+    const currentRoute = navigation.getState().routes.at(-1);
+    if (!isNoticeOnScreen(notice, currentRoute, queryClient)) {
       showBanner({ notice, onPress: () => openNotice(notice) });
     }
   });

@@ -9,7 +9,7 @@ export const TOPIC_PRESENTATION = {
     icon: 'cube',
     tone: 'accent',
     title: 'Bookings',
-    summary: 'Requests, answers and move-outs',
+    summary: 'Requests and rentals',
   },
   payments: {
     icon: 'card',

@@ -1,5 +1,6 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 
 export const useStyles = createStyleHook(({ spacing }) => ({
+  body: { overflow: 'hidden' },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
 }));

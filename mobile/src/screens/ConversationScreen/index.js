@@ -22,6 +22,7 @@ function Conversation({ conversationId }) {
       headerCenter={conversation && <CounterpartTitle conversation={conversation} />}
       headerRight={conversation && <ConversationMenuButton conversation={conversation} />}
       footer={conversation && <Composer conversation={conversation} />}
+      contentStyle={styles.body}
       footerStyle={styles.footer}
     >
       <QueryState query={conversationQuery} skeleton={<ThreadSkeleton />}>

@@ -31,6 +31,6 @@ export function AttachmentTray({ assets, onRemove }) {
 
 const useStyles = createStyleHook(({ radii, spacing }) => ({
   tray: { gap: spacing.sm, paddingTop: spacing.xs },
-  photo: { width: 72, height: 72, borderRadius: radii.md },
+  photo: { width: 60, height: 60, borderRadius: radii.md },
   removeMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 }));

@@ -16,8 +16,10 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 export function ChatMessage({
+  rowKey,
   message,
   isOwn,
+  isLifted,
   deliveryState,
   startsGroup,
   endsGroup,
@@ -31,7 +33,7 @@ export function ChatMessage({
   const viewPhoto = photo ? () => onViewPhoto(photo.id) : undefined;
   const { bubbleRef, gesture, pressStyle, openActions } = useBubbleGestures({
     onTap: viewPhoto,
-    onOpenActions: (anchor) => onSelect({ message, isOwn, anchor }),
+    onOpenActions: (anchor) => onSelect({ rowKey, message, isOwn, anchor, isVisible: true }),
   });
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }) {
@@ -53,7 +55,7 @@ export function ChatMessage({
           onAccessibilityAction={handleAccessibilityAction}
           style={styles.bounded}
         >
-          <Animated.View style={pressStyle}>
+          <Animated.View style={[pressStyle, isLifted && styles.hidden]}>
             <Bubble message={message} isOwn={isOwn} startsGroup={startsGroup} />
           </Animated.View>
         </View>
@@ -87,5 +89,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
   ownMessage: { alignItems: 'flex-end' },
   groupStart: { marginTop: spacing.md },
   bounded: { maxWidth: '82%' },
+  hidden: { opacity: 0 },
   warning: { marginTop: spacing.xs },
 }));

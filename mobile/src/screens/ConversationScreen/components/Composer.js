@@ -34,7 +34,7 @@ function MessageForm({ conversation }) {
         <Notice
           tone="caution"
           title="Sharing contact details?"
-          message="You can still send this. Paying outside Stowhood is against the terms and isn’t protected."
+          message="You can still send this, but the terms forbid paying outside Stowhood."
         />
       )}
       {errorMessage && (

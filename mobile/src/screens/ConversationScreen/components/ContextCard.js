@@ -45,9 +45,7 @@ function ListingSummary({ listing }) {
       onPress={isDeleted ? undefined : openListing}
     >
       <Text variant="small" tone="quiet">
-        {isDeleted
-          ? 'No longer listed'
-          : `${formatPrice(listing.monthlyPriceCents)}/mo · No request yet`}
+        {isDeleted ? 'No longer listed' : `${formatPrice(listing.monthlyPriceCents)} / month`}
       </Text>
     </CardSummary>
   );
@@ -104,8 +102,16 @@ export function ContextCard({ conversation }) {
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
-  card: { gap: spacing.sm, marginHorizontal: spacing.md, padding: spacing.md },
+const useStyles = createStyleHook(({ radii, shadows, spacing }) => ({
+  card: {
+    zIndex: 1,
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    // The thread scrolls under the card's rounded corners.
+    marginBottom: -radii.lg,
+    padding: spacing.md,
+    ...shadows.raised,
+  },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: 48, height: 48, borderRadius: radii.md },
   details: { flex: 1, gap: spacing.xs },

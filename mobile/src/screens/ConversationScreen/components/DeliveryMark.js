@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '90%',
+    maxWidth: '100%',
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },

@@ -35,6 +35,6 @@ export function EmptyThread({ conversationId }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { flexGrow: 1, padding: SPACING.lg, paddingBottom: SPACING.sm },
   questions: { alignItems: 'flex-end' },
 });

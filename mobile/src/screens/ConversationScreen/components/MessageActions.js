@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { findOwnEmoji, useReactToMessage } from '../../../api/messages';
@@ -45,19 +44,17 @@ function useActionsLayout(anchor, menuItemCount) {
 }
 
 /** Lifts the bubble at `anchor` over a dimmed thread, between the reaction bar and its menu. */
-export function MessageActions({ message, isOwn, anchor, onClosed }) {
+export function MessageActions({ message, isOwn, anchor, isVisible, onClose, onClosed }) {
   const styles = useStyles();
   const userId = useCurrentUserId();
   const reactToMessage = useReactToMessage();
   const menuItems = useMenuItems(message, isOwn);
   const { top, bubbleHeight } = useActionsLayout(anchor, menuItems.length);
-  const [isVisible, setIsVisible] = useState(true);
-  const closeActions = () => setIsVisible(false);
 
   function runAndClose(action) {
     // The layer takes presses while it fades out, and a second one would toggle a reaction back.
     if (isVisible) action();
-    closeActions();
+    onClose();
   }
 
   function pickEmoji(emoji) {
@@ -71,10 +68,10 @@ export function MessageActions({ message, isOwn, anchor, onClosed }) {
       label="Message actions"
       animationIn="fadeIn"
       animationOut="fadeOut"
-      onClose={closeActions}
+      onClose={onClose}
       onClosed={onClosed}
     >
-      <DismissArea onPress={closeActions} />
+      <DismissArea onPress={onClose} />
       <View style={[styles.column, isOwn && styles.ownColumn, { top }]}>
         <ReactionBar
           selectedEmoji={findOwnEmoji(message, userId)}

@@ -21,6 +21,7 @@ function ThreadStart({ query }) {
         size="small"
         isLoading={query.isFetching}
         onPress={() => query.fetchNextPage()}
+        style={styles.earlierButton}
       />
     );
   }
@@ -83,6 +84,12 @@ export function MessageList({ rows, query, renderRow }) {
 const useStyles = createStyleHook(({ shadows, spacing }) => ({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  safetyNote: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xxl },
+  safetyNote: {
+    alignItems: 'center',
+    paddingTop: spacing.gutter,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxl,
+  },
+  earlierButton: { marginTop: spacing.sm },
   latestButton: { position: 'absolute', right: spacing.md, bottom: spacing.md, ...shadows.raised },
 }));

@@ -29,18 +29,21 @@ export function Thread({ conversation, query }) {
 
   const counterpartName = conversation.counterpart.displayName;
   const bookingStatus = conversation.booking?.status;
+  const liftedRowKey = selection?.isVisible && selection.rowKey;
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => (
       <ThreadRow
         {...row}
+        rowKey={key}
         isFirstUnread={row.message.id === firstUnreadId}
+        isLifted={key === liftedRowKey}
         counterpartName={counterpartName}
         bookingStatus={bookingStatus}
         onSelect={setSelection}
         onViewPhoto={setViewedPhotoId}
       />
     ),
-    [firstUnreadId, counterpartName, bookingStatus],
+    [firstUnreadId, liftedRowKey, counterpartName, bookingStatus],
   );
 
   if (rows.length === 0) {
@@ -53,7 +56,13 @@ export function Thread({ conversation, query }) {
   return (
     <>
       <MessageList rows={rows} query={query} renderRow={renderRow} />
-      {selection && <MessageActions {...selection} onClosed={() => setSelection(null)} />}
+      {selection && (
+        <MessageActions
+          {...selection}
+          onClose={() => setSelection({ ...selection, isVisible: false })}
+          onClosed={() => setSelection(null)}
+        />
+      )}
       <PhotoViewer
         photos={photos}
         index={viewedPhotoId && photos.findIndex(({ id }) => id === viewedPhotoId)}

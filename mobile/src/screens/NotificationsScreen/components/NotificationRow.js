@@ -17,7 +17,12 @@ export function NotificationRow({ notification, onPress }) {
     >
       <TopicIcon topic={topic} />
       <View style={styles.copy}>
-        <Text variant={readAt ? 'label' : 'heading'}>{title}</Text>
+        <View style={styles.heading}>
+          <Text variant={readAt ? 'label' : 'heading'} style={styles.title}>
+            {title}
+          </Text>
+          {!readAt && <View style={styles.unreadDot} />}
+        </View>
         <Text variant="small" tone={readAt ? 'quiet' : 'default'}>
           {body}
         </Text>
@@ -25,7 +30,6 @@ export function NotificationRow({ notification, onPress }) {
           {time}
         </Text>
       </View>
-      {!readAt && <View style={styles.unreadDot} />}
     </Card>
   );
 }
@@ -33,6 +37,8 @@ export function NotificationRow({ notification, onPress }) {
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row' },
   copy: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   time: { marginTop: spacing.xs },
   unreadDot: {
     width: 10,

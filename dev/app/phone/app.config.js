@@ -1,0 +1,3 @@
+import { createAppConfig } from '@stowhood/mobile/createAppConfig.js';
+
+export default createAppConfig('../../../mobile/assets');
