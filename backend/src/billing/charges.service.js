@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addCalendarDays, fromUtcDate, toUtcDate } from '@stowhood/domain/calendar-dates';
 import { computeTotalCents } from '@stowhood/domain/pricing';
+import { isEqual } from 'date-fns/isEqual';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import {
@@ -27,29 +28,39 @@ export class ChargesService {
   }
 
   /**
-   * Stores a pending payment for the first unpaid period of a locked `booking`. After the commit,
-   * pass it to `collectPayment`; if that never happens, a sweep collects it.
+   * Stores a pending payment for the first unpaid period of each locked booking. After the commit,
+   * pass each to `collectPayment`; if that never happens, a sweep collects it.
    */
-  async createPayment(transaction, booking) {
+  async createPayments(transaction, bookings) {
     const now = this.clock.now();
-    const period = { bookingId: booking.id, periodStart: getFirstUnpaidDate(booking) };
-    const previousAttemptCount = await transaction.payment.count({ where: period });
-    const card = await transaction.paymentMethod.findFirst({
-      where: { userId: booking.renterId, isDefault: true },
+    const cards = await transaction.paymentMethod.findMany({
+      where: { userId: { in: bookings.map(({ renterId }) => renterId) }, isDefault: true },
     });
-    return transaction.payment.create({
-      data: {
-        ...period,
+    const failedPayments = await transaction.payment.findMany({
+      where: { bookingId: { in: bookings.map(({ id }) => id) }, status: 'failed' },
+      select: { bookingId: true, periodStart: true },
+    });
+
+    const data = bookings.map((booking) => {
+      const card = cards.find(({ userId }) => userId === booking.renterId);
+      const periodStart = getFirstUnpaidDate(booking);
+      const previousAttempts = failedPayments.filter(
+        (payment) => payment.bookingId === booking.id && isEqual(payment.periodStart, periodStart),
+      );
+      return {
+        bookingId: booking.id,
+        periodStart,
         status: 'pending',
-        attempt: previousAttemptCount + 1,
+        attempt: previousAttempts.length + 1,
         amountCents: computeTotalCents(booking),
         cardRef: card?.providerRef,
         cardBrand: card?.brand,
         cardLast4: card?.last4,
         nextCallAt: getLeaseExpiry(now),
         createdAt: now,
-      },
+      };
     });
+    return transaction.payment.createManyAndReturn({ data });
   }
 
   /** Charges the card and stores the result. Resolves to it, or to null while it is unknown. */

@@ -1,11 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isDue } from '../booking-lifecycle/booking-state.js';
+import { lockBooking } from '../booking-lifecycle/lock-booking.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { Sweep } from '../jobs/job.decorators.js';
 import { ChargesService } from './charges.service.js';
 
+const BATCH_SIZE = 100;
+
+/** Charges due renewals and retries. Both methods loop, as an outage can leave several periods due. */
 @Injectable()
 @Dependencies(PrismaService, Clock, DeadlinesService, ChargesService)
 export class RenewalsService {
@@ -17,33 +21,51 @@ export class RenewalsService {
   }
 
   @Sweep('billing:renew-bookings')
-  renewDueBookings() {
-    return this.deadlines.processDueRows(this.prisma.booking, 'nextChargeAt', (bookingId) =>
-      this.chargeDuePeriods(bookingId),
-    );
+  async renewDueBookings() {
+    const now = this.clock.now();
+    const collectPayment = (payment) => this.charges.collectPayment(payment);
+    let paymentCount;
+    do {
+      paymentCount = await this.deadlines.processRows(
+        this.#generateDuePayments(now),
+        collectPayment,
+      );
+    } while (paymentCount > 0);
   }
 
-  /** Charges a renewal or retry if one is due. After an outage, several periods may be. */
   async chargeDuePeriods(bookingId) {
-    const payment = await this.#createDuePayment(bookingId);
-    if (!payment) return;
-    await this.charges.collectPayment(payment);
-
-    const { nextChargeAt } = await this.prisma.booking.findUniqueOrThrow({
-      where: { id: bookingId },
-      select: { nextChargeAt: true },
-    });
-    if (isDue(nextChargeAt, this.clock.now())) await this.chargeDuePeriods(bookingId);
+    while (true) {
+      const [payment] = await this.prisma.$transaction(async (transaction) => {
+        const booking = await lockBooking(transaction, bookingId);
+        if (!isDue(booking.nextChargeAt, this.clock.now())) return [];
+        return this.#startRenewals(transaction, [booking]);
+      });
+      if (!payment) return;
+      await this.charges.collectPayment(payment);
+    }
   }
 
-  #createDuePayment(bookingId) {
-    return this.prisma.$transaction(async (transaction) => {
-      // The update locks the row, so only one of several workers gets it back.
-      const [booking] = await transaction.booking.updateManyAndReturn({
-        where: { id: bookingId, nextChargeAt: { lte: this.clock.now() } },
-        data: { nextChargeAt: null, renewalNoticeAt: null },
+  async *#generateDuePayments(now) {
+    while (true) {
+      const payments = await this.prisma.$transaction(async (transaction) => {
+        const bookings = await transaction.$queryRaw`
+          SELECT id, "renterId", "startDate", "paidThroughDate",
+            "monthlyPriceCents", "renterFeeCents", "planCostCents"
+          FROM "Booking" WHERE "nextChargeAt" <= ${now}
+          ORDER BY "nextChargeAt", id LIMIT ${BATCH_SIZE}
+          FOR NO KEY UPDATE SKIP LOCKED`;
+        return bookings.length > 0 ? this.#startRenewals(transaction, bookings) : [];
       });
-      return booking && this.charges.createPayment(transaction, booking);
+      yield* payments;
+      if (payments.length < BATCH_SIZE) return;
+    }
+  }
+
+  async #startRenewals(transaction, bookings) {
+    await transaction.booking.updateMany({
+      where: { id: { in: bookings.map(({ id }) => id) } },
+      data: { nextChargeAt: null, renewalNoticeAt: null },
     });
+    return this.charges.createPayments(transaction, bookings);
   }
 }

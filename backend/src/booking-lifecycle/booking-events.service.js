@@ -20,16 +20,19 @@ export class BookingEventsService {
   }
 
   /** `booking` is the row after `event`. */
-  async recordEvent(transaction, booking, { event, actor, reason, previousStatus }) {
-    await transaction.bookingEvent.createMany({
+  async recordEvent(transaction, booking, { event, actor, reason, previousBooking }) {
+    await transaction.bookingEvent.create({
       data: { bookingId: booking.id, event, actor, reason, createdAt: this.clock.now() },
     });
     // "approved" normally lasts a moment, so the conversation shows only its outcome.
-    if (booking.status !== previousStatus && booking.status !== 'approved') {
+    if (booking.status !== previousBooking?.status && booking.status !== 'approved') {
       const actorId = getPartyId(booking, actor);
       await this.threads.appendBookingEvent(transaction, booking, { actorId, detail: reason });
     }
-    await this.sendNotices(transaction, booking, event, reason);
+
+    // The host hears of a late payment once, however many attempts fail.
+    const isFailedRetry = event === 'fail_renewal' && previousBooking.paymentFailureReason !== null;
+    await this.sendNotices(transaction, booking, isFailedRetry ? 'fail_retry' : event, reason);
   }
 
   async sendNotices(transaction, booking, noticeName, reason) {

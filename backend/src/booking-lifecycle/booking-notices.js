@@ -5,7 +5,7 @@ import { formatPrice } from '@stowhood/domain/money';
 import { computeTotalCents } from '@stowhood/domain/pricing';
 import { getPartyId } from './booking-state.js';
 
-const PAYMENT_NOTICES = ['renew', 'fail_renewal', 'renewal_notice', 'refund'];
+const PAYMENT_NOTICES = ['renew', 'fail_renewal', 'fail_retry', 'renewal_notice', 'refund'];
 
 const NOTICE_BUILDERS = {
   request: ({ space, startDate }) => ({
@@ -75,14 +75,17 @@ const NOTICE_BUILDERS = {
       `${space} is paid through ${paidThroughDate}. Your ${rent} payout is scheduled.`,
     ],
   }),
-  fail_renewal: ({ space, total, nextChargeDate, reason }) => ({
+  fail_renewal: (values) => ({
+    ...NOTICE_BUILDERS.fail_retry(values),
+    host: [
+      'A payment is late',
+      `The renewal of ${values.space} didn’t go through. We’ll try again on ${values.nextChargeDate}.`,
+    ],
+  }),
+  fail_retry: ({ space, total, nextChargeDate, reason }) => ({
     renter: [
       'Payment failed',
       `We couldn’t charge ${total} for ${space}. Pay now, or we’ll try again on ${nextChargeDate}. ${reason}`,
-    ],
-    host: [
-      'A payment is late',
-      `The renewal of ${space} didn’t go through. We’ll try again on ${nextChargeDate}.`,
     ],
   }),
   exhaust_retries: ({ space, endDate, reason }) => ({

@@ -54,7 +54,7 @@ export class TransitionsService {
       event,
       actor,
       reason,
-      previousStatus: from,
+      previousBooking: booking,
     });
     return updatedBooking;
   }

@@ -5,6 +5,7 @@ import {
   getLaterDate,
   toUtcDate,
 } from '@stowhood/domain/calendar-dates';
+import { secondsInDay } from 'date-fns/constants';
 import { ChargesService } from '../billing/charges.service.js';
 import { RefundsService } from '../billing/refunds.service.js';
 import { RenewalsService } from '../billing/renewals.service.js';
@@ -15,8 +16,17 @@ import { TransitionsService } from '../booking-lifecycle/transitions.service.js'
 import { PrismaService } from '../database/prisma.service.js';
 import { PaymentDeclinedError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
+import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import { findOwnBooking } from './booking-access.js';
 import { assertSpotIsFree } from './request-gates.js';
+
+// Card networks penalize repeated attempts on a declined card.
+const MANUAL_PAYMENT_LIMIT = {
+  name: 'manual-payments-per-booking',
+  maxHits: 10,
+  windowSeconds: secondsInDay,
+  message: 'That’s a lot of payment attempts.',
+};
 
 @Injectable()
 @Dependencies(
@@ -26,19 +36,21 @@ import { assertSpotIsFree } from './request-gates.js';
   ChargesService,
   RenewalsService,
   RefundsService,
+  RateLimitsService,
 )
 export class BookingActionsService {
-  constructor(prisma, clock, transitions, charges, renewals, refunds) {
+  constructor(prisma, clock, transitions, charges, renewals, refunds, rateLimits) {
     this.prisma = prisma;
     this.clock = clock;
     this.transitions = transitions;
     this.charges = charges;
     this.renewals = renewals;
     this.refunds = refunds;
+    this.rateLimits = rateLimits;
   }
 
   async approveRequest(userId, bookingId) {
-    const payment = await this.#withLockedBooking(
+    const [payment] = await this.#withLockedBooking(
       userId,
       bookingId,
       async (transaction, booking, actor) => {
@@ -53,7 +65,7 @@ export class BookingActionsService {
           actor,
           changes: { startDate: toUtcDate(startDate) },
         });
-        return this.charges.createPayment(transaction, approvedBooking);
+        return this.charges.createPayments(transaction, [approvedBooking]);
       },
     );
     await this.#collectOrThrow(payment);
@@ -99,13 +111,14 @@ export class BookingActionsService {
   }
 
   async payOverduePeriod(userId, bookingId) {
-    const payment = await this.#withLockedBooking(
+    await this.rateLimits.consumeHit(MANUAL_PAYMENT_LIMIT, `${userId}:${bookingId}`);
+    const [payment] = await this.#withLockedBooking(
       userId,
       bookingId,
       async (transaction, booking, actor) => {
         const changes = { nextChargeAt: null };
         await this.transitions.applyEvent(transaction, booking, { event: 'pay', actor, changes });
-        return this.charges.createPayment(transaction, booking);
+        return this.charges.createPayments(transaction, [booking]);
       },
     );
     await this.#collectOrThrow(payment);

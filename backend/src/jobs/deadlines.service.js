@@ -15,17 +15,26 @@ export class DeadlinesService {
 
   /**
    * Calls `processRow(id)` for each row of a Prisma model whose `deadlineField` has passed, with
-   * one batch in memory. A row that throws does not stop the others; the errors are thrown together
-   * at the end. `processRow` must recheck the deadline, as another worker may have had the row.
+   * one batch in memory. It must recheck the deadline, as another worker may have had the row.
    */
-  async processDueRows(model, deadlineField, processRow) {
-    await pMap(
-      iterateDueRows(model, deadlineField, this.clock.now()),
-      async ({ id }) => {
-        await processRow(id);
+  processDueRows(model, deadlineField, processRow) {
+    const rows = iterateDueRows(model, deadlineField, this.clock.now());
+    return this.processRows(rows, ({ id }) => processRow(id));
+  }
+
+  /**
+   * Works concurrently and resolves to the row count. A row that throws stops no other; the errors
+   * are thrown together at the end.
+   */
+  async processRows(rows, processRow) {
+    const results = await pMap(
+      rows,
+      async (row) => {
+        await processRow(row);
       },
       { concurrency: this.settings.WORKER_CONCURRENCY, stopOnError: false },
     );
+    return results.length;
   }
 }
 

@@ -6,6 +6,7 @@ import {
   getStartOfDay,
   toUtcDate,
 } from '@stowhood/domain/calendar-dates';
+import { lockRow } from '../database/lock-row.js';
 import { ConflictError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
@@ -38,6 +39,9 @@ export class PayoutsService {
 
   /** Pays `claimId` at most once, as soon as `userId` has a payout account. */
   async scheduleClaimPayout(transaction, { claimId, bookingId, userId, amountCents }) {
+    await lockRow(transaction, 'Claim', claimId);
+    if ((await transaction.payout.count({ where: { claimId } })) > 0) return;
+
     const booking = await transaction.booking.findUniqueOrThrow({ where: { id: bookingId } });
     const today = getCalendarDate(this.clock.now(), booking.timeZone);
     const payout = await this.#createPayout(transaction, booking, today, {
@@ -45,8 +49,6 @@ export class PayoutsService {
       claimId,
       amountCents,
     });
-    if (!payout) return;
-
     await this.ledger.appendMovement(transaction, 'claim', payout);
     await this.liveEvents.publishChange(transaction, [userId], ['payouts']);
   }
@@ -70,10 +72,9 @@ export class PayoutsService {
     await enqueueJob(transaction, SEND_PAYOUT_JOB, { payoutId });
   }
 
-  /** Resolves to undefined when the payment or claim in `columns` already has its payout. */
   async #createPayout(transaction, booking, scheduledDate, columns) {
     const now = this.clock.now();
-    const [payout] = await transaction.payout.createManyAndReturn({
+    const payout = await transaction.payout.create({
       data: {
         ...columns,
         bookingId: booking.id,
@@ -83,9 +84,8 @@ export class PayoutsService {
         createdAt: now,
       },
       select: { id: true, amountCents: true, nextCallAt: true },
-      skipDuplicates: true,
     });
-    if (payout && payout.nextCallAt <= now) {
+    if (payout.nextCallAt <= now) {
       await enqueueJob(transaction, SEND_PAYOUT_JOB, { payoutId: payout.id });
     }
     return payout;

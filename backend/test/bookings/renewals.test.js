@@ -98,16 +98,31 @@ describe('paying now', () => {
     });
   });
 
-  test('with a bad card is a 402 that uses up no retry', async () => {
-    const { renter, booking } = await createPastDueBooking(stack);
+  describe('11 times with a bad card', () => {
+    const statuses = [];
+    let host, booking;
 
-    for (let attempt = 0; attempt < 4; attempt += 1) {
-      expect((await postAction(renter, booking, 'pay')).status).toBe(402);
-    }
+    beforeAll(async () => {
+      const rental = await createPastDueBooking(stack);
+      while (statuses.length < 11) {
+        statuses.push((await postAction(rental.renter, rental.booking, 'pay')).status);
+      }
+      host = rental.host;
+      booking = await fetchBooking(host, rental.booking);
+    });
 
-    expect(await fetchBooking(renter, booking)).toMatchObject({
-      status: 'active',
-      nextChargeDate: '2027-02-11',
+    test('is declined 10 times and then rate limited', () => {
+      expect(statuses).toEqual([...Array(10).fill(402), 429]);
+    });
+
+    test('uses up no scheduled retry', () => {
+      expect(booking).toMatchObject({ status: 'active', nextChargeDate: '2027-02-11' });
+    });
+
+    test('notifies the host only of the first failure', async () => {
+      const titles = await listNotificationTitles(stack, host);
+
+      expect(titles.filter((title) => title === 'A payment is late')).toHaveLength(1);
     });
   });
 
