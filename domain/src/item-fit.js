@@ -1,3 +1,4 @@
+import { hasRoof, isEnclosedSpace } from './listing-options.js';
 import { formatArea, formatFeet } from './typed-numbers.js';
 
 const TIGHT_CLEARANCE_FT = 1;
@@ -10,36 +11,38 @@ const SIDE_CHECKS = [
     dimension: 'length',
     itemKey: 'itemLengthFt',
     spaceKey: 'lengthFt',
-    excess: 'too long for the space',
+    adjective: 'long',
     spare: 'in length',
   },
   {
     dimension: 'width',
     itemKey: 'itemWidthFt',
     spaceKey: 'widthFt',
-    excess: 'too wide for the space',
+    adjective: 'wide',
     spare: 'in width',
   },
   {
     dimension: 'height',
     itemKey: 'itemHeightFt',
     spaceKey: 'heightFt',
-    excess: 'too tall for the space',
+    adjective: 'tall',
     spare: 'overhead',
   },
   {
     dimension: 'entranceWidth',
     itemKey: 'itemWidthFt',
     spaceKey: 'entranceWidthFt',
-    excess: 'too wide for the door',
-    spare: 'across the door',
+    adjective: 'wide',
+    spare: 'across',
+    isEntrance: true,
   },
   {
     dimension: 'entranceHeight',
     itemKey: 'itemHeightFt',
     spaceKey: 'entranceHeightFt',
-    excess: 'too tall for the door',
-    spare: 'under the door',
+    adjective: 'tall',
+    spare: 'under',
+    isEntrance: true,
   },
 ];
 
@@ -53,16 +56,21 @@ export function assessFit(item, space) {
   )
     .map((check) => ({ ...check, clearanceFt: space[check.spaceKey] - item[check.itemKey] }))
     .sort((first, second) => first.clearanceFt - second.clearanceFt)
-    .map(assessSide);
+    .map((check) => assessSide(check, getEntranceName(space)));
   const hasAreas = item.itemAreaSqFt && space.areaSqFt;
   const results = hasAreas ? [...sideResults, assessArea(item, space)] : sideResults;
 
   if (results.length === 0) {
-    return { verdict: 'unknown', dimension: null, message: 'Add measurements to check the fit' };
+    return {
+      verdict: 'unknown',
+      dimension: null,
+      message: 'No size given, so the fit isn’t checked',
+    };
   }
   return (
     results.find(({ verdict }) => verdict === 'too_big') ??
-    results.find(({ verdict }) => verdict === 'tight') ?? {
+    results.find(({ verdict }) => verdict === 'tight') ??
+    findUncheckedSide(item, space) ?? {
       verdict: 'fits',
       dimension: null,
       message: 'Fits with room to spare',
@@ -70,18 +78,54 @@ export function assessFit(item, space) {
   );
 }
 
-function assessSide({ dimension, clearanceFt, excess, spare }) {
+export function getEntranceName({ spaceType }) {
+  return isEnclosedSpace(spaceType) ? 'door' : 'entrance';
+}
+
+/** The lowest thing that an item must pass under, as `{ name, heightFt }`, or null when unlisted. */
+export function findHeightLimit(space) {
+  const { heightFt, entranceHeightFt } = space;
+  if (entranceHeightFt && (!heightFt || entranceHeightFt <= heightFt)) {
+    return { name: getEntranceName(space), heightFt: entranceHeightFt };
+  }
+  return heightFt ? { name: 'ceiling', heightFt } : null;
+}
+
+// A measured item is said to fit only when every side that could fail has been compared.
+function findUncheckedSide(item, space) {
+  if (item.itemAreaSqFt) return undefined;
+
+  const hasHeightLimit = findHeightLimit(space) !== null;
+  const dimension = [
+    !item.itemLengthFt && 'length',
+    !item.itemWidthFt && 'width',
+    !item.itemHeightFt && hasHeightLimit && 'height',
+  ].find(Boolean);
+  if (dimension) {
+    return {
+      verdict: 'unknown',
+      dimension,
+      message: `Fits so far, but its ${dimension} is missing`,
+    };
+  }
+  if (hasRoof(space) && !hasHeightLimit) {
+    const message = 'Fits the floor, but the space’s height isn’t listed';
+    return { verdict: 'unknown', dimension: 'height', message };
+  }
+  return undefined;
+}
+
+function assessSide({ dimension, clearanceFt, adjective, spare, isEntrance }, entranceName) {
   if (clearanceFt < 0) {
-    const message = `${formatFeet(Math.max(-clearanceFt, ONE_INCH_FT))} ${excess}`;
+    const excess = formatFeet(Math.max(-clearanceFt, ONE_INCH_FT));
+    const message = `${excess} too ${adjective} for the ${isEntrance ? entranceName : 'space'}`;
     return { verdict: 'too_big', dimension, message };
   }
   // Rounded, because 8.2 - 7.2 is just under 1 in floating point.
   if (Number(clearanceFt.toFixed(6)) < TIGHT_CLEARANCE_FT) {
-    return {
-      verdict: 'tight',
-      dimension,
-      message: `Tight fit: ${formatFeet(clearanceFt)} to spare ${spare}`,
-    };
+    const amount = clearanceFt < ONE_INCH_FT / 2 ? 'nothing' : formatFeet(clearanceFt);
+    const position = isEntrance ? `${spare} the ${entranceName}` : spare;
+    return { verdict: 'tight', dimension, message: `Tight fit: ${amount} to spare ${position}` };
   }
   return { verdict: 'fits' };
 }

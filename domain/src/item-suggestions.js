@@ -1,5 +1,5 @@
 /** Advice for a host who chooses the allowed items. None of it is enforced. */
-import { isEnclosedSpace, SPACE_TYPE_LABELS } from './listing-options.js';
+import { hasRoof, SPACE_TYPE_LABELS } from './listing-options.js';
 
 export const VEHICLE_CATEGORIES = ['vehicle', 'boat', 'rv'];
 export const GOODS_CATEGORIES = ['furniture', 'boxes', 'business_goods'];
@@ -42,9 +42,8 @@ export function questionAllowedItems({ spaceType, allowedItems, features }) {
     return `Would ${joinNouns(oversizedItems)} really get into a ${spaceName}?`;
   }
 
-  const isExposed = !isEnclosedSpace(spaceType) && !features.includes('covered');
   const goods = allowedItems.filter((category) => GOODS_CATEGORIES.includes(category));
-  if (isExposed && goods.length > 0) {
+  if (!hasRoof({ spaceType, features }) && goods.length > 0) {
     return `Rain and sun can ruin ${joinNouns(goods)} left in the open. Is this space right for that?`;
   }
   return undefined;

@@ -62,3 +62,7 @@ const OPEN_AIR_SPACE_TYPES = ['driveway', 'parking', 'outdoor_lot'];
 export function isEnclosedSpace(spaceType) {
   return !OPEN_AIR_SPACE_TYPES.includes(spaceType);
 }
+
+export function hasRoof({ spaceType, features = [] }) {
+  return isEnclosedSpace(spaceType) || features.includes('covered');
+}
