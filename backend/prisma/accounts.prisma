@@ -33,6 +33,8 @@ model User {
   listings     Listing[]
   publicPoints PublicPoint[]
 
+  savedSpaces SavedSpace[]
+
   renterBookings  Booking[]  @relation("BookingRenter")
   hostBookings    Booking[]  @relation("BookingHost")
   handovers       Handover[]

@@ -101,6 +101,9 @@ model Listing {
   host   User           @relation(fields: [hostId], references: [id])
   photos ListingPhoto[]
 
+  searchableListing SearchableListing?
+  savedSpaces       SavedSpace[]
+
   bookings Booking[]
   reviews  Review[]
 

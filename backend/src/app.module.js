@@ -21,6 +21,7 @@ import { PhotosModule } from './photos/photos.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
+import { SearchModule } from './search/search.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VerificationModule } from './verification/verification.module.js';
 
@@ -47,6 +48,7 @@ import { VerificationModule } from './verification/verification.module.js';
     PlacesModule,
     RateLimitsModule,
     ReviewsModule,
+    SearchModule,
     UsersModule,
     VerificationModule,
   ],

@@ -3,18 +3,26 @@ import pg from 'pg';
 import { SETTINGS } from '../settings/settings.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEFAULT_PARAMETERS = {
+  // Prisma's adapter exchanges timestamps without an offset.
+  TimeZone: 'UTC',
+  // Compiling a query takes far longer than running any of ours.
+  jit: 'off',
+};
 
 /** Shared by Prisma, the job runner, and hot paths that use prepared statements. */
 @Injectable()
 @Dependencies(SETTINGS)
 export class DatabasePool extends pg.Pool {
-  constructor(settings) {
+  /** `parameters` are PostgreSQL configuration parameters for each connection. */
+  constructor(settings, parameters = {}) {
     super({
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      // Prisma's adapter exchanges timestamps without an offset.
-      options: '-c TimeZone=UTC',
+      options: Object.entries({ ...DEFAULT_PARAMETERS, ...parameters })
+        .map(([name, value]) => `-c ${name}=${value}`)
+        .join(' '),
     });
 
     // Without listeners, a dropped connection is an uncaught exception.

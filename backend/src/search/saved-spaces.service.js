@@ -1,0 +1,71 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { MAX_SAVED_SPACES } from '@stowhood/domain/search-rules';
+import { findPage } from '../database/find-page.js';
+import { lockRow } from '../database/lock-row.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { ConflictError, NotFoundError } from '../http/api-errors.js';
+import { Clock } from '../integrations/clock.js';
+import { ListingCardsService } from './listing-cards.service.js';
+
+// A paused or full listing stays saved, since it may come back.
+const PUBLISHED_LISTING = { status: { in: ['active', 'paused'] }, host: { status: 'active' } };
+
+@Injectable()
+@Dependencies(PrismaService, Clock, ListingCardsService)
+export class SavedSpacesService {
+  constructor(prisma, clock, cards) {
+    this.prisma = prisma;
+    this.clock = clock;
+    this.cards = cards;
+  }
+
+  async listSavedCards(userId, cursor) {
+    const { items: listings, nextCursor } = await findPage(this.prisma.savedSpace, {
+      cursor,
+      where: { userId, listing: PUBLISHED_LISTING },
+      include: { listing: { select: { id: true, searchableListing: true } } },
+      mapRow: ({ listing }) => listing,
+    });
+    const cards = await this.cards.loadCards(listings.map(({ id }) => id));
+    const items = cards.map((card, index) => ({
+      ...card,
+      isAvailable: listings[index].searchableListing !== null,
+    }));
+    return { items, nextCursor };
+  }
+
+  async listSavedIds(userId) {
+    const savedSpaces = await this.prisma.savedSpace.findMany({
+      where: { userId, listing: PUBLISHED_LISTING },
+      select: { listingId: true },
+    });
+    return savedSpaces.map(({ listingId }) => listingId);
+  }
+
+  async saveSpace(userId, listingId) {
+    await this.prisma.$transaction(async (transaction) => {
+      const listing = await transaction.listing.findFirst({
+        where: { id: listingId, ...PUBLISHED_LISTING },
+      });
+      if (!listing) throw new NotFoundError('listing');
+
+      await lockRow(transaction, 'User', userId);
+      const otherCount = await transaction.savedSpace.count({
+        where: { userId, listingId: { not: listingId }, listing: PUBLISHED_LISTING },
+      });
+      if (otherCount >= MAX_SAVED_SPACES) {
+        const message = `You can save up to ${MAX_SAVED_SPACES} spaces. Remove one first.`;
+        throw new ConflictError('too_many_saved_spaces', message);
+      }
+
+      await transaction.savedSpace.createMany({
+        data: { userId, listingId, createdAt: this.clock.now() },
+        skipDuplicates: true,
+      });
+    });
+  }
+
+  async removeSavedSpace(userId, listingId) {
+    await this.prisma.savedSpace.deleteMany({ where: { userId, listingId } });
+  }
+}

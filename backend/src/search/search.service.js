@@ -1,0 +1,43 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { MAX_MATCH_COUNT, SEARCH_PAGE_SIZE } from '@stowhood/domain/search-rules';
+import { ListingCardsService } from './listing-cards.service.js';
+import { MatchesService } from './matches.service.js';
+import { buildPriceHistogram } from './price-statistics.js';
+import { readCriteria } from './search-criteria.js';
+import { decodeCursor, encodeCursor } from './search-cursor.js';
+
+@Injectable()
+@Dependencies(MatchesService, ListingCardsService)
+export class SearchService {
+  constructor(matches, cards) {
+    this.matches = matches;
+    this.cards = cards;
+  }
+
+  async searchListings({ sort = 'distance', cursor, ...query }) {
+    const isPaged = sort !== 'spread';
+    const { matches, ...count } = await this.matches.findMatches(readCriteria(query), {
+      sort,
+      after: cursor ? decodeCursor(sort, cursor) : undefined,
+      limit: isPaged ? SEARCH_PAGE_SIZE + 1 : SEARCH_PAGE_SIZE,
+    });
+
+    const page = matches.slice(0, SEARCH_PAGE_SIZE);
+    return {
+      items: await this.cards.loadCards(page.map(({ listingId }) => listingId)),
+      nextCursor: matches.length > page.length ? encodeCursor(sort, page.at(-1)) : null,
+      ...count,
+    };
+  }
+
+  /** The histogram ignores `maxPriceCents`, and covers the nearest matches when they are capped. */
+  async summarizeMatches(query) {
+    const anyPriceCriteria = readCriteria({ ...query, maxPriceCents: undefined });
+    const [count, { matches }] = await Promise.all([
+      this.matches.countMatches(readCriteria(query)),
+      this.matches.findMatches(anyPriceCriteria, { sort: 'distance', limit: MAX_MATCH_COUNT }),
+    ]);
+    const prices = matches.map(({ monthlyPriceCents }) => monthlyPriceCents);
+    return { ...count, priceHistogram: buildPriceHistogram(prices) };
+  }
+}

@@ -1,0 +1,43 @@
+import { MAX_MATCH_COUNT } from '@stowhood/domain/search-rules';
+import { Prisma } from '../../database/prisma.service.js';
+import { buildFilterCondition } from './filter-condition.js';
+import { splitIntoSegments } from './segments.js';
+
+const { join, sql } = Prisma;
+
+export const SAMPLE_SIZE = sql`(SELECT size FROM sample_size)`;
+export const IS_SAMPLE_COMPLETE = sql`(${SAMPLE_SIZE} <= ${MAX_MATCH_COUNT})`;
+
+export function unionAll(queries) {
+  return join(
+    queries.map((query) => sql`(${query})`),
+    ' UNION ALL ',
+  );
+}
+
+export function buildSegmentCondition({ minX, maxX, minY, maxY }) {
+  return sql`x BETWEEN ${minX} AND ${maxX} AND y BETWEEN ${minY} AND ${maxY}`;
+}
+
+/**
+ * The WITH clause that starts every search. `sample` holds the matches in no order and stops at
+ * MAX_MATCH_COUNT + 1, so that its cost does not grow with the number of matches.
+ */
+export function buildSampleClause(segments, filterCondition) {
+  const scans = segments.map(
+    (segment, segmentIndex) => sql`
+      SELECT "listingId", "monthlyPriceCents", x, y, ${segmentIndex}::int AS "segmentIndex"
+      FROM "SearchableListing"
+      WHERE ${buildSegmentCondition(segment)} AND ${filterCondition}`,
+  );
+  return sql`
+    WITH sample AS MATERIALIZED (${unionAll(scans)} LIMIT ${MAX_MATCH_COUNT + 1}),
+         sample_size AS MATERIALIZED (SELECT count(*)::int AS size FROM sample)`;
+}
+
+export function buildCountQuery({ bounds, origin, filters }) {
+  const segments = splitIntoSegments(bounds, origin);
+  return sql`
+    ${buildSampleClause(segments, buildFilterCondition(filters))}
+    SELECT ${SAMPLE_SIZE} AS "sampleSize"`;
+}
