@@ -17,7 +17,8 @@ function filterByParty(rows, user) {
 export const marketplaceRoutes = {
   'GET /listings': ({ api }) => ({
     ...buildPage(api.tables.listings),
-    totalCount: api.tables.listings.length,
+    matchCount: api.tables.listings.length,
+    isCountCapped: false,
   }),
   'GET /listings/:id': ({ api, params }) => getRow(api.tables.listings, params.id),
 

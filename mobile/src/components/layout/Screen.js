@@ -20,6 +20,7 @@ import { useRefreshControl } from './useRefreshControl';
  * - Children scroll inside the gutters, 20 apart and clear of the tab bar; also `onRefresh` and
  *   `scrollProps` (`ref`, `onScroll`...). With `isScrollable={false}` they fill the screen without
  *   padding, for a list or a map. `contentStyle` applies to both.
+ * - `avoidsKeyboard={false}` keeps a map from resizing under a sheet's keyboard.
  * - `footer` stays at the bottom, above the keyboard.
  */
 export function Screen({
@@ -29,6 +30,7 @@ export function Screen({
   onBack,
   backIcon,
   isScrollable = true,
+  avoidsKeyboard = true,
   ...bodyProps
 }) {
   const styles = useStyles();
@@ -39,7 +41,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!isScrollable}
+      enabled={!isScrollable && avoidsKeyboard}
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >

@@ -14,6 +14,12 @@ import { Text } from '../ui/Text';
 import { getPublicPoint } from './getPublicPoint';
 import { SaveButton } from './SaveButton';
 
+const PHOTO_SIZES = {
+  full: { width: '100%', aspectRatio: 16 / 10 },
+  short: { height: 164 },
+  compact: { width: 96 },
+};
+
 function describeSpace(card, origin) {
   const location = origin
     ? formatDistance(computeDistanceMeters(origin, getPublicPoint(card)))
@@ -23,7 +29,7 @@ function describeSpace(card, origin) {
     .join(' · ');
 }
 
-function selectBadge({ isAvailable, climateControlled, accessType }) {
+function selectBadge({ isAvailable = true, climateControlled, accessType }) {
   if (!isAvailable) return { label: 'Not available now', icon: 'pause-circle' };
   if (climateControlled) return { label: 'Climate controlled', icon: 'snow' };
   if (accessType === 'anytime') return { label: '24/7 access', icon: 'time' };
@@ -32,11 +38,12 @@ function selectBadge({ isAvailable, climateControlled, accessType }) {
 
 /**
  * A search result that opens its listing; `onOpen` runs when it does. It shows the distance from
- * `origin`, or else the town. `isCompact` puts the photo beside the text, and `photoStyle` sizes it.
+ * `origin`, or else the town. `layout`: full, short (a lower photo), compact (the photo beside the text).
  */
-export function ListingCard({ card, origin, isCompact = false, onOpen, photoStyle, style }) {
+export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isCompact = layout === 'compact';
   const badge = !isCompact && selectBadge(card);
 
   function openListing() {
@@ -52,14 +59,10 @@ export function ListingCard({ card, origin, isCompact = false, onOpen, photoStyl
         onPress={openListing}
         style={isCompact && styles.compactCard}
       >
-        <Photo
-          photo={card.photo}
-          isThumbnail
-          style={[isCompact ? styles.compactPhoto : styles.photo, photoStyle]}
-        />
+        <Photo photo={card.photo} isThumbnail style={PHOTO_SIZES[layout]} />
         <View style={[styles.body, isCompact && styles.compactBody]}>
           <View style={styles.titleRow}>
-            <Text variant="label" numberOfLines={isCompact ? 1 : 2} style={styles.title}>
+            <Text variant="label" numberOfLines={layout === 'full' ? 2 : 1} style={styles.title}>
               {card.title}
             </Text>
             {!isCompact && (
@@ -92,8 +95,6 @@ export function ListingCard({ card, origin, isCompact = false, onOpen, photoStyl
 const useStyles = createStyleHook(({ radii, spacing }) => ({
   container: { borderRadius: radii.lg },
   compactCard: { flexDirection: 'row' },
-  photo: { width: '100%', aspectRatio: 16 / 10 },
-  compactPhoto: { width: 96 },
   body: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactBody: { flex: 1, paddingHorizontal: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },

@@ -1,1 +1,3 @@
-export const searchRoutes = [];
+import { SavedSpacesScreen } from '../../screens/SavedSpacesScreen';
+
+export const searchRoutes = [{ name: 'SavedSpaces', component: SavedSpacesScreen, path: 'saved' }];

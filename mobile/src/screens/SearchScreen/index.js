@@ -1,14 +1,13 @@
 import { Screen } from '../../components/layout/Screen';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { SearchContent } from './components/SearchContent';
+import { SearchSkeleton } from './components/SearchSkeleton';
+import { useStartArea } from './useStartArea';
 
 export function SearchScreen() {
+  const startArea = useStartArea();
   return (
-    <Screen title="Search">
-      <EmptyState
-        icon="map-outline"
-        title="No spaces here yet"
-        message="Garages, driveways and spare rooms near you show up here."
-      />
+    <Screen isScrollable={false} avoidsKeyboard={false}>
+      {startArea ? <SearchContent startArea={startArea} /> : <SearchSkeleton />}
     </Screen>
   );
 }

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { useDialog } from '../../../components/overlay/useDialog';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { createStyleHook } from '../../../theme/createStyleHook';
+import { setSort } from '../searchStore';
+
+const SORT_OPTIONS = [
+  { value: 'distance', label: 'Nearest first', icon: 'navigate-outline' },
+  { value: 'price', label: 'Cheapest first', icon: 'pricetag-outline' },
+];
+
+export function SortRow({ sort, originName }) {
+  const styles = useStyles();
+  const dialog = useDialog();
+  const { label } = SORT_OPTIONS.find(({ value }) => value === sort);
+
+  async function chooseSort() {
+    setSort((await dialog.choose({ title: 'Sort spaces', options: SORT_OPTIONS })) ?? sort);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text variant="caption" tone="quiet" style={styles.note}>
+        Distances from {originName}
+      </Text>
+      <Button
+        icon="swap-vertical"
+        label={label}
+        aria-label={`Sort: ${label}`}
+        variant="quiet"
+        size="small"
+        onPress={chooseSort}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.md },
+  note: { flex: 1, paddingLeft: spacing.xs },
+}));

@@ -1,0 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { computeDistanceMeters } from '@stowhood/domain/geo';
+import { useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { getPublicPoint } from '../../../components/listing/getPublicPoint';
+import { markListingSeen } from '../searchStore';
+
+function listNeighbors(card, cards) {
+  const getDistance = (other) => computeDistanceMeters(getPublicPoint(card), getPublicPoint(other));
+  return cards
+    .filter(({ id }) => id !== card.id)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
+/**
+ * `selection` is null, or `{ cards, index }`: the tapped card followed by its neighbors, nearest
+ * first. The cards are fixed at the tap, so that panning to a pin does not reorder the carousel.
+ * A new `resetKey`, or Android's back button, clears it.
+ */
+export function usePinSelection(resetKey) {
+  const [selection, setSelection] = useState(null);
+  if (selection && selection.resetKey !== resetKey) setSelection(null);
+  const hasSelection = selection !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasSelection) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelection(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [hasSelection]),
+  );
+
+  return {
+    selection,
+    selectCard(card, cards) {
+      setSelection({
+        resetKey,
+        cards: [card, ...listNeighbors(card, cards)],
+        index: 0,
+        tapTime: Date.now(),
+      });
+      markListingSeen(card.id);
+    },
+    selectIndex(index) {
+      setSelection({ ...selection, index });
+      markListingSeen(selection.cards[index].id);
+    },
+    clearSelection: () => setSelection(null),
+  };
+}

@@ -1,0 +1,115 @@
+import {
+  buildBoundsAround,
+  computeDistanceMeters,
+  containsPoint,
+  getBoundsCenter,
+} from '@stowhood/domain/geo';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Linking } from 'react-native';
+import { showToast } from '../../components/overlay/Toast';
+import { useDialog } from '../../components/overlay/useDialog';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { buildPlaceBounds, PLACE_KINDS } from './placeKinds';
+
+const NEARBY_RADIUS_METERS = 2000;
+// A smaller shift, as a fraction of the map's height, comes from layout and not from the user.
+const MIN_PAN_FRACTION = 0.1;
+
+function hasPanned(fromBounds, toBounds) {
+  const center = getBoundsCenter(toBounds);
+  const heightMeters = 2 * computeDistanceMeters(center, { ...center, lat: toBounds.north });
+  return (
+    computeDistanceMeters(getBoundsCenter(fromBounds), center) > heightMeters * MIN_PAN_FRACTION
+  );
+}
+
+/** The area's `title`, and the `origin` that distances are measured from, with its name. */
+function describeArea(bounds, place, devicePoint) {
+  const visiblePlace = place && containsPoint(bounds, place) ? place : null;
+  const title = visiblePlace?.label;
+  if (visiblePlace && PLACE_KINDS[place.precision].isPoint) {
+    return {
+      title,
+      origin: { lat: place.lat, lng: place.lng },
+      originName: 'the address',
+      isOriginFixed: true,
+    };
+  }
+  if (devicePoint && containsPoint(bounds, devicePoint)) {
+    return {
+      title: title ?? 'Near you',
+      origin: devicePoint,
+      originName: 'you',
+      isOriginFixed: true,
+    };
+  }
+  return {
+    title,
+    origin: getBoundsCenter(bounds),
+    originName: 'the map’s center',
+    isOriginFixed: false,
+  };
+}
+
+/** The area that the map and the list share, and the actions that move it. */
+export function useSearchArea(startArea) {
+  const dialog = useDialog();
+  const mapRef = useRef(null);
+  const [bounds, setBounds] = useState(startArea.bounds);
+  const [place, setPlace] = useState(startArea.place);
+  const { devicePoint, isLocating, locateDevice } = useDeviceLocation();
+
+  function showBounds(nextBounds) {
+    mapRef.current?.showBounds(nextBounds);
+  }
+
+  function showPlace(nextPlace) {
+    setPlace(nextPlace);
+    showBounds(buildPlaceBounds(nextPlace));
+  }
+
+  function showPoint(point) {
+    setPlace(undefined);
+    showBounds(buildBoundsAround(point, NEARBY_RADIUS_METERS));
+  }
+
+  async function offerLocationSettings() {
+    const shouldOpenSettings = await dialog.confirm({
+      title: 'Location access is off',
+      message: 'Allow Stowhood to use your location in Settings, or search for an address.',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    });
+    if (shouldOpenSettings) await Linking.openSettings();
+  }
+
+  async function showDeviceLocation() {
+    const { point, failure } = await locateDevice({ canPrompt: true });
+    if (point) showPoint(point);
+    else if (failure === 'denied') await offerLocationSettings();
+    else showToast('We couldn’t find you. Check that location is switched on.', { tone: 'info' });
+  }
+
+  const handleFirstPosition = useEffectEvent((point) => {
+    const isUntouched = place === startArea.place && !hasPanned(startArea.bounds, bounds);
+    if (!startArea.isResumed && isUntouched) showPoint(point);
+  });
+  const locateOnOpen = useEffectEvent(() => locateDevice({ canPrompt: !startArea.isResumed }));
+  useEffect(() => {
+    locateOnOpen().then(({ point }) => point && handleFirstPosition(point));
+  }, []);
+
+  return {
+    ...describeArea(bounds, place, devicePoint),
+    mapRef,
+    bounds,
+    place,
+    devicePoint,
+    isLocating,
+    setBounds,
+    showBounds,
+    showPlace,
+    showPoint,
+    showDeviceLocation,
+  };
+}
