@@ -30,14 +30,21 @@ export function estimateSelfStorageCents(areaSqFt) {
 }
 
 /**
- * Compares the price including the fee with a unit of the same size, or returns null when no unit is
- * comparable. `savingCents` is rounded down to whole dollars, and is 0 when there is no saving.
+ * Compares the price including the fee with a unit of `unitAreaSqFt`, or returns null when no unit is
+ * comparable. `selfStorageCents` is rounded to whole dollars. `savingCents` is rounded down to them,
+ * and is 0 when there is no saving.
  */
 export function compareWithSelfStorage({ spaceType, areaSqFt, monthlyPriceCents }) {
-  const selfStorageCents = estimateSelfStorageCents(areaSqFt);
-  if (!isEnclosedSpace(spaceType) || selfStorageCents === null) return null;
+  const estimateCents = estimateSelfStorageCents(areaSqFt);
+  if (!isEnclosedSpace(spaceType) || estimateCents === null) return null;
 
   const { totalCents } = buildQuote(monthlyPriceCents);
-  const savingCents = Math.max(0, Math.floor((selfStorageCents - totalCents) / 100) * 100);
-  return { totalCents, selfStorageCents, savingCents };
+  const selfStorageCents = Math.round(estimateCents / 100) * 100;
+  const largestAreaSqFt = Math.max(...SELF_STORAGE_RATES.units.map((unit) => unit.areaSqFt));
+  return {
+    totalCents,
+    selfStorageCents,
+    savingCents: Math.max(0, Math.floor((selfStorageCents - totalCents) / 100) * 100),
+    unitAreaSqFt: Math.min(areaSqFt, largestAreaSqFt),
+  };
 }

@@ -4,6 +4,7 @@ import {
   ITEM_CATEGORY_LABELS,
   VEHICLE_CONDITION_LABELS,
 } from '@stowhood/domain/listing-options';
+import { ProhibitedList } from '../items/ProhibitedList';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { FactRow } from './FactRow';
@@ -43,6 +44,7 @@ export function StorageRulesCard({ listing, action, children }) {
         {facts.map((fact) => (
           <FactRow key={fact.label} {...fact} />
         ))}
+        <ProhibitedList />
         {children}
       </Section>
     </Card>

@@ -1,1 +1,7 @@
-export const listingRoutes = [];
+import { BookingRequestScreen } from '../../screens/BookingRequestScreen';
+import { ListingDetailScreen } from '../../screens/ListingDetailScreen';
+
+export const listingRoutes = [
+  { name: 'ListingDetail', component: ListingDetailScreen, path: 'listings/:listingId' },
+  { name: 'BookingRequest', component: BookingRequestScreen },
+];

@@ -2,6 +2,7 @@ import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
 import { useQueryClient } from '@tanstack/react-query';
 import { useBooking } from '../../api/bookings';
 import { invalidateResources } from '../../api/queryClient';
+import { ItemSummary } from '../../components/items/ItemSummary';
 import { QueryState } from '../../components/layout/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -56,17 +57,20 @@ export function RentalDetailScreen({ route }) {
 
 function RentalSections({ booking }) {
   const isHost = booking.role === 'host';
+  const isAwaitingHost = isHost && booking.status === 'requested';
   const isPast = BOOKING_STATUS_GROUPS.past.includes(booking.status);
   return (
     <>
       <StatusHeader booking={booking} />
       {booking.status === 'completed' && <RentalReviews booking={booking} />}
       <PartiesCard booking={booking} />
+      {isAwaitingHost && <ItemSummary booking={booking} />}
       {!isHost && !isPast && <LocationCard booking={booking} />}
       <PriceCard booking={booking} />
       <MoneyHistory booking={booking} />
       <HandoverRecords booking={booking} />
       {isHost && !isPast && <LocationCard booking={booking} />}
+      {!isAwaitingHost && <ItemSummary booking={booking} />}
       <RulesCard booking={booking} />
       <Card title="Timeline">
         <Timeline steps={buildTimelineSteps(booking)} />

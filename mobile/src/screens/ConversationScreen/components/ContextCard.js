@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBooking } from '../../../api/bookings';
 import { BookingStatusBadge } from '../../../components/bookings/BookingStatusBadge';
+import { RequestChecks } from '../../../components/items/RequestChecks';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
@@ -71,7 +72,12 @@ function BookingSummary({ conversation }) {
         <BookingStatusBadge booking={booking ?? conversation.booking} />
         {booking && <BookingTiming booking={booking} fetchedAt={dataUpdatedAt} />}
       </CardSummary>
-      {!isCompact && booking?.status === 'requested' && <BookingTerms booking={booking} />}
+      {!isCompact && booking?.status === 'requested' && (
+        <>
+          <BookingTerms booking={booking} />
+          <RequestChecks booking={booking} />
+        </>
+      )}
       {!isCompact && cardActions.length > 0 && (
         <View style={styles.actions}>
           {cardActions.map(({ event, buttonProps }) => (

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AccessCard } from '../../../components/listing/AccessCard';
+import { SpaceFactsCard } from '../../../components/listing/SpaceFactsCard';
+import { StorageRulesCard } from '../../../components/listing/StorageRulesCard';
+import { ReviewList } from '../../../components/reviews/ReviewList';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { ListRow } from '../../../components/ui/ListRow';
+import { useStyles } from '../ListingDetailScreen.styles';
+import { AvailabilityNotice } from './AvailabilityNotice';
+import { FitCard } from './FitCard';
+import { HostCard } from './HostCard';
+import { ListingHeading } from './ListingHeading';
+import { NeighborhoodCard } from './NeighborhoodCard';
+import { RentCard } from './RentCard';
+
+/** A host's own draft can lack its size, price or location, so those sections are conditional. */
+export function ListingSections({ listing, openBooking }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.sections}>
+      <ListingHeading listing={listing} />
+      <AvailabilityNotice listing={listing} openBooking={openBooking} />
+      <HostCard listing={listing} />
+      {listing.areaSqFt !== null && <FitCard listing={listing} />}
+      <SpaceFactsCard listing={listing} />
+      <AccessCard listing={listing} />
+      <StorageRulesCard listing={listing} />
+      {listing.monthlyPriceCents !== null && <RentCard listing={listing} />}
+      {listing.approxLat !== null && <NeighborhoodCard listing={listing} />}
+      <ReviewList listingId={listing.id} title="Reviews" />
+      <SafetyLinks listing={listing} />
+    </View>
+  );
+}
+
+function SafetyLinks({ listing }) {
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        icon="umbrella-outline"
+        title="Protection plans"
+        subtitle="Optional coverage for what you store"
+        onPress={() => navigation.navigate('Article', { slug: 'protection-plans' })}
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title="Host guarantee"
+        subtitle="How the host’s property is covered"
+        onPress={() => navigation.navigate('Article', { slug: 'host-guarantee' })}
+      />
+      {!listing.isOwn && (
+        <ListRow
+          icon="flag-outline"
+          title="Report this listing"
+          onPress={() =>
+            navigation.navigate('Report', { targetType: 'listing', targetId: listing.id })
+          }
+        />
+      )}
+    </ListGroup>
+  );
+}
