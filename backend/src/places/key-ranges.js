@@ -1,8 +1,10 @@
 /**
- * Turns a query's words into index ranges `{ start, end, regionKey }`. A place matches when
- * start <= searchKey < end and one of its region keys starts with `regionKey`.
+ * Turns a query's words into index ranges `{ key, endCharacter, regionKey }`. A place matches when
+ * key <= searchKey < key + endCharacter and one of its region keys starts with `regionKey`.
+ * A "." in `key` stands for any letter or a space.
  */
 import {
+  ABBREVIATED_WORDS,
   abbreviateWord,
   isStreetSuffix,
   joinSearchKey,
@@ -16,11 +18,10 @@ const EXACT_END = ' ';
 const WORD_PREFIX_END = '!';
 const PREFIX_END = '~';
 
-const TYPO_ALPHABET = [...'abcdefghijklmnopqrstuvwxyz '];
 const MIN_TYPO_NAME_LENGTH = 4;
 const MAX_TYPO_NAME_WORDS = 4;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,16}$/;
-const STATE_WORDS = new Set(Object.values(STATE_NAMES).flatMap(splitWords));
+const STATE_WORDS = [...new Set(Object.values(STATE_NAMES).flatMap(splitWords))];
 
 /** Ranges for `words` as typed. The last word may be unfinished. */
 export function buildTypedRanges(words) {
@@ -35,10 +36,7 @@ export function buildTypedRanges(words) {
   ];
 }
 
-/**
- * Ranges for every spelling one edit away from `words`. Each is one index probe, so the cost
- * depends on the length of the query and not on the number of places.
- */
+/** Ranges for every spelling one edit away from `words`. */
 export function buildTypoRanges(words) {
   const ranges = [];
   for (const count of listNameWordCounts(words)) {
@@ -46,44 +44,47 @@ export function buildTypoRanges(words) {
     if (nameWords.join('').length < MIN_TYPO_NAME_LENGTH) continue;
     const regionKey = joinSearchKey(words.slice(count));
     for (const key of listCorrectedKeys(nameWords)) {
-      ranges.push(buildRange(key, regionKey ? EXACT_END : PREFIX_END, regionKey));
+      ranges.push(buildRange(key, regionKey, PREFIX_END));
     }
   }
-  const stateWords = listWordEdits(words.at(-1)).filter((word) => STATE_WORDS.has(word));
+  const stateWords = listSimilarWords(words.at(-1), STATE_WORDS);
   return [...ranges, ...stateWords.flatMap((word) => buildTypedRanges(words.with(-1, word)))];
 }
 
 // "portland or" is the start of a name, or the name "portland" in a region that starts with "or".
 function buildSplitRanges(keys, nameEnd) {
-  return keys.map((_key, index) => {
-    const regionKey = keys.slice(index + 1).join(' ');
-    return buildRange(
-      keys.slice(0, index + 1).join(' '),
-      regionKey ? EXACT_END : nameEnd,
-      regionKey,
-    );
-  });
+  return keys.map((_key, index) =>
+    buildRange(keys.slice(0, index + 1).join(' '), keys.slice(index + 1).join(' '), nameEnd),
+  );
 }
 
-function buildRange(key, endCharacter, regionKey) {
-  return { start: key, end: key + endCharacter, regionKey };
+// A name that is followed by a region is complete.
+function buildRange(key, regionKey, nameEnd) {
+  return { key, endCharacter: regionKey ? EXACT_END : nameEnd, regionKey };
 }
 
-// A street suffix ends the name. Without one, any word may be the name's last.
+// A name ends with a street suffix, or else before a state. Without either, any word may end it.
 function listNameWordCounts(words) {
   const counts = words.slice(0, MAX_TYPO_NAME_WORDS).map((_word, index) => index + 1);
-  const endsWithSuffix = (count) =>
-    count > 1 && isStreetSuffix(words[count - 1]) && !findStateCode(words[count - 1]);
-  return counts.some(endsWithSuffix) ? counts.filter(endsWithSuffix) : counts;
+  const stateIndex = counts.find((index) => findStateCode(words.slice(index).join(' ')));
+  const nameCounts = counts.slice(0, stateIndex);
+  const streetCounts = nameCounts.filter((count) => count > 1 && isStreetSuffix(words[count - 1]));
+  return streetCounts.length > 0 ? streetCounts : nameCounts;
 }
 
 function listCorrectedKeys(words) {
   const keys = new Set();
   for (const [index, word] of words.entries()) {
-    for (const edit of listWordEdits(word)) keys.add(joinSearchKey(words.with(index, edit)));
+    const edits = [...listWordEdits(word), ...listSimilarWords(word, ABBREVIATED_WORDS)];
+    for (const edit of edits) keys.add(joinSearchKey(words.with(index, edit)));
     if (index > 0) keys.add(joinSearchKey(words.toSpliced(index - 1, 2, words[index - 1] + word)));
   }
   return [...keys].filter((key) => key.length >= MIN_TYPO_NAME_LENGTH);
+}
+
+function listSimilarWords(word, vocabulary) {
+  const pattern = new RegExp(`^(?:${listWordEdits(word).join('|')})$`);
+  return vocabulary.filter((candidate) => candidate !== word && pattern.test(candidate));
 }
 
 /** Every deletion, transposition, substitution and insertion of one character. */
@@ -95,8 +96,7 @@ function listWordEdits(word) {
     const tail = word.slice(index);
     if (tail.length > 0) edits.push(head + tail.slice(1));
     if (tail.length > 1) edits.push(head + tail[1] + tail[0] + tail.slice(2));
-    for (const letter of TYPO_ALPHABET)
-      edits.push(head + letter + tail, head + letter + tail.slice(1));
+    edits.push(`${head}.${tail}`, `${head}.${tail.slice(1)}`);
   }
   return edits.filter((edit) => edit !== word);
 }

@@ -12,8 +12,29 @@ function buildDistanceSql(latSql, lngSql) {
   return `${KM_PER_DEGREE} * sqrt((lat - ${latSql}) ^ 2 + ((lng - ${lngSql}) * cosd(${latSql})) ^ 2)`;
 }
 
-// As JSON, the number of ranges is hidden from the planner, whose estimate would turn on JIT.
-const RANGES_SQL = 'json_to_recordset($1) AS range(start text, "end" text, "regionKey" text)';
+// Expands the ranges in $1 (see key-ranges.js). A wildcard becomes only the letters between the
+// first and last stored keys that share its head, so a typo costs a few index probes per character.
+function buildRangesSql(precisionSql) {
+  return `(
+    SELECT start, start || "endCharacter" AS "end", "regionKey"
+    FROM json_to_recordset($1) AS input(key text, "endCharacter" text, "regionKey" text),
+      split_part(key, '.', 1) AS head,
+      LATERAL (
+        SELECT key AS start WHERE key = head
+        UNION ALL
+        SELECT replace(key, '.', letter)
+        FROM (
+          SELECT min("searchKey"), max("searchKey") FROM "Place"
+          WHERE ${precisionSql} AND "searchKey" > head AND "searchKey" < head || '~'
+        ) AS stored, string_to_table(' abcdefghijklmnopqrstuvwxyz', NULL) AS letter
+        WHERE key <> head AND min IS NOT NULL
+          AND head || letter BETWEEN left(min, length(head) + 1) AND max
+      ) AS expansion
+  ) AS range`;
+}
+
+const IS_AREA_SQL = `precision <> 'street'`;
+const IS_STREET_SQL = `precision = 'street'`;
 const IN_RANGE_SQL = `"searchKey" >= start AND "searchKey" < "end" AND strpos("regionKeys", '|' || "regionKey") > 0`;
 const CENTER_DISTANCE_SQL = buildDistanceSql('$2::float8', '$3::float8');
 
@@ -26,9 +47,9 @@ const SCORE_SQL = `log(population + 100.0::float8)
 // OFFSET 0 keeps the subquery from being flattened, so that each range is one index probe.
 const FIND_AREAS_SQL = `
   SELECT label, lat, lng, precision, population, ${SCORE_SQL} AS score
-  FROM ${RANGES_SQL}, LATERAL (
+  FROM ${buildRangesSql(IS_AREA_SQL)}, LATERAL (
     SELECT * FROM "Place"
-    WHERE precision <> 'street' AND ${IN_RANGE_SQL} AND (NOT "isAlias" OR "searchKey" = start)
+    WHERE ${IS_AREA_SQL} AND ${IN_RANGE_SQL} AND (NOT "isAlias" OR "searchKey" = start)
     OFFSET 0
   ) AS place
   ORDER BY score DESC, "searchKey", label
@@ -41,10 +62,10 @@ const FIND_STREETS_SQL = `
     coalesce(address.lng, street.lng) AS lng,
     CASE WHEN "houseNumber" IS NULL THEN 'street' ELSE 'address' END AS precision,
     score + CASE WHEN "houseNumber" IS NULL THEN 0 ELSE 10 END AS score
-  FROM ${RANGES_SQL}
+  FROM ${buildRangesSql(IS_STREET_SQL)}
   CROSS JOIN LATERAL (
     SELECT label, lat, lng, ${SCORE_SQL} AS score FROM "Place"
-    WHERE precision = 'street' AND ${IN_RANGE_SQL}
+    WHERE ${IS_STREET_SQL} AND ${IN_RANGE_SQL}
       AND ($5::text IS NULL OR ${CENTER_DISTANCE_SQL} < ${MAX_STREET_DISTANCE_FROM_ZIP_KM})
     LIMIT ${MAX_STREETS_PER_RANGE}
   ) AS street

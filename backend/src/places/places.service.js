@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { DatabasePool } from '../database/database-pool.js';
 import { buildTypedRanges, buildTypoRanges } from './key-ranges.js';
 import { parsePlaceQuery } from './parse-place-query.js';
 import {
@@ -9,6 +8,7 @@ import {
   findZips,
   MAX_RESULT_COUNT,
 } from './place-queries.js';
+import { PlacesPool } from './places-pool.js';
 import { isStreetSuffix } from './search-keys.js';
 
 // A match on a smaller town may be a typo: "Huston" is in Idaho, but most people mean Houston.
@@ -16,7 +16,7 @@ const MIN_CONFIDENT_POPULATION = 5000;
 const TYPO_PENALTY = 3.5;
 
 @Injectable()
-@Dependencies(DatabasePool)
+@Dependencies(PlacesPool)
 export class PlacesService {
   constructor(pool) {
     this.pool = pool;

@@ -36,6 +36,7 @@ const STREET_SUFFIXES = {
 const NAME_WORDS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt', heights: 'hts' };
 
 const ABBREVIATIONS = new Map(Object.entries({ ...DIRECTIONS, ...STREET_SUFFIXES, ...NAME_WORDS }));
+export const ABBREVIATED_WORDS = [...ABBREVIATIONS.keys()];
 const DIRECTION_KEYS = new Set(Object.values(DIRECTIONS));
 const STREET_SUFFIX_KEYS = new Set(Object.values(STREET_SUFFIXES));
 

@@ -1,5 +1,5 @@
 import { createMember } from '@stowhood/dev/fixtures/members.js';
-import { createAddress } from '@stowhood/dev/fixtures/places.js';
+import { loadStreetAddress } from '@stowhood/dev/fixtures/places.js';
 import fc from 'fast-check';
 import { PlacesService } from '../../src/places/places.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
@@ -11,7 +11,7 @@ let member;
 
 beforeAll(async () => {
   member = await createMember(stack);
-  await createAddress(stack);
+  await loadStreetAddress(stack);
 });
 
 function requestGeocode(query) {
@@ -47,6 +47,7 @@ describe('towns and ZIP codes', () => {
     ['an extra letter', 'seattlle', 'Seattle, WA'],
     ['a wrong first letter', 'Sincinnati', 'Cincinnati, OH'],
     ['swapped letters', 'Pheonix az', 'Phoenix, AZ'],
+    ['a typo in an abbreviated word', 'Saimt Louis', 'St. Louis, MO'],
     ['a missing space', 'losangeles', 'Los Angeles, CA'],
     ['a typo in the state', 'Aurora Ilinois', 'Aurora, IL'],
     ['a typo that spells a village', 'Huston', 'Houston, TX'],

@@ -4,7 +4,7 @@ import { findStateCode } from '../us-states.js';
 const FIELD_NAMES = ['lon', 'lat', 'number', 'street', 'city', 'region', 'postcode'];
 export const REQUIRED_FIELD_NAMES = ['lon', 'lat', 'number', 'street'];
 const MAX_FIELD_LENGTH = 100;
-const INVALID_CHARACTER_PATTERN = /[\0\ufffd\p{Surrogate}]/u;
+const INVALID_CHARACTER_PATTERN = /[\p{Control}\ufffd\p{Surrogate}]/u;
 const COORDINATE_PATTERN = /^[-+−]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 const HOUSE_NUMBER_PATTERN = /^\d+(-\d+)?[A-Z]?( 1\/2)?$/;
 // A spreadsheet drops a ZIP code's leading zeros, and may add ".0".
