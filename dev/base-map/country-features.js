@@ -6,9 +6,13 @@ import { computeBox, isInBox, projectPoint } from './geometry.js';
 
 const require = createRequire(import.meta.url);
 
-// Where Lake Michigan's shore crosses the north and east edges of the Chicago tiles.
-const SHORE_CROSSINGS = [
-  { lat: 41.96766, lng: -87.63136 },
+// Lake Michigan from Edgewater southward. The last two points are on the edges of the Chicago tiles.
+const CHICAGO_SHORE = [
+  { lat: 41.9985, lng: -87.6548 },
+  { lat: 41.9865, lng: -87.6515 },
+  { lat: 41.9765, lng: -87.6472 },
+  { lat: 41.9695, lng: -87.6435 },
+  { lat: 41.96766, lng: -87.6407 },
   { lat: 41.80565, lng: -87.58301 },
 ].map(projectPoint);
 const GREAT_LAKES_BOX = computeBox(
@@ -78,7 +82,7 @@ function joinChicagoShore(ring) {
   const isInChicago = (position) => isInBox(position, CHICAGO_BOX);
   const start = ring.findIndex(isInChicago);
   if (start < 0) return ring;
-  return ring.toSpliced(start, ring.findLastIndex(isInChicago) - start + 1, ...SHORE_CROSSINGS);
+  return ring.toSpliced(start, ring.findLastIndex(isInChicago) - start + 1, ...CHICAGO_SHORE);
 }
 
 function buildStateName({ properties, geometry }) {

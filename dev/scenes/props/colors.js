@@ -44,11 +44,11 @@ export const WALL_PAINTS = [
 export const CONCRETES = ['#cfccc8', '#bfc3ca', '#d9d0c2', '#b4bcc2'];
 export const CAR_PAINTS = [
   '#d9463e',
-  '#3567c2',
+  '#4a84e0',
   '#eef0f2',
   '#f2b632',
   '#2f8a7e',
-  '#56617a',
+  '#a3adbf',
   '#8ec5dc',
   '#e98345',
 ];

@@ -4,7 +4,7 @@ import { buildEllipse, buildRectangle } from '../engine/painter.js';
 import { lightenColor, mapRange } from '../engine/svg.js';
 import { ACCENTS, CAR_PAINTS, CHARCOAL, STEEL, WHITE } from './colors.js';
 
-const GLASS = '#35496e';
+const GLASS = '#2b3a57';
 // `cabin` holds the x of the windshield's foot, the roof's two ends, and the rear window's foot.
 const CAR_BODIES = [
   { length: 14.5, beltline: 3, roofline: 4.7, cabin: [3.9, 6.1, 10.2, 12.6] },
@@ -126,7 +126,7 @@ export function drawCar(painter) {
           ...windshieldEdge.map(leanInward(true)),
           ...windshieldEdge.map(leanInward(false)).reverse(),
         ],
-        lightenColor(GLASS, 0.12),
+        GLASS,
       ),
     isSideVisible && [
       painter.drawPolygons(
