@@ -31,7 +31,7 @@ export class NotifeePushService extends InProcessPushService {
   async register() {
     await notifee.createChannel(ANDROID_CHANNEL);
     await notifee.requestPermission();
-    this.isRegistered = true;
+    await super.register();
   }
 
   async handleNotifeeEvent({ type, detail }) {

@@ -1,0 +1,167 @@
+import { InProcessPushService } from '@stowhood/dev/app/InProcessPushService.js';
+import { act, screen } from '@testing-library/react-native';
+import { SILENCE_TIMEOUT_MS } from '../../src/live/liveConnection';
+import { advanceTime } from '../support/renderApp';
+import { createFakeChat, launchApp, listBubbleTexts, pressButton, THREAD_ROUTE } from './fakeChat';
+
+const FIRST_BACKOFF_MS = 1000;
+
+let chat;
+
+beforeEach(() => {
+  chat = createFakeChat();
+});
+
+function receiveMessage(message) {
+  return chat.sockets.at(-1).receiveEvent({ type: 'message_created', message });
+}
+
+describe('in a conversation', () => {
+  beforeEach(() => launchApp(chat));
+
+  test('the token travels in the first frame and not in the URL', () => {
+    const [socket] = chat.sockets;
+    const [token] = chat.api.usersByToken.keys();
+
+    socket.onopen();
+
+    expect(socket.url).toBe('ws://api.test/live');
+    expect(socket.send).toHaveBeenCalledWith(JSON.stringify({ token }));
+  });
+
+  test('a message that arrives twice shows once', async () => {
+    const message = chat.storeMessage({ body: 'Live' });
+
+    await receiveMessage(message);
+    await receiveMessage(message);
+
+    expect(listBubbleTexts()).toEqual(['Hello', 'Live']);
+  });
+
+  test('a gap in the sequence is filled', async () => {
+    chat.storeMessage({ body: 'Missed' });
+
+    await receiveMessage(chat.storeMessage({ body: 'Live' }));
+
+    expect(listBubbleTexts()).toEqual(['Hello', 'Missed', 'Live']);
+  });
+
+  test('a slow refetch does not overwrite a newer live message', async () => {
+    const responseDelayMs = 500;
+    chat.api.setRoute(THREAD_ROUTE, () => {
+      const page = { items: [...chat.api.tables.messages].reverse() };
+      return new Promise((resolve) => setTimeout(resolve, responseDelayMs, page));
+    });
+    await chat.sockets[0].receiveEvent({ type: 'ready' });
+
+    await receiveMessage(chat.storeMessage({ body: 'Live' }));
+    await advanceTime(responseDelayMs);
+
+    expect(listBubbleTexts()).toEqual(['Hello', 'Live']);
+  });
+
+  test('after a dropped connection the thread catches up', async () => {
+    chat.sockets[0].onclose({ code: 1006 });
+    chat.storeMessage({ body: 'Missed' });
+    await advanceTime(FIRST_BACKOFF_MS);
+
+    await chat.sockets[1].receiveEvent({ type: 'ready' });
+
+    expect(listBubbleTexts()).toEqual(['Hello', 'Missed']);
+  });
+
+  test('a silent socket is replaced', async () => {
+    await advanceTime(SILENCE_TIMEOUT_MS + FIRST_BACKOFF_MS);
+
+    expect(chat.sockets[0].close).toHaveBeenCalled();
+    expect(chat.sockets).toHaveLength(2);
+  });
+
+  test('an incoming message is marked as read', async () => {
+    await receiveMessage(chat.storeMessage({ body: 'Live' }));
+    await advanceTime();
+
+    const readMarks = chat.api.getRequests('POST /conversations/:id/read');
+    expect(readMarks.map(({ body }) => body.sequence)).toEqual([1, 2]);
+  });
+
+  test('the other side’s read mark shows under the user’s message', async () => {
+    await receiveMessage(chat.storeMessage({ body: 'Mine', senderId: chat.renter.id }));
+
+    await chat.sockets[0].receiveEvent({
+      type: 'messages_read',
+      conversationId: chat.conversation.id,
+      userId: chat.host.id,
+      sequence: 2,
+      readAt: new Date(),
+    });
+
+    expect(screen.getByText('Read')).toBeOnTheScreen();
+  });
+
+  test('its own messages raise no banner', async () => {
+    await receiveMessage(chat.storeMessage({ body: 'Live' }));
+
+    expect(screen.queryByLabelText('New notification')).toBeNull();
+  });
+});
+
+describe('on another screen', () => {
+  let pushService;
+
+  beforeEach(() => {
+    pushService = new InProcessPushService();
+    return launchApp(chat, { path: 'inbox', pushService });
+  });
+
+  function buildNotice() {
+    const path = `conversations/${chat.conversation.id}`;
+    return { topic: 'bookings', title: 'New booking request', body: 'Answer soon.', path };
+  }
+
+  async function deliverPushMessage(fields) {
+    act(() => pushService.deliverMessage({ ...buildNotice(), ...fields }));
+    await advanceTime();
+  }
+
+  test('a message raises a banner that opens its conversation', async () => {
+    await receiveMessage(chat.storeMessage({ body: 'Are you there?' }));
+
+    await pressButton(/Are you there/);
+
+    expect(listBubbleTexts()).toEqual(['Hello', 'Are you there?']);
+  });
+
+  test('a topic that is turned off raises no banner', async () => {
+    chat.preference.banner = false;
+
+    await receiveMessage(chat.storeMessage({ body: 'Are you there?' }));
+
+    expect(screen.queryByLabelText('New notification')).toBeNull();
+  });
+
+  test('a push message refreshes the resources that it names', async () => {
+    chat.storeMessage({ body: 'Pushed' });
+
+    await deliverPushMessage({ resources: ['conversations'] });
+
+    expect(screen.getByRole('tab', { name: 'Inbox, 2 unread' })).toBeOnTheScreen();
+  });
+
+  test('a push message that the user pressed opens its screen', async () => {
+    await deliverPushMessage({ isOpened: true });
+
+    expect(listBubbleTexts()).toEqual(['Hello']);
+  });
+
+  test('a row of the notification list opens its screen and is marked as read', async () => {
+    const notification = { ...buildNotice(), id: 'notice-1', createdAt: new Date() };
+    chat.api.setRoute('GET /notifications', () => ({ items: [notification] }));
+    await pressButton('Notifications');
+
+    await pressButton(/New booking request/);
+
+    expect(listBubbleTexts()).toEqual(['Hello']);
+    expect(chat.api.getRequests('POST /notifications/notice-1/read')).toHaveLength(1);
+  });
+});
