@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { applyPerspective } from './apply-perspective.js';
 
 const PHOTO_WIDTH = 2000;
 const PHOTO_HEIGHT = 1500;
@@ -15,16 +16,17 @@ function drawTable(color) {
 
 /**
  * Returns a JPEG of `document` lying on a table. `widthFraction` is its share of the photo's width,
- * `clutter` is SVG markup to draw under it, and `turnDegrees` is a multiple of 90.
+ * `clutter` is SVG markup to draw under it, `turnDegrees` is a multiple of 90, and `keystone` goes
+ * to `applyPerspective`.
  */
-export function photographDocument(document, conditions = {}) {
-  const { widthFraction = 0.84, tiltDegrees = -1.5, skewDegrees = 0, turnDegrees = 0 } = conditions;
+export async function photographDocument(document, conditions = {}) {
+  const { widthFraction = 0.84, tiltDegrees = -1.5, turnDegrees = 0, keystone } = conditions;
   const { tableColor = '#a37b55', clutter = '', shadeOpacity = 0.1 } = conditions;
   const { blurSigma = 0.4, jpegQuality = 85 } = conditions;
   const { width, height, markup } = document;
 
   const transform = `
-    translate(${PHOTO_WIDTH / 2} ${PHOTO_HEIGHT / 2}) rotate(${tiltDegrees}) skewX(${skewDegrees})
+    translate(${PHOTO_WIDTH / 2} ${PHOTO_HEIGHT / 2}) rotate(${tiltDegrees})
     scale(${(PHOTO_WIDTH * widthFraction) / width}) translate(${-width / 2} ${-height / 2})`;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}">
@@ -37,9 +39,7 @@ export function photographDocument(document, conditions = {}) {
       </g>
       <rect width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}" fill="url(#shade)"/>
     </svg>`;
-  return sharp(Buffer.from(svg))
-    .rotate(turnDegrees)
-    .blur(blurSigma)
-    .jpeg({ quality: jpegQuality })
-    .toBuffer();
+  const scene = sharp(Buffer.from(svg));
+  const photo = keystone ? await applyPerspective(scene, keystone) : scene;
+  return photo.rotate(turnDegrees).blur(blurSigma).jpeg({ quality: jpegQuality }).toBuffer();
 }
