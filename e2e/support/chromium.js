@@ -10,7 +10,12 @@ export function buildLaunchOptions(stack) {
   );
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    args: [`--host-resolver-rules=${hostRules.join(',')}`, '--disable-gpu', '--disable-quic'],
+    args: [
+      `--host-resolver-rules=${hostRules.join(',')}`,
+      '--disable-gpu',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+    ],
   };
 }
 
