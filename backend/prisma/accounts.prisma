@@ -57,8 +57,15 @@ model User {
   createdBlocks           Block[]                   @relation("BlockBlocker")
   receivedBlocks          Block[]                   @relation("BlockBlocked")
 
-  claims  Claim[]
-  reports Report[]
+  claims          Claim[]
+  reports         Report[]    @relation("ReportReporter")
+  receivedReports Report[]    @relation("ReportSubject")
+  staffNotes      StaffNote[]
+
+  @@index([createdAt, id])
+  @@index([status, createdAt, id])
+  @@index([displayName(ops: raw("gin_trgm_ops"))], type: Gin)
+  @@index([email(ops: raw("gin_trgm_ops"))], type: Gin)
 }
 
 model Session {

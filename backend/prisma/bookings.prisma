@@ -101,6 +101,8 @@ model Booking {
 
   conversations Conversation[]
 
+  @@index([createdAt, id])
+  @@index([status, createdAt, id])
   @@index([renterId, createdAt, id])
   @@index([hostId, createdAt, id])
   @@index([listingId, status])

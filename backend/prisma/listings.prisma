@@ -94,9 +94,15 @@ model Listing {
   houseRules         String             @default("")
   features           SpaceFeature[]     @default([])
   climateControlled  Boolean            @default(false)
-  rating             Float?
-  reviewCount        Int                @default(0)
-  createdAt          DateTime           @db.Timestamptz(3)
+  /// Set while staff have the listing taken down.
+  takedownReason     String?
+  /// The public point at the takedown, where the host can publish no new listing.
+  takedownLat        Float?
+  takedownLng        Float?
+
+  rating      Float?
+  reviewCount Int      @default(0)
+  createdAt   DateTime @db.Timestamptz(3)
 
   host   User           @relation(fields: [hostId], references: [id])
   photos ListingPhoto[]
@@ -110,6 +116,10 @@ model Listing {
   conversations Conversation[]
 
   @@index([hostId, createdAt, id])
+  @@index([createdAt, id])
+  @@index([status, createdAt, id])
+  @@index([title(ops: raw("gin_trgm_ops"))], type: Gin)
+  @@index([address(ops: raw("gin_trgm_ops"))], type: Gin)
 }
 
 model ListingPhoto {

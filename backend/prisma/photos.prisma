@@ -26,7 +26,8 @@ model Photo {
   itemPhotos     BookingItemPhoto[]
   handoverPhotos HandoverPhoto[]
 
-  messages Message[]
+  messages    Message[]
+  claimPhotos ClaimPhoto[]
 
   @@index([ownerId])
   @@index([deleteAfter], where: raw("(\"deleteAfter\" IS NOT NULL)"))

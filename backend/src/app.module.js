@@ -22,6 +22,7 @@ import { PlacesModule } from './places/places.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SearchModule } from './search/search.module.js';
+import { StaffModule } from './staff/staff.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VerificationModule } from './verification/verification.module.js';
 
@@ -49,6 +50,7 @@ import { VerificationModule } from './verification/verification.module.js';
     RateLimitsModule,
     ReviewsModule,
     SearchModule,
+    StaffModule,
     UsersModule,
     VerificationModule,
   ],

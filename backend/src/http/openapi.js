@@ -9,6 +9,7 @@ export function buildOpenApiDocument(app) {
     )
     .setVersion('1.0.0')
     .addBearerAuth()
+    .addBearerAuth(undefined, 'staff')
     .addSecurityRequirements('bearer')
     .build();
   return SwaggerModule.createDocument(app, config);

@@ -1,0 +1,18 @@
+import { STAFF_RULES } from '@stowhood/domain/staff-rules';
+import { IdField, TextField } from '../../http/dto-fields.js';
+import { PageQueryDto } from '../../http/page-query.dto.js';
+
+export class StaffReasonDto {
+  @TextField(STAFF_RULES.reason)
+  reason;
+}
+
+export class StaffSearchDto extends PageQueryDto {
+  @TextField(STAFF_RULES.search, { optional: true })
+  q;
+}
+
+export class MemberRecordSearchDto extends StaffSearchDto {
+  @IdField({ optional: true, description: 'Only the records of this member' })
+  userId;
+}
