@@ -51,12 +51,7 @@ const SIDE_CHECKS = [
  * `verdict` is fits, tight, too_big or unknown, and `dimension` is the one that decided it.
  */
 export function assessFit(item, space) {
-  const sideResults = SIDE_CHECKS.filter(
-    ({ itemKey, spaceKey }) => item[itemKey] && space[spaceKey],
-  )
-    .map((check) => ({ ...check, clearanceFt: space[check.spaceKey] - item[check.itemKey] }))
-    .sort((first, second) => first.clearanceFt - second.clearanceFt)
-    .map((check) => assessSide(check, getEntranceName(space)));
+  const sideResults = assessSides(item, space);
   const hasAreas = item.itemAreaSqFt && space.areaSqFt;
   const results = hasAreas ? [...sideResults, assessArea(item, space)] : sideResults;
 
@@ -76,6 +71,13 @@ export function assessFit(item, space) {
       message: 'Fits with room to spare',
     }
   );
+}
+
+/** A message for each side of `item` that is too big, the worst first. */
+export function listExcessMessages(item, space) {
+  return assessSides(item, space)
+    .filter(({ verdict }) => verdict === 'too_big')
+    .map(({ message }) => message);
 }
 
 export function getEntranceName({ spaceType }) {
@@ -113,6 +115,17 @@ function findUncheckedSide(item, space) {
     return { verdict: 'unknown', dimension: 'height', message };
   }
   return undefined;
+}
+
+/** Each known side of `item` against its tightest limit, by ascending clearance. */
+function assessSides(item, space) {
+  return SIDE_CHECKS.filter(({ itemKey, spaceKey }) => item[itemKey] && space[spaceKey])
+    .map((check) => ({ ...check, clearanceFt: space[check.spaceKey] - item[check.itemKey] }))
+    .sort((first, second) => first.clearanceFt - second.clearanceFt)
+    .filter(
+      (check, _index, checks) => check === checks.find(({ itemKey }) => itemKey === check.itemKey),
+    )
+    .map((check) => assessSide(check, getEntranceName(space)));
 }
 
 function assessSide({ dimension, clearanceFt, adjective, spare, isEntrance }, entranceName) {

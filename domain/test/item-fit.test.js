@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { assessFit, findHeightLimit } from '../src/item-fit.js';
+import { assessFit, findHeightLimit, listExcessMessages } from '../src/item-fit.js';
 
 const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 500 };
 const SEVERITY = { fits: 0, tight: 1, too_big: 2 };
@@ -142,4 +142,12 @@ test.each([
   ['null when no height is listed', DRIVEWAY, null],
 ])('findHeightLimit returns %s', (_name, space, expected) => {
   expect(findHeightLimit(space)).toEqual(expected);
+});
+
+test('listExcessMessages reports each failing side once, the worst first', () => {
+  const pontoon = { itemLengthFt: 27, itemWidthFt: 7, itemHeightFt: 9 };
+  expect(listExcessMessages(pontoon, GARAGE)).toEqual([
+    '7 ft too long for the space',
+    '2 ft too tall for the door',
+  ]);
 });

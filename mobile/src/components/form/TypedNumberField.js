@@ -6,7 +6,15 @@ import { TextField } from './TextField';
  * A TextField bound to react-hook-form's `control` and `name`. The form holds the text as typed;
  * it is valid when `parse(text)` yields a number within the domain number `rule`.
  */
-export function TypedNumberField({ control, name, rule, parse, isOptional, ...textFieldProps }) {
+export function TypedNumberField({
+  control,
+  name,
+  rule,
+  parse,
+  isOptional,
+  isMarkedOptional = isOptional,
+  ...textFieldProps
+}) {
   const { field, fieldState } = useController({
     control,
     name,
@@ -17,7 +25,7 @@ export function TypedNumberField({ control, name, rule, parse, isOptional, ...te
     <TextField
       ref={field.ref}
       label={rule.label}
-      isOptional={isOptional}
+      isOptional={isMarkedOptional}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

@@ -12,6 +12,7 @@ const MEASURING_HINTS = {
   vehicle: 'Include any roof rack or hitch.',
   boat: 'Measure the boat on its trailer, from the hitch to the motor.',
   rv: 'Include the hitch and anything on the roof.',
+  other: 'Optional. Measure the largest piece to check the fit.',
 };
 
 export function MeasurementFields({ form, category }) {
@@ -29,7 +30,7 @@ export function MeasurementFields({ form, category }) {
   return (
     <>
       {presets.length > 0 && (
-        <Field label="Pick a typical size, or enter yours">
+        <Field label="Pick a size, or enter yours" isOptional>
           <View role="radiogroup" aria-label="Typical sizes" style={styles.presets}>
             {presets.map((preset) => (
               <Chip
@@ -52,6 +53,7 @@ export function MeasurementFields({ form, category }) {
               name={key}
               rule={BOOKING_RULES[key]}
               isOptional
+              isMarkedOptional={false}
               style={styles.side}
             />
           ))}
@@ -63,11 +65,6 @@ export function MeasurementFields({ form, category }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  sides: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
-  },
-  side: { width: '48%' },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  side: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
 }));

@@ -22,7 +22,13 @@ export function ObjectCountFields({ form, category }) {
   ];
 
   return (
-    <Section title="How much is there?" description="A rough count is enough to estimate the size.">
+    <Section title="How much is there?">
+      <Notice
+        icon="resize"
+        title={
+          areaSqFt > 0 ? `You need about ${formatArea(areaSqFt)}` : 'A rough count gives a size'
+        }
+      />
       {visibleObjects.map(({ id, label, volumeCuFt }) => (
         <Stepper
           key={id}
@@ -41,13 +47,6 @@ export function ObjectCountFields({ form, category }) {
           variant="secondary"
           size="small"
           onPress={() => setIsExpanded(true)}
-        />
-      )}
-      {areaSqFt > 0 && (
-        <Notice
-          icon="resize"
-          title={`You need about ${formatArea(areaSqFt)}`}
-          message="Stacked to shoulder height, with room to reach things."
         />
       )}
     </Section>

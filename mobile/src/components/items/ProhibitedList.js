@@ -7,7 +7,7 @@ export function ProhibitedList() {
       icon="ban-outline"
       tone="bad"
       label="Never allowed on Stowhood"
-      detail={PROHIBITED_ITEMS.map(({ label }) => label).join(' · ')}
+      detail={PROHIBITED_ITEMS.map(({ label }) => label).join('\n')}
     />
   );
 }

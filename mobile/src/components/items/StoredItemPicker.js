@@ -14,9 +14,10 @@ export function StoredItemPicker({ isVisible, onClose }) {
   const values = useWatch({ control: form.control });
   const { reset } = form;
 
+  // Input survives closing the sheet, until the item changes here or on another screen.
   useEffect(() => {
-    if (isVisible) reset(toItemValues(storedItem));
-  }, [isVisible, storedItem, reset]);
+    reset(toItemValues(storedItem));
+  }, [storedItem, reset]);
 
   function saveItem(item) {
     onClose();
@@ -41,7 +42,7 @@ export function StoredItemPicker({ isVisible, onClose }) {
         />
       }
     >
-      <ItemFields form={form} />
+      <ItemFields form={form} isCollapsible />
     </Sheet>
   );
 }

@@ -37,7 +37,7 @@ export function FitCard({ listing }) {
         )}
         {!item && (
           <Button
-            label="See your things in this space"
+            label="Try it with your things"
             icon="cube-outline"
             variant="secondary"
             size="small"

@@ -41,7 +41,7 @@ function SafetyLinks({ listing }) {
       <ListRow
         icon="umbrella-outline"
         title="Protection plans"
-        subtitle="Optional coverage for what you store"
+        subtitle="Coverage for what you store"
         onPress={() => navigation.navigate('Article', { slug: 'protection-plans' })}
       />
       <ListRow
