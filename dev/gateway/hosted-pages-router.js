@@ -18,7 +18,8 @@ export function createHostedPagesRouter(sandbox) {
     response.send(renderSetupPage(sandbox.getSetup(params.id)));
   });
 
-  router.post('/:id', express.urlencoded(), async ({ params, body: values = {} }, response) => {
+  router.post('/:id', express.urlencoded(), async (request, response) => {
+    const { params, query, body: values = {} } = request;
     const setup = sandbox.getSetup(params.id);
     if (setup.status !== 'open') {
       response.status(409).send(renderSetupPage(setup));
@@ -32,7 +33,8 @@ export function createHostedPagesRouter(sandbox) {
       return;
     }
     await sandbox.completeSetup(setup.id, { behavior, expiry });
-    response.redirect(303, setup.returnUrl);
+    if (query.display === 'popup') response.send(renderSetupPage(sandbox.getSetup(setup.id)));
+    else response.redirect(303, setup.returnUrl);
   });
 
   return router;
