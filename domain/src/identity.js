@@ -54,6 +54,14 @@ export const REJECTION_REASONS = {
   },
 };
 
+export const REVIEW_FLAGS = {
+  duplicate_document: { label: 'ID used by another account', tone: 'bad' },
+  member_suspended: { label: 'Member is suspended', tone: 'bad' },
+  unreadable: { label: 'ID could not be read', tone: 'caution' },
+  name_mismatch: { label: 'Name differs from profile', tone: 'caution' },
+  previously_rejected: { label: 'Has a rejected check', tone: 'caution' },
+};
+
 export const IDENTITY_RULES = {
   rejectionNote: { label: 'Note to the member', maxLength: 300 },
   fullName: { label: 'Name', minLength: 2, maxLength: 120 },

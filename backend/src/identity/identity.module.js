@@ -2,6 +2,8 @@ import path from 'node:path';
 import { Module } from '@nestjs/common';
 import express from 'express';
 import { AuthModule } from '../auth/auth.module.js';
+import { StaffModule } from '../staff/staff.module.js';
+import { UsersModule } from '../users/users.module.js';
 import { DocumentFieldsService } from './document-fields.service.js';
 import { FlowLinksService } from './flow/flow-links.service.js';
 import { FlowPageController } from './flow/flow-page.controller.js';
@@ -16,19 +18,31 @@ import { IdentityController } from './identity.controller.js';
 import { IdentityFilesService } from './images/identity-files.service.js';
 import { DocumentReadingService } from './reading/document-reading.service.js';
 import { ReadingQueueService } from './reading/reading-queue.service.js';
+import { IdentityCaseMapper } from './review/identity-case.mapper.js';
+import { IdentityCasesService } from './review/identity-cases.service.js';
+import { IdentityReviewController } from './review/identity-review.controller.js';
+import { IdentityReviewService } from './review/identity-review.service.js';
 
 @Module({
-  imports: [AuthModule],
-  controllers: [FlowPageController, FlowStepsController, IdentityController],
+  imports: [AuthModule, StaffModule, UsersModule],
+  controllers: [
+    FlowPageController,
+    FlowStepsController,
+    IdentityController,
+    IdentityReviewController,
+  ],
   providers: [
     DocumentFieldsService,
     DocumentReadingService,
     FlowLinksService,
     FlowStepsService,
+    IdentityCaseMapper,
+    IdentityCasesService,
     IdentityDecisionsService,
     IdentityErasureService,
     IdentityFilesService,
     IdentityRetentionService,
+    IdentityReviewService,
     IdentityStartService,
     IdentityStatusService,
     ReadingQueueService,
