@@ -1,24 +1,25 @@
-/// The filter columns of each listing that search may return. Only the triggers in the
-/// create_search_tables migration write it. It holds the public point and never the exact one.
-/// In that migration each index also INCLUDEs the other columns, so that a search reads no table page.
+/// The filter columns of each listing that search may return. Only the SQL function
+/// refresh_searchable_listings writes it, from triggers on Listing and User.
+/// It holds the public point and never the exact one.
+/// Each index holds every column, so that a search reads no table page. The migrations make the
+/// trailing ones INCLUDE columns, which Prisma cannot express and does not tell apart, and add a GiST
+/// index on point(x, y) for nearest-first scans.
 model SearchableListing {
-  listingId         String               @id @db.Uuid
+  listingId         String     @id @db.Uuid
   /// Mercator coordinates, in which nearness is the same in every direction.
   x                 Float
   y                 Float
-  /// (x, y) again, for the nearest-first index.
-  location          Unsupported("point")
   monthlyPriceCents Int
   spaceType         SpaceType
   accessType        AccessType
   /// Bit n stands for the nth value of SpaceFeature.
-  featureMask       Int                  @db.SmallInt
+  featureMask       Int        @db.SmallInt
   /// Bit n stands for the nth value of ItemCategory.
-  itemMask          Int                  @db.SmallInt
+  itemMask          Int        @db.SmallInt
   areaSqFt          Float
   /// floor(areaSqFt / 50), at most 12. It leads two indexes, so that a scan skips what is too small
   /// and starts with the spaces that an item is likeliest to fit.
-  sizeClass         Int                  @db.SmallInt
+  sizeClass         Int        @db.SmallInt
   widthFt           Float
   lengthFt          Float
   heightFt          Float?
@@ -28,10 +29,9 @@ model SearchableListing {
 
   listing Listing @relation(fields: [listingId], references: [id], onDelete: Cascade)
 
-  @@index([location], type: Gist)
-  @@index([sizeClass(sort: Desc), x, y, monthlyPriceCents, areaSqFt], map: "SearchableListing_position_idx")
-  @@index([sizeClass(sort: Desc), spaceType, monthlyPriceCents, listingId, x, y, areaSqFt], map: "SearchableListing_price_idx")
-  @@index([spaceType, accessType, climateControlled, featureMask, x, y, monthlyPriceCents, areaSqFt], map: "SearchableListing_attributes_idx")
+  @@index([sizeClass(sort: Desc), x, y, monthlyPriceCents, areaSqFt, listingId, spaceType, accessType, featureMask, itemMask, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt, climateControlled], map: "SearchableListing_position_idx")
+  @@index([sizeClass(sort: Desc), spaceType, monthlyPriceCents, listingId, x, y, areaSqFt, accessType, featureMask, itemMask, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt, climateControlled], map: "SearchableListing_price_idx")
+  @@index([spaceType, accessType, climateControlled, featureMask, x, y, monthlyPriceCents, areaSqFt, listingId, itemMask, sizeClass, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt], map: "SearchableListing_attributes_idx")
 }
 
 model SavedSpace {

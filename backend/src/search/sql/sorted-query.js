@@ -18,7 +18,7 @@ const BAND_GROWTH = 1.25;
 // For each sort: its key on a row of the sample, and the index walk that yields rows in its order.
 const SORTS = {
   distance: {
-    buildSampleKey: ({ origin }) => sql`point(x, y) <-> ${formatPoint(origin)}::point`,
+    buildSampleKey: buildDistance,
     buildIndexWalk: buildNearestFirstWalk,
   },
   price: {
@@ -55,13 +55,17 @@ export function buildSortedQuery({ bounds, origin, filters }, { sort, after, lim
     LIMIT ${limit}`;
 }
 
+function buildDistance({ origin }) {
+  return sql`point(x, y) <-> ${formatPoint(origin)}::point`;
+}
+
 // The index cannot break ties by id, and the listings at one house share a point: hence WITH TIES.
 function buildNearestFirstWalk(segment, filterCondition, { after, limit }) {
-  const distance = sql`location <-> ${formatPoint(segment.origin)}::point`;
+  const distance = buildDistance(segment);
   return sql`
     SELECT "listingId", "monthlyPriceCents", ${distance} AS "sortKey"
     FROM "SearchableListing"
-    WHERE location <@ ${formatBox(segment)}::box
+    WHERE point(x, y) <@ ${formatBox(segment)}::box
       AND ${filterCondition} AND ${buildKeysetCondition(distance, after)}
     ORDER BY "sortKey"
     FETCH FIRST ${limit} ROWS WITH TIES`;

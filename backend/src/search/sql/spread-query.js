@@ -29,10 +29,10 @@ export function buildSpreadQuery({ bounds, origin, filters }, { limit }) {
       SELECT probe.*
       FROM unnest(${cellBoxes}::text[]::box[], ${cellAnchors}::point[]) cell(area, anchor),
       LATERAL (
-        SELECT "listingId", location[0], location[1]
+        SELECT "listingId", x, y
         FROM "SearchableListing"
-        WHERE location <@ cell.area AND ${filterCondition}
-        ORDER BY location <-> cell.anchor
+        WHERE point(x, y) <@ cell.area AND ${filterCondition}
+        ORDER BY point(x, y) <-> cell.anchor
         LIMIT ${PROBE_LIMIT}
       ) probe
       WHERE NOT ${IS_SAMPLE_COMPLETE}
