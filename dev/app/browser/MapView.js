@@ -77,9 +77,9 @@ function Camera({ ref, insets, onBoundsChange, onPress }) {
   }));
 
   useEffect(() => {
-    // A screen that is covered by another one has no size.
+    // This also reports the first bounds. A screen that is covered by another one has no size.
     const observer = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.height > 0) map.invalidateSize();
+      if (contentRect.height > 0) map.invalidateSize().fire('moveend');
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();

@@ -1,28 +1,39 @@
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useApiQuery } from './useApiQuery';
 import { usePagedQuery } from './usePagedQuery';
 
-const MAP_RESULTS_KEY = ['listings', 'map'];
-const LIST_RESULTS_KEY = ['listings', 'list'];
-// Every pan is a new query, so unused ones are dropped much sooner than the default.
-const SEARCH_GC_TIME_MS = 5 * 60_000;
+const LAST_MAP_RESULTS_KEY = ['last-map-results'];
+
+// Every pan is a new query. Keeping them all would crowd other screens out of the saved cache.
+const SEARCH_QUERY_OPTIONS = {
+  placeholderData: keepPreviousData,
+  gcTime: 5 * 60_000,
+  meta: { isPersisted: false },
+};
 
 /**
- * Up to 50 cards spread over the box: `{ items, matchCount, isCountCapped }`. `params` are the
- * query parameters of `GET /listings`, here and below.
+ * `results` are up to 50 cards spread over the box: `{ items, matchCount, isCountCapped }`. While
+ * loading or offline they are the last ones loaded, and `isCurrent` is false.
+ * `params` are the query parameters of `GET /listings`, here and below.
  */
 export function useMapResults(params) {
   const queryClient = useQueryClient();
+  const { data: lastResults } = useQuery({ queryKey: LAST_MAP_RESULTS_KEY, queryFn: skipToken });
   const { data, error, isFetching, isPlaceholderData, refetch } = useApiQuery({
-    queryKey: [...MAP_RESULTS_KEY, params],
+    ...SEARCH_QUERY_OPTIONS,
+    queryKey: ['listings', 'map', params],
     url: '/listings',
     params: { ...params, sort: 'spread' },
-    placeholderData: keepPreviousData,
-    gcTime: SEARCH_GC_TIME_MS,
   });
+
+  useEffect(() => {
+    if (data) queryClient.setQueryData(LAST_MAP_RESULTS_KEY, data);
+  }, [data, queryClient]);
+
+  const isRefused = error !== null && !error.isNetworkError;
   return {
-    // Until the response arrives, and offline, these are the results of an earlier search.
-    results: data ?? (error?.isNetworkError ? findLatestMapResults(queryClient) : undefined),
+    results: isRefused ? data : (data ?? lastResults),
     isCurrent: data !== undefined && !isPlaceholderData,
     error,
     isFetching,
@@ -30,21 +41,12 @@ export function useMapResults(params) {
   };
 }
 
-function findLatestMapResults(queryClient) {
-  const states = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: MAP_RESULTS_KEY })
-    .map(({ state }) => state);
-  return states.sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)[0]?.data;
-}
-
 export function useListResults(params, sort) {
   return usePagedQuery({
-    queryKey: [...LIST_RESULTS_KEY, params, sort],
+    queryKey: ['listings', 'list', params, sort],
     url: '/listings',
     params: { ...params, sort },
-    placeholderData: keepPreviousData,
-    gcTime: SEARCH_GC_TIME_MS,
+    ...SEARCH_QUERY_OPTIONS,
   });
 }
 
@@ -55,8 +57,7 @@ export function useSearchSummary(params, { enabled }) {
     url: '/search/summary',
     params,
     enabled,
-    placeholderData: keepPreviousData,
-    gcTime: SEARCH_GC_TIME_MS,
+    ...SEARCH_QUERY_OPTIONS,
   });
 }
 
@@ -66,8 +67,7 @@ export function useSearchSuggestions(params) {
     queryKey: ['listings', 'suggestions', params],
     url: '/search/suggestions',
     params,
-    placeholderData: keepPreviousData,
-    gcTime: SEARCH_GC_TIME_MS,
+    ...SEARCH_QUERY_OPTIONS,
   });
 }
 

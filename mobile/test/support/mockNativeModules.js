@@ -54,6 +54,8 @@ jest.mock('expo-location', () => {
   const denyPermission = async () => ({ status: 'denied', granted: false, canAskAgain: false });
   return {
     ...jest.requireActual('expo-location'),
+    getCurrentPositionAsync: jest.fn(),
+    getLastKnownPositionAsync: jest.fn(async () => null),
     getForegroundPermissionsAsync: jest.fn(denyPermission),
     requestForegroundPermissionsAsync: jest.fn(denyPermission),
   };

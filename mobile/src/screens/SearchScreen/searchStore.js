@@ -5,15 +5,15 @@ const MAX_SEEN_LISTINGS = 300;
 
 /** `lastArea` is `{ bounds, place, profileCity }`: where the last results were loaded. */
 export const useSearchStore = createUserStore('search', () => ({
-  filters: {},
+  spaceFilters: {},
   sort: 'distance',
   lastArea: null,
   recentPlaces: [],
   seenListingIds: [],
 }));
 
-export function setFilters(filters) {
-  useSearchStore.setState({ filters });
+export function setSpaceFilters(spaceFilters) {
+  useSearchStore.setState({ spaceFilters });
 }
 
 export function setSort(sort) {

@@ -12,7 +12,7 @@ import { Photo } from '../../../components/ui/Photo';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { describeFilter } from '../filters/describeFilter';
-import { useSearchFilters } from '../filters/useSearchFilters';
+import { clearFilters, removeFilter, useSearchFilters } from '../filters/useSearchFilters';
 
 export const NO_RESULTS_TITLE = 'No spaces here yet — widen the map';
 
@@ -27,7 +27,7 @@ function widenBounds(bounds) {
 /** The rows that lead out of an empty search: a filter to drop, and the nearest match. */
 export function SearchAlternatives({ area, params }) {
   const styles = useStyles();
-  const { filters, replaceFilters, updateFilters } = useSearchFilters();
+  const { filters } = useSearchFilters();
   const { data, isPending } = useSearchSuggestions(params);
   if (isPending) return <Skeleton width="70%" height={36} style={styles.skeleton} />;
 
@@ -38,11 +38,7 @@ export function SearchAlternatives({ area, params }) {
 
   if (!droppable && !nearestMatch) {
     return hasFilters ? (
-      <ListRow
-        icon="options-outline"
-        title="Clear all filters"
-        onPress={() => replaceFilters({})}
-      />
+      <ListRow icon="options-outline" title="Clear all filters" onPress={clearFilters} />
     ) : (
       <ListRow
         icon="expand-outline"
@@ -59,7 +55,7 @@ export function SearchAlternatives({ area, params }) {
           icon="options-outline"
           title={`Remove “${describeFilter(droppable.filter, filters)}”`}
           subtitle={`${formatMatchCount(droppable)} here without it`}
-          onPress={() => updateFilters({ [droppable.filter]: undefined })}
+          onPress={() => removeFilter(droppable.filter)}
         />
       )}
       {nearestMatch && (

@@ -110,6 +110,7 @@ const useStyles = createStyleHook(({ colors, radii, shadows, sizes, spacing }) =
     gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
+    borderRadius: radii.pill,
   },
   titles: { flex: 1 },
 }));

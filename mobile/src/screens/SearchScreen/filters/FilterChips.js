@@ -1,11 +1,16 @@
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { StoredItemPicker } from '../../../components/items/StoredItemPicker';
 import { ITEM_CATEGORY_ICONS } from '../../../components/listing/optionIcons';
 import { Chip } from '../../../components/ui/Chip';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { describeFilter } from './describeFilter';
-import { ItemFilterSheet } from './ItemFilterSheet';
-import { useSearchFilters } from './useSearchFilters';
+import {
+  clearFilters,
+  removeFilter,
+  updateSpaceFilters,
+  useSearchFilters,
+} from './useSearchFilters';
 
 const QUICK_FILTERS = {
   spaceType: ['garage'],
@@ -14,19 +19,29 @@ const QUICK_FILTERS = {
   features: ['lockable'],
 };
 
-/** The active filters, each removable, then the item, then shortcuts to common filters. */
+/** The active filters, followed by shortcuts to common ones. */
 export function FilterChips({ isFloating }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
-  const { filters, replaceFilters, updateFilters } = useSearchFilters();
+  const { filters, spaceFilters, item } = useSearchFilters();
   const [isItemSheetVisible, setIsItemSheetVisible] = useState(false);
-  const { item, ...spaceFilters } = filters;
   const quickFilterNames = Object.keys(QUICK_FILTERS).filter((name) => !(name in filters));
 
   function applyQuickFilter(name) {
-    updateFilters({ [name]: QUICK_FILTERS[name] });
+    updateSpaceFilters({ [name]: QUICK_FILTERS[name] });
     scrollRef.current.scrollTo({ x: 0 });
   }
+
+  const itemChip = (
+    <Chip
+      label={item ? describeFilter('item', filters) : 'What are you storing?'}
+      icon={ITEM_CATEGORY_ICONS[item?.itemCategory ?? 'boxes']}
+      trailingIcon="chevron-down"
+      isSelected={Boolean(item)}
+      isFloating={isFloating}
+      onPress={() => setIsItemSheetVisible(true)}
+    />
+  );
 
   return (
     <>
@@ -41,9 +56,10 @@ export function FilterChips({ isFloating }) {
             label="Clear"
             aria-label="Clear filters"
             isFloating={isFloating}
-            onPress={() => replaceFilters({})}
+            onPress={clearFilters}
           />
         )}
+        {item && itemChip}
         {Object.keys(spaceFilters).map((name) => (
           <Chip
             key={name}
@@ -52,17 +68,10 @@ export function FilterChips({ isFloating }) {
             trailingIcon="close"
             isSelected
             isFloating={isFloating}
-            onPress={() => updateFilters({ [name]: undefined })}
+            onPress={() => removeFilter(name)}
           />
         ))}
-        <Chip
-          label={item ? describeFilter('item', filters) : 'What are you storing?'}
-          icon={ITEM_CATEGORY_ICONS[item?.itemCategory ?? 'boxes']}
-          trailingIcon="chevron-down"
-          isSelected={Boolean(item)}
-          isFloating={isFloating}
-          onPress={() => setIsItemSheetVisible(true)}
-        />
+        {!item && itemChip}
         {quickFilterNames.map((name) => (
           <Chip
             key={name}
@@ -72,10 +81,8 @@ export function FilterChips({ isFloating }) {
           />
         ))}
       </ScrollView>
-      <ItemFilterSheet
+      <StoredItemPicker
         isVisible={isItemSheetVisible}
-        item={item}
-        onChange={(nextItem) => updateFilters({ item: nextItem })}
         onClose={() => setIsItemSheetVisible(false)}
       />
     </>

@@ -4,6 +4,7 @@ import { ChipGroup } from '../../../components/form/ChipGroup';
 import { ChoiceTiles } from '../../../components/form/ChoiceTiles';
 import { Field } from '../../../components/form/Field';
 import { SelectButton } from '../../../components/form/SelectButton';
+import { StoredItemPicker } from '../../../components/items/StoredItemPicker';
 import {
   ACCESS_TYPE_ICONS,
   CLIMATE_CONTROL_OPTION,
@@ -13,7 +14,6 @@ import {
 import { SPACE_TYPE_OPTIONS } from '../../../components/listing/SpaceTypeIcon';
 import { Chip } from '../../../components/ui/Chip';
 import { describeFilter } from './describeFilter';
-import { ItemFilterSheet } from './ItemFilterSheet';
 import { PriceFilter } from './PriceFilter';
 import { SizeGuide } from './SizeGuide';
 
@@ -68,10 +68,8 @@ export function FilterFields({ filters, priceHistogram, onChange }) {
           onPress={() => onChange({ climateControlled: !filters.climateControlled })}
         />
       </ChipGroup>
-      <ItemFilterSheet
+      <StoredItemPicker
         isVisible={isItemSheetVisible}
-        item={filters.item}
-        onChange={(item) => onChange({ item })}
         onClose={() => setIsItemSheetVisible(false)}
       />
     </>

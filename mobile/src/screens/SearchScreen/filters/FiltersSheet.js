@@ -5,8 +5,10 @@ import { useSearchSummary } from '../../../api/search';
 import { SubmitBar } from '../../../components/form/SubmitBar';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { Button } from '../../../components/ui/Button';
+import { clearStoredItem } from '../../../session/storedItemStore';
 import { SPACING } from '../../../theme/tokens';
 import { buildSearchParams } from '../buildSearchParams';
+import { setSpaceFilters } from '../searchStore';
 import { FilterFields } from './FilterFields';
 import { mergeFilters, useSearchFilters } from './useSearchFilters';
 
@@ -17,18 +19,23 @@ function describeCount(summary) {
   return summary.matchCount === 0 ? 'No matches here' : `Show ${formatMatchCount(summary)}`;
 }
 
-/** Edits a draft of the filters, with a live count. Closing it without the main button discards it. */
+/** Edits a draft of the space filters, with a live count. Only the main button applies it. */
 export function FiltersSheet({ isVisible, area, onClose }) {
-  const { filters, replaceFilters } = useSearchFilters();
+  const { spaceFilters, item } = useSearchFilters();
   const [editedFilters, setEditedFilters] = useState(null);
-  const draft = editedFilters ?? filters;
+  const draft = editedFilters ?? spaceFilters;
   const [countedDraft] = useDebounce(draft, COUNT_DEBOUNCE_MS);
-  const { data: summary } = useSearchSummary(buildSearchParams(area, countedDraft), {
+  const { data: summary } = useSearchSummary(buildSearchParams(area, { ...countedDraft, item }), {
     enabled: isVisible,
   });
 
+  function clearDraft() {
+    setEditedFilters({});
+    clearStoredItem();
+  }
+
   function applyDraft() {
-    replaceFilters(draft);
+    setSpaceFilters(draft);
     onClose();
   }
 
@@ -47,15 +54,15 @@ export function FiltersSheet({ isVisible, area, onClose }) {
             <Button
               label="Clear all"
               variant="quiet"
-              isDisabled={Object.keys(draft).length === 0}
-              onPress={() => setEditedFilters({})}
+              isDisabled={!item && Object.keys(draft).length === 0}
+              onPress={clearDraft}
             />
           }
         />
       }
     >
       <FilterFields
-        filters={draft}
+        filters={{ ...draft, item }}
         priceHistogram={summary?.priceHistogram}
         onChange={(changes) => setEditedFilters(mergeFilters(draft, changes))}
       />

@@ -1,6 +1,6 @@
+import { describeItem } from '@stowhood/domain/item-presets';
 import {
   ACCESS_TYPE_LABELS,
-  ITEM_CATEGORY_LABELS,
   SPACE_FEATURE_LABELS,
   SPACE_TYPE_LABELS,
 } from '@stowhood/domain/listing-options';
@@ -14,7 +14,7 @@ function describeValues(values, labels) {
 }
 
 const DESCRIBERS = {
-  item: (item) => ITEM_CATEGORY_LABELS[item.itemCategory],
+  item: describeItem,
   spaceType: (values) => describeValues(values, SPACE_TYPE_LABELS),
   maxPriceCents: (cents) => `Up to ${formatPrice(cents)}`,
   minAreaSqFt: (areaSqFt) => `${formatArea(areaSqFt)} or more`,
