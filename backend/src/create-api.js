@@ -10,6 +10,15 @@ import { serveOpenApi } from './http/openapi.js';
 
 const CORS_PREFLIGHT_TTL_SECONDS = 7200;
 
+function buildCspDirectives(settings) {
+  return {
+    // The console fetches ID images with its token and shows them from blobs.
+    imgSrc: ["'self'", 'data:', 'blob:', settings.PUBLIC_URL],
+    // Upgrading requests would break the hosted pages wherever PUBLIC_URL is plain HTTP.
+    upgradeInsecureRequests: null,
+  };
+}
+
 /** Builds the HTTP application around `integrations`; the caller makes it listen. */
 export async function createApi(integrations) {
   const { settings } = integrations;
@@ -22,8 +31,7 @@ export async function createApi(integrations) {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
-  // Upgrading requests would break the hosted pages wherever PUBLIC_URL is plain HTTP.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(helmet({ contentSecurityPolicy: { directives: buildCspDirectives(settings) } }));
   app.enableCors({ origin: settings.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_TTL_SECONDS });
   app.use(createJsonBodyMiddleware());
   app.useGlobalPipes(new DtoValidationPipe());

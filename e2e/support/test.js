@@ -3,6 +3,7 @@ import { startTemporaryStack } from '@stowhood/dev/stack/temporary-stack.js';
 import { createToolboxRouter } from '@stowhood/dev/toolbox/toolbox-router.js';
 import { buildLaunchOptions } from './chromium.js';
 import { provideOpenApp } from './open-app.js';
+import { provideOpenConsole } from './open-console.js';
 import { serveWebBuild } from './web-build.js';
 
 export { expect } from '@playwright/test';
@@ -33,4 +34,5 @@ export const test = baseTest.extend({
   baseURL: ({ stack }, use) => use(stack.appUrl),
 
   openApp: provideOpenApp,
+  openConsole: provideOpenConsole,
 });
