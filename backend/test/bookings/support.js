@@ -1,4 +1,5 @@
 import { NO_DEADLINES } from '@stowhood/backend/booking-lifecycle/booking-deadlines';
+import { NotificationDeliveryService } from '@stowhood/backend/notifications/notification-delivery.service';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { addCalendarDays, getStartOfDay } from '@stowhood/domain/calendar-dates';
@@ -12,9 +13,9 @@ export const DECLINE_REASON = 'The card was declined by the bank.';
  */
 export function setUpBookingStack() {
   const stack = setUpTestStack({ LOG_LEVEL: 'error' });
-  // These tests read notifications from the database, so they skip the SMTP round trips.
+  // These tests read notifications from the database, so they skip the jobs that mail them.
   beforeAll(() => {
-    jest.spyOn(stack.integrations.mail, 'sendMail').mockResolvedValue();
+    jest.spyOn(stack.app.get(NotificationDeliveryService), 'enqueueDelivery').mockResolvedValue();
   });
   afterEach(async () => {
     stack.clock.setTime('2027-01-11T15:00:00Z');
