@@ -1,4 +1,4 @@
-import { disclosesAddress } from '../src/address-disclosure.js';
+import { disclosesAddress, hasHouseNumber } from '../src/address-disclosure.js';
 
 const DAMEN_ADDRESS = '2140 N Damen Ave, Chicago, IL 60647';
 
@@ -22,4 +22,11 @@ test.each([
   ['Garage at 2140 N Damen Ave', ''],
 ])('"%s" does not disclose "%s"', (text, address) => {
   expect(disclosesAddress(text, address)).toBe(false);
+});
+
+test.each([
+  [DAMEN_ADDRESS, true],
+  ['Chicago, IL 60647', false],
+])('hasHouseNumber("%s") is %s', (address, expected) => {
+  expect(hasHouseNumber(address)).toBe(expected);
 });

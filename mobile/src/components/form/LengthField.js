@@ -1,4 +1,5 @@
 import { parseFeet } from '@stowhood/domain/typed-numbers';
+import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { TypedNumberField } from './TypedNumberField';
 
@@ -9,6 +10,15 @@ const KEYBOARD_TYPE = Platform.select({
 });
 
 /** A TypedNumberField for feet and inches. `rule` is in feet, as is `parseFeet(text).value`. */
-export function LengthField(props) {
-  return <TypedNumberField parse={parseFeet} suffix="ft" keyboardType={KEYBOARD_TYPE} {...props} />;
+export function LengthField({ suffix = 'ft', ...props }) {
+  const text = useWatch({ control: props.control, name: props.name }) ?? '';
+  const hasTypedUnit = /[^\d\s.,]/.test(text);
+  return (
+    <TypedNumberField
+      parse={parseFeet}
+      suffix={hasTypedUnit ? undefined : suffix}
+      keyboardType={KEYBOARD_TYPE}
+      {...props}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 // Ionicons has no garage, shed or closet, so all nine are drawn in its outline style.
 const PATHS = {
   garage: 'M2.5 21V9L12 3.5 21.5 9v12zM6.5 21v-9.5h11V21M6.5 14.7h11M6.5 17.8h11',
-  driveway: 'M5 7.5l7-5 7 5M7 6.2V11h10V6.2M9 11L4 21.5M15 11l5 10.5M12 13.5v2M12 18.5v3',
+  driveway: 'M8 3.5h8l5.5 17.5h-19zM12 6.5V8M12 11v2M12 16v2.5',
   parking:
     'M7 3h10a4 4 0 0 1 4 4v10a4 4 0 0 1-4 4H7a4 4 0 0 1-4-4V7a4 4 0 0 1 4-4zM9.5 17V7H13a3 3 0 0 1 0 6H9.5',
   outdoor_lot:

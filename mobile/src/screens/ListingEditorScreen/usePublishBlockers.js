@@ -42,7 +42,7 @@ export function usePublishBlockers({ problems, isPublished, openStep }) {
     blockers.push({
       icon: 'shield-checkmark-outline',
       title: 'Verify your ID and phone number.',
-      subtitle: 'Every host and renter does',
+      subtitle: 'Required of every host',
       onPress: () => navigation.navigate('Verification', { reason: 'publish' }),
     });
   }

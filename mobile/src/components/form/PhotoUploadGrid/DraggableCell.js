@@ -1,9 +1,11 @@
-import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-const LONG_PRESS_MS = 250;
+/** A Pressable in the cell takes this `delayLongPress`, so that a drop does not count as a press. */
+export const LONG_PRESS_MS = 220;
+
+const DRAG_ACTIVATION_MS = 300;
 const DRAG_SCALE = 1.06;
 
 /** A grid cell that a long press picks up. Dropping it calls `onMove(fromIndex, toIndex)`. */
@@ -28,12 +30,9 @@ export function DraggableCell({
 
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(DRAG_ACTIVATION_MS)
     .runOnJS(true)
-    .onStart(() => {
-      dragOffset.set({ x: 0, y: 0 });
-      Haptics.selectionAsync();
-    })
+    .onStart(() => dragOffset.set({ x: 0, y: 0 }))
     .onUpdate(({ translationX, translationY }) =>
       dragOffset.set({ x: translationX, y: translationY }),
     )

@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { Badge } from '../../ui/Badge';
@@ -6,6 +7,7 @@ import { Photo } from '../../ui/Photo';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { LONG_PRESS_MS } from './DraggableCell';
 
 /** The stored photo of an upload item, or its local file until then. */
 export function getPreviewPhoto({ photo, asset }) {
@@ -18,8 +20,14 @@ export function PhotoTile({ item, position, isCover, progress, onPress, onRetry,
 
   return (
     <View style={styles.tile}>
-      <Touchable aria-label={`Photo ${position}`} onPress={onPress} style={styles.fill}>
-        <Photo photo={getPreviewPhoto(item)} isThumbnail style={styles.fill} />
+      <Touchable
+        aria-label={`Photo ${position}`}
+        onPress={onPress}
+        onLongPress={() => Haptics.selectionAsync()}
+        delayLongPress={LONG_PRESS_MS}
+        style={styles.fill}
+      >
+        <Photo photo={getPreviewPhoto(item)} isThumbnail style={styles.photo} />
       </Touchable>
       {photo && isCover && <Badge label="Cover" icon="star" tone="onScrim" style={styles.cover} />}
       {!photo && !failure && (
@@ -59,6 +67,7 @@ export function PhotoTile({ item, position, isCover, progress, onPress, onRetry,
 const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radii.lg },
   fill: { flex: 1 },
+  photo: { flex: 1, pointerEvents: 'none' },
   cover: { position: 'absolute', bottom: spacing.sm, left: spacing.sm, pointerEvents: 'none' },
   overlay: {
     position: 'absolute',

@@ -67,14 +67,14 @@ export function PhotoUploadGrid({ uploads, hasCover = false, error, ...fieldProp
           </DraggableCell>
         ))}
         {items.length < maxCount && (
-          <View style={cellStyle}>
+          <View style={[cellStyle, hasCover && items.length === 0 && styles.wideCell]}>
             <Touchable
               aria-label="Add photos"
               onPress={() => uploads.addPhotos()}
               style={styles.addTile}
             >
               <Icon name="camera-outline" tone="accent" size={26} />
-              <Text variant="captionLabel" tone="accent" align="center">
+              <Text variant={hasCover ? 'smallLabel' : 'captionLabel'} tone="accent" align="center">
                 Add photos
               </Text>
             </Touchable>
@@ -95,6 +95,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   cell: { padding: spacing.xs },
   smallCell: { width: '33.33%', aspectRatio: 1 },
   largeCell: { width: '50%', aspectRatio: 5 / 4 },
+  wideCell: { width: '100%', aspectRatio: 2 },
   addTile: {
     flex: 1,
     alignItems: 'center',

@@ -1,8 +1,10 @@
 import { useCurrentUser } from '../../../api/me';
 import { usePlacesQuery, usePlaceSuggestions } from '../../../api/places';
+import { showToast } from '../../../components/overlay/Toast';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
+import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 
 const MAX_SUGGESTIONS = 4;
 const UNITED_STATES = { lat: 39.83, lng: -98.58, precision: 'country' };
@@ -18,6 +20,13 @@ function describeLookup({ places, isSearching, error }) {
 export function AddressSuggestions({ address, previousPin, onSelectPlace, onKeepPin }) {
   const lookup = usePlaceSuggestions(address);
   const profileCity = usePlacesQuery(useCurrentUser().city).data?.items[0];
+  const { isLocating, locateDevice } = useDeviceLocation();
+
+  async function selectDeviceLocation() {
+    const { point } = await locateDevice({ canPrompt: true });
+    if (point) onSelectPlace({ ...point, precision: 'pin' });
+    else showToast('We couldn’t get your location. Find it on the map instead.', { tone: 'info' });
+  }
 
   if (address.trim() === '') {
     return (
@@ -36,10 +45,16 @@ export function AddressSuggestions({ address, previousPin, onSelectPlace, onKeep
           key={place.label}
           icon={place.precision === 'address' ? 'home-outline' : 'map-outline'}
           title={place.label}
-          subtitle={place.precision === 'address' ? undefined : 'Start here, then place the pin'}
+          subtitle={place.precision === 'address' ? undefined : 'Place the pin from here'}
           onPress={() => onSelectPlace(place)}
         />
       ))}
+      <ListRow
+        icon="locate-outline"
+        title="Use my location"
+        isDisabled={isLocating}
+        onPress={selectDeviceLocation}
+      />
       <ListRow
         icon="pin-outline"
         title="Find it on the map"

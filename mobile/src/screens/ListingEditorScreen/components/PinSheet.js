@@ -8,7 +8,7 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 const AREA_RADIUS_METERS = 900;
 const RADIUS_METERS_BY_PRECISION = { pin: 150, street: 300, town: 3000, country: 2_000_000 };
 
-/** Opens on `place`. Unless that is the existing pin, the host must move the map before confirming. */
+/** Opens on `place`. Unless its precision is 'pin', the host must move the map before confirming. */
 export function PinSheet({ place, isVisible, onConfirm, onClose }) {
   const styles = useStyles();
   const [movedPoint, setMovedPoint] = useState(null);

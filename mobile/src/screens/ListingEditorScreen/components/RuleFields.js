@@ -28,7 +28,7 @@ export function RuleFields({ editor }) {
         hint={
           values.spaceType &&
           hasSuggestedItems(values) &&
-          'We picked what suits this type of space. It’s your call.'
+          'Suggested for your space. It’s your call.'
         }
         options={ITEM_OPTIONS}
         isMultiple

@@ -49,7 +49,7 @@ export function LocationStep({ editor }) {
 
   return (
     <>
-      <ScreenIntro title="Where is it?" message="Only renters you approve get the address." />
+      <ScreenIntro title="Where is it?" message="Only approved renters see this." />
       <FormTextField
         control={control}
         name="address"

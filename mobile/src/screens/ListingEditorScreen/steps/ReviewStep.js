@@ -1,5 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { ADDRESS_DISCLOSURE_WARNING, disclosesAddress } from '@stowhood/domain/address-disclosure';
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
+import { useCallback } from 'react';
+import { useMeQuery } from '../../../api/me';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -16,6 +19,14 @@ export function ReviewStep({ editor }) {
   const blockers = usePublishBlockers(editor);
   const disclosingFields = PUBLIC_TEXT_FIELDS.filter((field) =>
     disclosesAddress(values[field], values.address),
+  );
+
+  // Picks up the result when the host comes back from Verification.
+  const { refetch: refetchUser } = useMeQuery();
+  useFocusEffect(
+    useCallback(() => {
+      refetchUser();
+    }, [refetchUser]),
   );
 
   return (

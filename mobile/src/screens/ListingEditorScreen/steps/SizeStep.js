@@ -1,8 +1,8 @@
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
 import { View } from 'react-native';
+import { Field } from '../../../components/form/Field';
 import { LengthField } from '../../../components/form/LengthField';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
-import { Section } from '../../../components/ui/Section';
 import { SpaceDrawing } from '../components/SpaceDrawing';
 import { SpotCountField } from '../components/SpotCountField';
 import { useStyles } from '../ListingEditorScreen.styles';
@@ -10,6 +10,13 @@ import { useStyles } from '../ListingEditorScreen.styles';
 export function SizeStep({ editor }) {
   const styles = useStyles();
   const bindField = (name) => ({ name, control: editor.control, rule: LISTING_RULES[name] });
+  const bindEntranceField = (name) => ({
+    ...bindField(name),
+    label: null,
+    'aria-label': LISTING_RULES[name].label,
+    isOptional: true,
+    style: styles.column,
+  });
 
   return (
     <>
@@ -24,27 +31,16 @@ export function SizeStep({ editor }) {
         isOptional
         hint="Leave it blank if there’s no roof."
       />
-      <Section
-        title="Entrance"
-        description="The tightest door or gate on the way in. It tells renters what will fit."
+      <Field
+        label="Entrance"
+        isOptional
+        hint="The tightest door or gate on the way in. It tells renters what will fit."
       >
         <View style={styles.columns}>
-          <LengthField
-            {...bindField('entranceWidthFt')}
-            label="Width"
-            aria-label="Entrance width"
-            isOptional
-            style={styles.column}
-          />
-          <LengthField
-            {...bindField('entranceHeightFt')}
-            label="Height"
-            aria-label="Entrance height"
-            isOptional
-            style={styles.column}
-          />
+          <LengthField {...bindEntranceField('entranceWidthFt')} suffix="ft wide" />
+          <LengthField {...bindEntranceField('entranceHeightFt')} suffix="ft high" />
         </View>
-      </Section>
+      </Field>
       <SpotCountField editor={editor} />
     </>
   );

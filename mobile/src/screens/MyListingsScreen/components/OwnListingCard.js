@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SPACE_TYPE_LABELS } from '@stowhood/domain/listing-options';
-import { LISTING_STATUS_LABELS } from '@stowhood/domain/listing-rules';
+import { LISTING_STATUS_LABELS, listPublishBlockers } from '@stowhood/domain/listing-rules';
 import { formatPrice } from '@stowhood/domain/money';
 import { formatDimensions } from '@stowhood/domain/typed-numbers';
 import { View } from 'react-native';
@@ -21,6 +21,14 @@ const TONE_BY_STATUS = { draft: 'quiet', active: 'good', paused: 'caution' };
 function describeSpace({ spaceType, widthFt, lengthFt }) {
   const size = widthFt && lengthFt && formatDimensions({ widthFt, lengthFt });
   return [SPACE_TYPE_LABELS[spaceType], size].filter(Boolean).join(' · ');
+}
+
+function describeDraftProgress(listing) {
+  const [blocker] = listPublishBlockers({
+    ...listing,
+    photoIds: listing.photos.map(({ id }) => id),
+  });
+  return `Next: ${blocker?.message ?? 'Review and publish.'}`;
 }
 
 export function OwnListingCard({ listing }) {
@@ -66,6 +74,11 @@ export function OwnListingCard({ listing }) {
           </Text>
         </View>
       </Touchable>
+      {isDraft && (
+        <Text variant="small" tone="quiet">
+          {describeDraftProgress(listing)}
+        </Text>
+      )}
       {listing.status === 'active' && <Occupancy listing={listing} />}
       {listing.status === 'paused' && (
         <Text variant="small" tone="quiet">
