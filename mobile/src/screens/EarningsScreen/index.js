@@ -40,7 +40,7 @@ export function EarningsScreen() {
     const hasEarnings = earnings.pendingCents + earnings.lifetimeCents > 0;
     return (
       <>
-        <BalanceCard earnings={earnings} />
+        <BalanceCard earnings={earnings} isDelayed={Boolean(failedPayout)} />
         <QueryState query={accountQuery} skeleton={<SkeletonList count={1} />}>
           {(account) => (
             <PayoutAccountCard account={account} failureReason={failedPayout?.failureReason} />

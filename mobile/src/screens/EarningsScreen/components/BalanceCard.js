@@ -5,12 +5,16 @@ import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
 
-export function BalanceCard({ earnings: { pendingCents, nextPayoutDate, lifetimeCents } }) {
+export function BalanceCard({
+  earnings: { pendingCents, nextPayoutDate, lifetimeCents },
+  isDelayed,
+}) {
   const styles = useStyles();
+  const scheduleText = nextPayoutDate ? formatCalendarDate(nextPayoutDate) : 'None due';
   const figures = [
     {
       label: 'Next payout',
-      value: nextPayoutDate ? formatCalendarDate(nextPayoutDate) : 'None due',
+      value: isDelayed ? 'Delayed' : scheduleText,
     },
     { label: 'Paid to date', value: formatAmount(lifetimeCents) },
   ];

@@ -28,7 +28,7 @@ export function PayoutAccountCard({ account, failureReason }) {
       {account.status === 'ready' ? (
         <ListGroup>
           <ListRow
-            leading={<IconDisc icon="business" tone="good" />}
+            leading={<IconDisc icon="business" tone={failureReason ? 'caution' : 'good'} />}
             title={account.bankName}
             subtitle={`Payouts go to •••• ${account.last4}`}
             trailing={
