@@ -8,7 +8,7 @@ const NEW_PROFILE = {
   termsAcceptedAt: null,
   hasAcceptedCurrentTerms: false,
 };
-const PLACES = [{ label: 'Chicago, IL', lat: 41.85, lng: -87.65, precision: 'city' }];
+const PLACES = [{ label: 'Chicago, IL', lat: 41.85, lng: -87.65, precision: 'town' }];
 
 export const accountRoutes = {
   'GET /health': () => ({ status: 'ok' }),
