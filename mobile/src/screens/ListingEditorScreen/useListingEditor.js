@@ -51,6 +51,7 @@ export function useListingEditor(listingId) {
   }
 
   function openStep(nextStepName) {
+    if (publish.isError) publish.reset();
     autosaveDraft();
     setStepName(nextStepName);
     if (nextStepName === REVIEW_STEP) setHasReachedReview(true);

@@ -1,0 +1,86 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { REQUEST_TIMEOUT_MS } from '../../src/api/client';
+import { useCurrentUser } from '../../src/api/me';
+import { hostingRoutes } from '../../src/navigation/routes/hosting';
+import { installFakeApi } from '../fakeApi/installFakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const Stack = createNativeStackNavigator();
+
+let api;
+let savedDraft;
+
+function HostingNavigator() {
+  if (!useCurrentUser()) return null;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hostingRoutes.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+async function enterSize(width, length) {
+  fireEvent.changeText(screen.getByLabelText('Width'), width);
+  fireEvent.changeText(screen.getByLabelText('Length'), length);
+  await advanceTime();
+}
+
+beforeEach(async () => {
+  api = installFakeApi();
+  savedDraft = { id: 'listing-1', status: 'draft', photos: [] };
+  api.setRoute('GET /me/listings', () => ({ items: [], nextCursor: null }));
+  api.setRoute('POST /listings', () => savedDraft);
+  api.setRoute('PATCH /listings/:id', ({ body }) => Object.assign(savedDraft, body));
+  await renderApp({ api, user: api.createUser(), element: <HostingNavigator /> });
+  await pressControl('button', 'New listing');
+  await pressControl('radio', 'Garage');
+});
+
+test('a draft whose creation timed out is created under the same key by the next step', async () => {
+  api.failNextRequest('POST /listings', 'timeout');
+  await pressControl('button', 'Continue');
+  await enterSize('10', '20');
+
+  await pressControl('button', 'Continue');
+  await advanceTime(REQUEST_TIMEOUT_MS);
+
+  const [firstKey, secondKey] = api
+    .getRequests('POST /listings')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(secondKey).toBe(firstKey);
+  expect(savedDraft).toMatchObject({ spaceType: 'garage', widthFt: 10, lengthFt: 20 });
+});
+
+test('an ambiguous number blocks Continue and says why', async () => {
+  await pressControl('button', 'Continue');
+
+  await enterSize('1,5', '20');
+
+  expect(screen.getByText(/comma could mean/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('saving a draft with an invalid field still sends the valid ones', async () => {
+  await pressControl('button', 'Continue');
+  await enterSize('1,5', '20');
+
+  await pressControl('button', 'Save & exit');
+
+  expect(savedDraft).toMatchObject({ widthFt: null, lengthFt: 20 });
+});
+
+test('the suggested items follow a change of type', async () => {
+  await pressControl('radio', 'Closet');
+
+  await pressControl('button', 'Continue');
+
+  expect(savedDraft.allowedItems).toEqual(['boxes']);
+});
