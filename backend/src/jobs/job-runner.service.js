@@ -60,10 +60,13 @@ export class JobRunnerService {
     }
   }
 
+  // A job that has been locked for a minute belongs to a killed worker, so it is not waited for.
   async #hasDueJobs() {
     const { rowCount } = await this.pool.query(
       `SELECT 1 FROM graphile_worker.jobs
-       WHERE run_at <= now() AND attempts < max_attempts AND task_identifier = ANY($1) LIMIT 1`,
+       WHERE run_at <= now() AND attempts < max_attempts AND task_identifier = ANY($1)
+         AND (locked_at IS NULL OR locked_at > now() - interval '1 minute')
+       LIMIT 1`,
       [this.#findTasks().map(({ name }) => name)],
     );
     return rowCount > 0;
