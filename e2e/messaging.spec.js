@@ -1,6 +1,6 @@
 import { createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createChat, listMessages, sendMessage } from '@stowhood/dev/fixtures/conversations.js';
-import { createPlainImage } from '@stowhood/dev/fixtures/photos.js';
+import { createPlainImage, uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import {
   attachPhoto,
@@ -101,6 +101,22 @@ test('Copy puts a message on the clipboard', async ({ stack, openApp }) => {
   await (await openMessageActions(page, GREETING)).getByRole('button', { name: 'Copy' }).click();
 
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(GREETING);
+});
+
+test('a photo opens full screen and zooms on a double tap', async ({ stack, openApp }) => {
+  const { host, renter, conversation } = await createChat(stack);
+  const photo = await uploadPhoto(renter, 'message');
+  await sendMessage(renter, conversation, '', { photoId: photo.id });
+  const page = await openApp(host, { path: `/conversations/${conversation.id}` });
+  const viewer = page.getByRole('dialog', { name: 'Photos' });
+  const getPhotoWidth = async () =>
+    (await viewer.getByAltText('Photo 1 of 1').last().boundingBox()).width;
+
+  await getBubble(page, 'Photo').click();
+  await expect.poll(getPhotoWidth).toBe(page.viewportSize().width);
+  await viewer.dblclick();
+
+  await expect.poll(getPhotoWidth).toBeGreaterThan(2 * page.viewportSize().width);
 });
 
 test('scrolling up loads older messages', async ({ stack, openApp }) => {

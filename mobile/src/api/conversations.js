@@ -59,7 +59,7 @@ export function useOpenConversation(listingId) {
 
   function showConversation(conversation) {
     queryClient.setQueryData(buildConversationQuery(conversation.id).queryKey, conversation);
-    navigation.navigate('Conversation', { conversationId: conversation.id });
+    navigation.navigate('Conversation', { conversationId: conversation.id }, { pop: true });
   }
 
   return {

@@ -7,6 +7,7 @@ import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { ModalLayer } from './ModalLayer';
+import { Zoomable } from './Zoomable';
 
 /** A full-screen swipeable gallery of `photos`. It opens at `index` and is closed while that is null. */
 export function PhotoViewer({ photos, index, onClose }) {
@@ -30,8 +31,10 @@ function Gallery({ photos, openedIndex, onClose }) {
   const listRef = useRef(null);
   const [initialIndex] = useState(openedIndex);
   const [currentIndex, setCurrentIndex] = useState(openedIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
 
   function scrollBy(pageCount) {
+    setIsZoomed(false);
     listRef.current.scrollToOffset({ offset: (currentIndex + pageCount) * width });
   }
 
@@ -43,6 +46,7 @@ function Gallery({ photos, openedIndex, onClose }) {
         data={photos}
         horizontal
         pagingEnabled
+        scrollEnabled={!isZoomed}
         windowSize={3}
         initialNumToRender={1}
         initialScrollIndex={initialIndex}
@@ -52,12 +56,19 @@ function Gallery({ photos, openedIndex, onClose }) {
           setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item, index }) => (
-          <Photo
-            photo={item}
-            label={`Photo ${index + 1} of ${photos.length}`}
-            contentFit="contain"
-            style={[styles.photo, { width, height }]}
-          />
+          <Zoomable
+            width={width}
+            height={height}
+            isZoomed={isZoomed && index === currentIndex}
+            onZoomChange={setIsZoomed}
+          >
+            <Photo
+              photo={item}
+              label={`Photo ${index + 1} of ${photos.length}`}
+              contentFit="contain"
+              style={[styles.photo, { width, height }]}
+            />
+          </Zoomable>
         )}
       />
       <IconButton

@@ -48,7 +48,7 @@ export function useRequestForm(listing, { earliestStartDate, monthlyPriceCents }
     onSent({ conversationId }) {
       showToast('Request sent');
       allowLeaving();
-      navigation.replace('Conversation', { conversationId });
+      navigation.popTo('Conversation', { conversationId });
     },
   });
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
 import { formatPrice } from '@stowhood/domain/money';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,6 +13,7 @@ import { Photo } from '../../../components/ui/Photo';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useBookingActions } from '../../../hooks/useBookingActions';
+import { useStartRequest } from '../../../hooks/useStartRequest';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { BookingTerms, BookingTiming } from './BookingFacts';
 
@@ -52,15 +54,13 @@ function ListingSummary({ listing }) {
   );
 }
 
-function BookingSummary({ conversation }) {
+function BookingSummary({ conversation, isCompact }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const bookingId = conversation.booking.id;
   const { data: booking, dataUpdatedAt } = useBooking(bookingId);
   const { actions, actionSheet } = useBookingActions(booking);
   const cardActions = actions.filter(({ event }) => CARD_EVENTS.includes(event));
-  // On a small phone the full card and the keyboard would leave no room for the thread.
-  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
 
   return (
     <>
@@ -90,9 +90,18 @@ function BookingSummary({ conversation }) {
   );
 }
 
+function canRequestBooking({ role, listing, booking, restriction }) {
+  const hasOpenBooking = booking && !BOOKING_STATUS_GROUPS.past.includes(booking.status);
+  return role === 'renter' && listing.status === 'active' && !hasOpenBooking && !restriction;
+}
+
 /** What the conversation is about: its latest booking, or the listing until there is one. */
 export function ContextCard({ conversation }) {
   const styles = useStyles();
+  const startRequest = useStartRequest(conversation.listingId);
+  // On a small phone the full card and the keyboard would leave no room for the thread.
+  const isCompact = useKeyboardState((keyboard) => keyboard.isVisible);
+
   return (
     <Card
       role="region"
@@ -100,9 +109,12 @@ export function ContextCard({ conversation }) {
       style={styles.card}
     >
       {conversation.booking ? (
-        <BookingSummary conversation={conversation} />
+        <BookingSummary conversation={conversation} isCompact={isCompact} />
       ) : (
         <ListingSummary listing={conversation.listing} />
+      )}
+      {!isCompact && canRequestBooking(conversation) && (
+        <Button label="Request to book" variant="secondary" size="small" onPress={startRequest} />
       )}
     </Card>
   );

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMessagePreview, truncatePreview } from '@stowhood/domain/messages';
+import {
+  BOOKING_EVENT_TITLES,
+  formatMessagePreview,
+  truncatePreview,
+} from '@stowhood/domain/messages';
 import { formatListTime } from '@stowhood/domain/relative-times';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -39,6 +43,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
     counterpart.displayName,
     isUnread && `${unreadCount} unread`,
     listing.title,
+    booking && BOOKING_EVENT_TITLES[booking.status],
     prefix + text,
     time,
   ];

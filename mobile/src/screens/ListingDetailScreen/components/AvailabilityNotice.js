@@ -1,5 +1,5 @@
 import { Notice } from '../../../components/ui/Notice';
-import { useStartRequest } from '../useStartRequest';
+import { useStartRequest } from '../../../hooks/useStartRequest';
 
 const OWN_LISTING_MESSAGES = {
   active: 'Renters see it as it appears here.',

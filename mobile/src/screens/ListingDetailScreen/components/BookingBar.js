@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
-import { useStartRequest } from '../useStartRequest';
+import { useStartRequest } from '../../../hooks/useStartRequest';
 
 function useMainAction(listing, openBooking) {
   const navigation = useNavigation();

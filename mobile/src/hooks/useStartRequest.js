@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFullyVerified } from '@stowhood/domain/account';
-import { useCurrentUser } from '../../api/me';
+import { useCurrentUser } from '../api/me';
 
 /** Returns a function that opens the request form, or Verification for an unverified user. */
 export function useStartRequest(listingId) {
