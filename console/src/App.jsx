@@ -3,6 +3,7 @@ import { authProvider } from './api/authProvider';
 import { dataProvider } from './api/dataProvider';
 import { queryClient } from './api/queryClient';
 import { AuditLogPage } from './audit/AuditLogPage';
+import { IdentityQueuePage } from './identity/IdentityQueuePage';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { SignInPage } from './signIn/SignInPage';
 import { TeamPage } from './team/TeamPage';
@@ -21,6 +22,7 @@ export function App() {
       disableTelemetry
       requireAuth
     >
+      <Resource name="identity-checks" list={IdentityQueuePage} />
       <Resource name="team" list={TeamPage} />
       <Resource name="audit-log" list={AuditLogPage} />
     </Admin>

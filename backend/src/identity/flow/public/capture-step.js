@@ -109,7 +109,6 @@ export class CaptureStep {
   }
 }
 
-// The content security policy allows no blob: images, so the preview is a canvas.
 async function drawPreview(photo) {
   const bitmap = await createImageBitmap(photo);
   const scale = PREVIEW_SIDE / Math.max(bitmap.width, bitmap.height);
