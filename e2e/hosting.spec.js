@@ -105,6 +105,25 @@ test('pausing warns about open requests, and the listing can be resumed', async 
   await expect(page.getByRole('group', { name: listing.title })).toContainText('Active');
 });
 
+test('a duplicate opens in the editor, and deleting it keeps the original', async ({
+  openApp,
+  stack,
+}) => {
+  const host = await createHost(stack);
+  const original = await createListing(stack, host);
+  const page = await openApp(host, MY_LISTINGS);
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Duplicate').click();
+  await getButton(page, 'Save & exit').click();
+  await getButton(page.getByRole('group').filter({ hasText: 'Draft' }), 'More actions').click();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete listing').click();
+
+  await expect(page.getByText('Listing deleted')).toBeVisible();
+  expect(await fetchOwnListings(host)).toMatchObject([{ id: original.id }]);
+});
+
 test('input typed offline survives a restart and becomes one draft', async ({ openApp, stack }) => {
   const host = await createHost(stack);
   const page = await openApp(host, MY_LISTINGS);
