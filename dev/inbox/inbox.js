@@ -17,10 +17,16 @@ export class Inbox {
     return this.#messages.filter((message) => !to || message.to === to);
   }
 
-  findLatestCode(to) {
-    const codes = this.listMessages(to).map(
-      ({ subject, text }) => (subject ?? text).match(/^\d{6}\b/)?.[0],
-    );
-    return codes.find(Boolean);
+  clearMessages() {
+    this.#messages = [];
   }
+
+  findLatestCode(to) {
+    return this.listMessages(to).map(extractCode).find(Boolean);
+  }
+}
+
+/** The one-time code that `message` delivers, if any. */
+export function extractCode({ subject, text }) {
+  return (subject ?? text).match(/^\d{6}\b/)?.[0];
 }
