@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import './browser/ignoreNativeOnlyLogs.js';
 import './browser/page.css';
 import { App } from '@stowhood/mobile/src/App';
+import { showToast } from '@stowhood/mobile/src/components/overlay/Toast';
 import { registerRootComponent } from 'expo';
 import { DatePicker } from './browser/DatePicker.js';
 import { MapView } from './browser/MapView.js';
@@ -18,6 +19,7 @@ const browserPlatform = {
   DatePicker,
   MapView,
   openFileStore,
+  openSettings: () => showToast('Change this in the browser’s site settings.', { tone: 'info' }),
   pushService: globalThis.pushService,
   shareFile,
   tokenStore,

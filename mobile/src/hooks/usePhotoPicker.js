@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
-import { Linking } from 'react-native';
 import { useDialog } from '../components/overlay/useDialog';
+import { usePlatform } from '../platform/usePlatform';
 
 const SOURCE_OPTIONS = [
   { value: 'library', label: 'Choose from library', icon: 'images-outline' },
@@ -21,6 +21,7 @@ const PICKER_OPTIONS = {
  */
 export function usePhotoPicker() {
   const dialog = useDialog();
+  const { openSettings } = usePlatform();
 
   async function takePhoto() {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
@@ -33,7 +34,7 @@ export function usePhotoPicker() {
       confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',
     });
-    if (shouldOpenSettings) await Linking.openSettings();
+    if (shouldOpenSettings) await openSettings();
     return [];
   }
 

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { DatePicker } from './DatePicker';
 import { MapView } from './MapView';
 import { openFileStore } from './openFileStore';
@@ -9,6 +10,7 @@ export const nativePlatform = {
   DatePicker,
   MapView,
   openFileStore,
+  openSettings: () => Linking.openSettings(),
   shareFile,
   tokenStore,
   uploadFile,

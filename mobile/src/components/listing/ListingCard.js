@@ -17,7 +17,7 @@ import { SaveButton } from './SaveButton';
 const PHOTO_SIZES = {
   full: { width: '100%', aspectRatio: 16 / 10 },
   short: { height: 164 },
-  compact: { width: 96 },
+  compact: { width: 84 },
 };
 
 function describeSpace(card, origin) {
@@ -44,6 +44,7 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isCompact = layout === 'compact';
+  const detailVariant = isCompact ? 'caption' : 'small';
   const badge = !isCompact && selectBadge(card);
 
   function openListing() {
@@ -62,22 +63,26 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
         <Photo photo={card.photo} isThumbnail style={PHOTO_SIZES[layout]} />
         <View style={[styles.body, isCompact && styles.compactBody]}>
           <View style={styles.titleRow}>
-            <Text variant="label" numberOfLines={layout === 'full' ? 2 : 1} style={styles.title}>
+            <Text
+              variant={isCompact ? 'smallLabel' : 'label'}
+              numberOfLines={layout === 'short' ? 1 : 2}
+              style={styles.title}
+            >
               {card.title}
             </Text>
             {!isCompact && (
               <Rating rating={card.rating} reviewCount={card.reviewCount} style={styles.rating} />
             )}
           </View>
-          <Text variant="small" tone="quiet" numberOfLines={2}>
+          <Text variant={detailVariant} tone="quiet" numberOfLines={2}>
             {describeSpace(card, origin)}
           </Text>
           <View style={styles.priceRow}>
             <Text variant="subtitle">
               {formatPrice(card.monthlyPriceCents)}
-              <Text variant="small"> / month</Text>
+              <Text variant={detailVariant}> / month</Text>
             </Text>
-            <Text variant="small" tone="quiet">
+            <Text variant={detailVariant} tone="quiet">
               {formatPrice(buildQuote(card.monthlyPriceCents).totalCents)} with fee
             </Text>
           </View>

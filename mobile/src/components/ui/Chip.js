@@ -39,7 +39,7 @@ export function Chip({
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, shadows, sizes }) => ({
+const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes }) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
@@ -55,6 +55,6 @@ const useStyles = createStyleHook(({ colors, radii, shadows, sizes }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-  floating: { borderWidth: 0, ...shadows.raised },
+  floating: { borderWidth: isDark ? 1 : 0, ...shadows.raised },
   label: { flexShrink: 1 },
 }));

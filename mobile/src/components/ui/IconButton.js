@@ -33,7 +33,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, shadows, sizes }) => ({
+const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes }) => ({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -41,7 +41,13 @@ const useStyles = createStyleHook(({ colors, radii, shadows, sizes }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  floating: { backgroundColor: colors.card, ...shadows.raised },
+  // A shadow does not show against a dark map.
+  floating: {
+    backgroundColor: colors.card,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.fieldBorder,
+    ...shadows.raised,
+  },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.fieldBorder },
   tinted: { backgroundColor: colors.accentTint },
   primary: { backgroundColor: colors.accent },

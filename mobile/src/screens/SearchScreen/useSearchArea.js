@@ -5,10 +5,10 @@ import {
   getBoundsCenter,
 } from '@stowhood/domain/geo';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Linking } from 'react-native';
 import { showToast } from '../../components/overlay/Toast';
 import { useDialog } from '../../components/overlay/useDialog';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { usePlatform } from '../../platform/usePlatform';
 import { buildPlaceBounds, PLACE_KINDS } from './placeKinds';
 
 const NEARBY_RADIUS_METERS = 2000;
@@ -46,7 +46,7 @@ function describeArea(bounds, place, devicePoint) {
   return {
     title,
     origin: getBoundsCenter(bounds),
-    originName: 'the map’s center',
+    originName: 'map center',
     isOriginFixed: false,
   };
 }
@@ -54,6 +54,7 @@ function describeArea(bounds, place, devicePoint) {
 /** The area that the map and the list share, and the actions that move it. */
 export function useSearchArea(startArea) {
   const dialog = useDialog();
+  const { openSettings } = usePlatform();
   const mapRef = useRef(null);
   const [bounds, setBounds] = useState(startArea.bounds);
   const [place, setPlace] = useState(startArea.place);
@@ -80,7 +81,7 @@ export function useSearchArea(startArea) {
       confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',
     });
-    if (shouldOpenSettings) await Linking.openSettings();
+    if (shouldOpenSettings) await openSettings();
   }
 
   async function showDeviceLocation() {

@@ -87,7 +87,7 @@ export function SearchHeader({ area, search, isOverList }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, shadows, sizes, spacing }) => ({
+const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes, spacing }) => ({
   header: { zIndex: 1, pointerEvents: 'box-none' },
   overList: { backgroundColor: colors.page, pointerEvents: 'auto' },
   pill: {
@@ -98,7 +98,7 @@ const useStyles = createStyleHook(({ colors, radii, shadows, sizes, spacing }) =
     paddingRight: 5,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: isDark ? colors.fieldBorder : colors.hairline,
     backgroundColor: colors.card,
     ...shadows.raised,
   },

@@ -84,7 +84,7 @@ export function CardCarousel({ cards, index, origin, onIndexChange, onHeightChan
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, shadows, sizes, spacing }) => ({
+const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes, spacing }) => ({
   carousel: { pointerEvents: 'box-none' },
   toolbar: {
     flexDirection: 'row',
@@ -95,6 +95,8 @@ const useStyles = createStyleHook(({ colors, radii, shadows, sizes, spacing }) =
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.pill,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
     ...shadows.raised,
   },

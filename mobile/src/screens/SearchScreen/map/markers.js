@@ -30,7 +30,7 @@ export function buildDeviceMarker(point) {
 
 function PricePin({ label, isDot, state, isSaved }) {
   const styles = useStyles();
-  if (isDot) return <View style={[styles.pin, styles.dot, state === 'seen' && styles.seenDot]} />;
+  if (isDot) return <View style={[styles.pin, styles[state], styles.dot]} />;
   return (
     <View style={[styles.pin, styles[state]]}>
       <Text
@@ -80,8 +80,7 @@ const useStyles = createStyleHook(({ colors, fonts, isDark, radii }) => ({
     transform: [{ scale: 1.08 }],
   },
   bold: { fontFamily: fonts.bold },
-  dot: { borderWidth: 2, borderColor: colors.onAccent, backgroundColor: colors.accent },
-  seenDot: { backgroundColor: colors.outline },
+  dot: { borderWidth: 1.5, borderColor: colors.quietText },
   savedMark: {
     position: 'absolute',
     top: -6,
