@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
+import { BackOfficeModule } from './back-office/back-office.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { ConversationsModule } from './conversations/conversations.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
+import { ClaimsModule } from './claims/claims.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -20,6 +22,7 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { RateLimitsModule } from './rate-limits/rate-limits.module.js';
+import { ReportsModule } from './reports/reports.module.js';
 import { ReviewsModule } from './reviews/reviews.module.js';
 import { SearchModule } from './search/search.module.js';
 import { StaffModule } from './staff/staff.module.js';
@@ -29,9 +32,11 @@ import { VerificationModule } from './verification/verification.module.js';
 @Module({
   imports: [
     AuthModule,
+    BackOfficeModule,
     BlocksModule,
     ConversationsModule,
     BookingsModule,
+    ClaimsModule,
     DatabaseModule,
     GatewayModule,
     HealthModule,
@@ -48,6 +53,7 @@ import { VerificationModule } from './verification/verification.module.js';
     PhotosModule,
     PlacesModule,
     RateLimitsModule,
+    ReportsModule,
     ReviewsModule,
     SearchModule,
     StaffModule,

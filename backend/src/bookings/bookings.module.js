@@ -35,5 +35,6 @@ import { QuotesService } from './quotes.service.js';
     HandoversService,
     QuotesService,
   ],
+  exports: [BookingDetailMapper, BookingMapper],
 })
 export class BookingsModule {}

@@ -50,3 +50,23 @@ export async function assertNotRented(transaction, listingId, action) {
     );
   }
 }
+
+/** A takedown also bars the host's drafts at the same place, so a copy cannot replace it. */
+export async function assertNotTakenDown(transaction, listing) {
+  const { hostId, status, approxLat, approxLng, takedownReason } = listing;
+  if (takedownReason) {
+    throw new ForbiddenError(
+      'listing_taken_down',
+      'Stowhood took this listing down. Contact support to have it reviewed.',
+    );
+  }
+  if (status !== 'draft' || approxLat === null) return;
+
+  const where = { hostId, takedownLat: approxLat, takedownLng: approxLng };
+  if ((await transaction.listing.count({ where })) > 0) {
+    throw new ForbiddenError(
+      'listing_taken_down',
+      'Stowhood took down your listing at this address. Contact support before you list here again.',
+    );
+  }
+}

@@ -30,6 +30,7 @@ export class ListingReaderService {
     if (!listing || listing.status === 'draft') throw new NotFoundError('listing');
 
     const [viewerBooking] = listing.bookings;
+    if (listing.takedownReason && !viewerBooking) throw new NotFoundError('listing');
     return viewerBooking
       ? this.listingMapper.toRentedListing(listing, viewerBooking)
       : this.listingMapper.toPublicListing(listing);

@@ -4,6 +4,7 @@ import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError } from '../http/api-errors.js';
 import {
   assertNotRented,
+  assertNotTakenDown,
   assertPayoutAccountReady,
   assertPublishable,
 } from './listing-assertions.js';
@@ -33,6 +34,7 @@ export class ListingStatusService {
   publishListing(hostId, listingId) {
     return this.prisma.$transaction(async (transaction) => {
       const listing = await lockOwnListing(transaction, hostId, listingId);
+      await assertNotTakenDown(transaction, listing);
       await assertPayoutAccountReady(transaction, hostId);
       assertPublishable({ ...listing, photoIds: listPhotoIds(listing) });
       return this.#setStatus(transaction, listingId, 'active');

@@ -67,6 +67,7 @@ export class ListingMapper {
       lng: listing.lng,
       accessInstructions: listing.accessInstructions,
       takenSpotCount: listing.takenSpotCount,
+      takedownReason: listing.takedownReason,
       isOwn: true,
     };
   }

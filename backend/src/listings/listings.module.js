@@ -22,6 +22,6 @@ import { ListingsController } from './listings.controller.js';
     ListingReaderService,
     ListingStatusService,
   ],
-  exports: [ListingStatusService],
+  exports: [ListingMapper, ListingStatusService],
 })
 export class ListingsModule {}

@@ -8,7 +8,11 @@ import { Clock } from '../integrations/clock.js';
 import { ListingCardsService } from './listing-cards.service.js';
 
 // A paused or full listing stays saved, since it may come back.
-const PUBLISHED_LISTING = { status: { in: ['active', 'paused'] }, host: { status: 'active' } };
+const PUBLISHED_LISTING = {
+  status: { in: ['active', 'paused'] },
+  takedownReason: null,
+  host: { status: 'active' },
+};
 
 @Injectable()
 @Dependencies(PrismaService, Clock, ListingCardsService)

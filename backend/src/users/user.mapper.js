@@ -23,6 +23,10 @@ export class UserMapper {
     };
   }
 
+  toStaffSummary(user) {
+    return { ...this.toSummary(user), status: user.status };
+  }
+
   toOwnProfile(user) {
     return {
       ...this.toSummary(user),

@@ -13,7 +13,7 @@ export function usePayoutAccount() {
 
 /** Opens the hosted payout page over the current screen, and is pending until that page closes. */
 export function useSetUpPayouts() {
-  const openHostedPage = useHostedPage(['payouts', 'listings']);
+  const openHostedPage = useHostedPage(['payouts', 'listings', 'claims']);
   return useApiMutation({
     buildRequest: () => ({ method: 'POST', url: '/payouts/onboarding' }),
     onSuccess: ({ url }) => openHostedPage(url),

@@ -2,6 +2,7 @@ import { getCachedConversation } from '../api/conversations';
 
 function listVisiblePaths({ name, params }, queryClient) {
   if (name === 'RentalDetail') return [`rentals/${params.bookingId}`];
+  if (name === 'ClaimDetail') return [`claims/${params.claimId}`];
   if (name !== 'Conversation') return [];
 
   const booking = getCachedConversation(queryClient, params.conversationId)?.booking;

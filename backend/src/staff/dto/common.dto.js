@@ -12,7 +12,12 @@ export class StaffSearchDto extends PageQueryDto {
   q;
 }
 
-export class MemberRecordSearchDto extends StaffSearchDto {
+export class MemberRecordsDto extends PageQueryDto {
   @IdField({ optional: true, description: 'Only the records of this member' })
   userId;
+}
+
+export class MemberRecordSearchDto extends MemberRecordsDto {
+  @TextField(STAFF_RULES.search, { optional: true })
+  q;
 }

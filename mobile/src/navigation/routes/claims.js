@@ -1,1 +1,11 @@
-export const claimsRoutes = [];
+import { ClaimAnswerScreen } from '../../screens/ClaimAnswerScreen';
+import { ClaimDetailScreen } from '../../screens/ClaimDetailScreen';
+import { FileClaimScreen } from '../../screens/FileClaimScreen';
+import { ReportScreen } from '../../screens/ReportScreen';
+
+export const claimsRoutes = [
+  { name: 'FileClaim', component: FileClaimScreen },
+  { name: 'ClaimDetail', component: ClaimDetailScreen, path: 'claims/:claimId' },
+  { name: 'ClaimAnswer', component: ClaimAnswerScreen },
+  { name: 'Report', component: ReportScreen },
+];

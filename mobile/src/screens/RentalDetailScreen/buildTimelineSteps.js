@@ -1,23 +1,10 @@
+import { BOOKING_TIMELINE_STEPS } from '@stowhood/domain/booking-timeline';
 import { formatCalendarDate } from '@stowhood/domain/calendar-dates';
 import {
   formatBookingDate,
   formatDeadline,
   getBookingPhase,
 } from '../../components/bookings/bookingPresentation';
-
-const EVENT_STEPS = {
-  request: { title: 'Requested', state: 'done' },
-  approve: { title: 'Approved by the host', state: 'done' },
-  activate: { title: 'First payment made', state: 'done' },
-  end: { title: 'Notice given', state: 'done' },
-  complete: { title: 'Completed', state: 'done' },
-  decline: { title: 'Declined', state: 'failed' },
-  withdraw: { title: 'Withdrawn', state: 'failed' },
-  expire: { title: 'Expired without an answer', state: 'failed' },
-  fail_first_charge: { title: 'First payment failed', state: 'failed' },
-  exhaust_retries: { title: 'Ended for non-payment', state: 'failed' },
-  cancel: { title: 'Cancelled by the host', state: 'failed' },
-};
 
 /** The Timeline steps of a booking, past and future. Renewals are left to the payment history. */
 export function buildTimelineSteps(booking) {
@@ -30,9 +17,9 @@ export function buildTimelineSteps(booking) {
 
 function listPastSteps(booking) {
   return booking.timeline
-    .filter(({ event }) => event in EVENT_STEPS)
+    .filter(({ event }) => event in BOOKING_TIMELINE_STEPS)
     .map(({ event, actor, createdAt }) => {
-      const { title, state } = EVENT_STEPS[event];
+      const { title, state } = BOOKING_TIMELINE_STEPS[event];
       return {
         title: event === 'end' ? `${title} by the ${actor}` : title,
         detail: formatBookingDate(createdAt, booking),

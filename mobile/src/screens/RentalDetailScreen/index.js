@@ -2,6 +2,7 @@ import { BOOKING_STATUS_GROUPS } from '@stowhood/domain/booking-lifecycle';
 import { useQueryClient } from '@tanstack/react-query';
 import { useBooking } from '../../api/bookings';
 import { invalidateResources } from '../../api/queryClient';
+import { BookingClaims } from '../../components/claims/BookingClaims';
 import { ItemSummary } from '../../components/items/ItemSummary';
 import { QueryState } from '../../components/layout/QueryState';
 import { Screen } from '../../components/layout/Screen';
@@ -69,6 +70,7 @@ function RentalSections({ booking }) {
       <PriceCard booking={booking} />
       <MoneyHistory booking={booking} />
       <HandoverRecords booking={booking} />
+      <BookingClaims booking={booking} />
       {isHost && !isPast && <LocationCard booking={booking} />}
       {!isAwaitingHost && <ItemSummary booking={booking} />}
       <RulesCard booking={booking} />

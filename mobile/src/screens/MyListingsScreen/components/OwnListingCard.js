@@ -18,6 +18,11 @@ import { Occupancy } from './Occupancy';
 
 const TONE_BY_STATUS = { draft: 'quiet', active: 'good', paused: 'caution' };
 
+function getStatusBadge({ status, takedownReason }) {
+  if (takedownReason) return { label: 'Taken down', tone: 'bad' };
+  return { label: LISTING_STATUS_LABELS[status], tone: TONE_BY_STATUS[status] };
+}
+
 function describeSpace({ spaceType, widthFt, lengthFt }) {
   const size = widthFt && lengthFt && formatDimensions({ widthFt, lengthFt });
   return [SPACE_TYPE_LABELS[spaceType], size].filter(Boolean).join(' · ');
@@ -36,6 +41,7 @@ export function OwnListingCard({ listing }) {
   const navigation = useNavigation();
   const localDraft = useLocalDraft(listing.id);
   const isDraft = listing.status === 'draft';
+  const isTakenDown = Boolean(listing.takedownReason);
   const title = getDisplayTitle(listing);
 
   return (
@@ -52,10 +58,7 @@ export function OwnListingCard({ listing }) {
         <Photo photo={listing.photos[0]} isThumbnail style={styles.cover} />
         <View style={styles.details}>
           <View style={styles.spacedRow}>
-            <Badge
-              label={LISTING_STATUS_LABELS[listing.status]}
-              tone={TONE_BY_STATUS[listing.status]}
-            />
+            <Badge {...getStatusBadge(listing)} />
             {listing.monthlyPriceCents !== null && (
               <Text variant="heading">
                 {formatPrice(listing.monthlyPriceCents)}
@@ -80,7 +83,15 @@ export function OwnListingCard({ listing }) {
         </Text>
       )}
       {listing.status === 'active' && <Occupancy listing={listing} />}
-      {listing.status === 'paused' && (
+      {isTakenDown && (
+        <Notice
+          tone="bad"
+          title="Stowhood took this listing down"
+          message={listing.takedownReason}
+          action={{ label: 'Contact support', onPress: () => navigation.navigate('Support') }}
+        />
+      )}
+      {listing.status === 'paused' && !isTakenDown && (
         <Text variant="small" tone="quiet">
           Hidden from search until you resume it.
         </Text>

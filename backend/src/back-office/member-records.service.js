@@ -1,0 +1,80 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { findPage } from '../database/find-page.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { NotFoundError } from '../http/api-errors.js';
+import { Clock } from '../integrations/clock.js';
+import { lockMember } from '../moderation/member-moderation.service.js';
+import { AuditLogService } from '../staff/audit-log.service.js';
+import { findCountedPage } from '../staff/find-counted-page.js';
+import { UserMapper } from '../users/user.mapper.js';
+import { buildMemberFilter } from './search-filters.js';
+
+// The part of the audit log that agents need to judge a member.
+const HISTORY_ACTIONS = [
+  'approve_identity_check',
+  'reject_identity_check',
+  'warn_member',
+  'suspend_member',
+  'reinstate_member',
+  'take_down_listing',
+  'restore_listing',
+  'refund_payment',
+];
+
+@Injectable()
+@Dependencies(PrismaService, Clock, UserMapper, AuditLogService)
+export class MemberRecordsService {
+  constructor(prisma, clock, userMapper, auditLog) {
+    this.prisma = prisma;
+    this.clock = clock;
+    this.userMapper = userMapper;
+    this.auditLog = auditLog;
+  }
+
+  searchMembers({ cursor, q, view }) {
+    return findCountedPage(this.prisma.user, {
+      cursor,
+      where: { status: view, ...(q && buildMemberFilter(q)) },
+      mapRow: (user) => this.userMapper.toOwnProfile(user),
+    });
+  }
+
+  async getMember(id) {
+    const user = await this.prisma.user.findUnique({
+      where: { id },
+      include: { payoutAccount: true },
+    });
+    if (!user) throw new NotFoundError('member');
+    const hasPayoutAccount = user.payoutAccount?.status === 'ready';
+    return { ...this.userMapper.toOwnProfile(user), hasPayoutAccount };
+  }
+
+  listHistory(userId, cursor) {
+    return this.auditLog.listEntries({ cursor, userId, action: { in: HISTORY_ACTIONS } });
+  }
+
+  listNotes(userId, cursor) {
+    return findPage(this.prisma.staffNote, {
+      cursor,
+      where: { userId },
+      include: { staff: { select: { id: true, name: true } } },
+      mapRow: ({ id, staff, text, createdAt }) => ({ id, staff, text, createdAt }),
+    });
+  }
+
+  /** The text stays out of the audit log, so that deleting the account can erase it. */
+  addNote(staffId, userId, text) {
+    return this.prisma.$transaction(async (transaction) => {
+      await lockMember(transaction, userId, ['active', 'suspended']);
+      await transaction.staffNote.create({
+        data: { userId, staffId, text, createdAt: this.clock.now() },
+      });
+      await this.auditLog.recordEntry(transaction, {
+        staffId,
+        action: 'add_note',
+        targetId: userId,
+        userId,
+      });
+    });
+  }
+}
