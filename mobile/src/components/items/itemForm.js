@@ -42,5 +42,6 @@ export function parseItem(values) {
 export function findItemProblem(values) {
   if (!values.itemCategory) return 'Choose what you’re storing.';
   if (isSizedByCount(values.itemCategory)) return undefined;
-  return ITEM_SIDE_KEYS.map((key) => validateSide(values, key)).find(Boolean);
+  const invalidKey = ITEM_SIDE_KEYS.find((key) => validateSide(values, key));
+  return invalidKey && `Check the ${BOOKING_RULES[invalidKey].label.toLowerCase()}.`;
 }

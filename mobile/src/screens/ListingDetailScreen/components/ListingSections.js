@@ -14,7 +14,7 @@ import { ListingHeading } from './ListingHeading';
 import { NeighborhoodCard } from './NeighborhoodCard';
 import { RentCard } from './RentCard';
 
-/** A host's own draft can lack its size, price or location, so those sections are conditional. */
+/** A host's own draft can lack its size, access, price or location, and then omits that section. */
 export function ListingSections({ listing, openBooking }) {
   const styles = useStyles();
   return (
@@ -23,8 +23,8 @@ export function ListingSections({ listing, openBooking }) {
       <AvailabilityNotice listing={listing} openBooking={openBooking} />
       <HostCard listing={listing} />
       {listing.areaSqFt !== null && <FitCard listing={listing} />}
-      <SpaceFactsCard listing={listing} />
-      <AccessCard listing={listing} />
+      {listing.areaSqFt !== null && <SpaceFactsCard listing={listing} />}
+      {listing.accessType !== null && <AccessCard listing={listing} />}
       <StorageRulesCard listing={listing} />
       {listing.monthlyPriceCents !== null && <RentCard listing={listing} />}
       {listing.approxLat !== null && <NeighborhoodCard listing={listing} />}
