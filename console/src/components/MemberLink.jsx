@@ -28,7 +28,7 @@ export function MemberAvatar({ member, size = 36 }) {
   );
 }
 
-export function MemberLink({ member, caption }) {
+export function MemberLink({ member, caption, showsSuspension = true }) {
   return (
     <RecordLink
       resource="members"
@@ -37,7 +37,9 @@ export function MemberLink({ member, caption }) {
     >
       <MemberAvatar member={member} />
       <TwoLines title={getMemberName(member)} subtitle={caption} />
-      {member.status === 'suspended' && <StatusChip label="Suspended" tone="bad" />}
+      {showsSuspension && member.status === 'suspended' && (
+        <StatusChip label="Suspended" tone="bad" />
+      )}
     </RecordLink>
   );
 }

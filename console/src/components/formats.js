@@ -13,6 +13,10 @@ export function formatQuantity(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatLabels(values, labels) {
+  return values.map((value) => labels[value]).join(', ');
+}
+
 /** Turns `{ value: label }` into react-admin's choices. */
 export function toChoices(labels) {
   return Object.entries(labels).map(([id, name]) => ({ id, name }));

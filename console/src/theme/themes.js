@@ -45,6 +45,7 @@ function buildComponents(colors) {
     MuiDialog: {
       styleOverrides: { paper: { borderRadius: 20, border: `1px solid ${colors.hairline}` } },
     },
+    MuiFormLabel: overrideRoot({ '&.Mui-focused:not(.Mui-error)': { color: colors.accentText } }),
     MuiLink: overrideRoot({ color: colors.accentText, fontWeight: 500 }, { underline: 'hover' }),
     MuiListItemButton: overrideRoot({
       borderRadius: 12,
@@ -54,6 +55,13 @@ function buildComponents(colors) {
     }),
     MuiOutlinedInput: overrideRoot({ borderRadius: 12, backgroundColor: colors.card }),
     MuiPaper: overrideRoot({ backgroundImage: 'none' }),
+    MuiSnackbarContent: overrideRoot({
+      borderRadius: 12,
+      backgroundColor: colors.inverse,
+      color: colors.onInverse,
+      fontSize: 14,
+      fontWeight: 600,
+    }),
     MuiTableCell: {
       styleOverrides: {
         root: { borderColor: colors.hairline, fontSize: 14, padding: '10px 20px' },

@@ -1,0 +1,49 @@
+import { BOOKING_TIMELINE_STEPS } from '@stowhood/domain/booking-timeline';
+import { Columns } from '../components/Columns';
+import { Entry } from '../components/Entry';
+import { Panel } from '../components/Panel';
+import { RecordView } from '../components/RecordView';
+import { getBookingStatus } from '../components/statuses';
+import { BookingMoney } from './BookingMoney';
+import { BookingEvidence, BookingTerms } from './BookingPanels';
+import { describeParties } from './BookingSearch';
+
+export function BookingPage({ record: booking }) {
+  return (
+    <RecordView
+      title={booking.listing.title}
+      subtitle={describeParties(booking)}
+      status={getBookingStatus(booking)}
+    >
+      <Columns
+        aside={
+          <>
+            <BookingTerms booking={booking} />
+            <TimelinePanel timeline={booking.timeline} />
+          </>
+        }
+      >
+        <BookingMoney booking={booking} />
+        <BookingEvidence booking={booking} />
+      </Columns>
+    </RecordView>
+  );
+}
+
+// Renewals have no step; they show under Payments.
+function TimelinePanel({ timeline }) {
+  return (
+    <Panel title="Timeline">
+      {timeline
+        .filter(({ event }) => event in BOOKING_TIMELINE_STEPS)
+        .map(({ id, event, reason, createdAt }) => (
+          <Entry
+            key={id}
+            title={BOOKING_TIMELINE_STEPS[event].title}
+            createdAt={createdAt}
+            text={reason}
+          />
+        ))}
+    </Panel>
+  );
+}
