@@ -9,6 +9,9 @@ export const SESSION_IDLE_DAYS = 90;
 
 /** Raising it makes every member accept the terms and the privacy notice again. */
 export const TERMS_VERSION = 1;
+export const TERMS_EFFECTIVE_DATE = '2027-01-08';
+
+export const DELETED_MEMBER_NAME = 'Former member';
 
 export const ACCOUNT_RULES = {
   email: {
@@ -52,6 +55,11 @@ export function validatePhoneNumber(value, defaultCountry) {
 /** Returns the ISO 3166 country code of an E.164 number. */
 export function getPhoneCountry(phone) {
   return parsePhoneNumberFromString(phone).country;
+}
+
+/** Returns the digits of an E.164 number that follow its country code. */
+export function getNationalNumber(phone) {
+  return parsePhoneNumberFromString(phone).nationalNumber;
 }
 
 export function formatPhone(phone) {

@@ -5,6 +5,9 @@
 
 export const METERS_PER_MILE = 1609.344;
 
+/** How far a listing's public point lies from its exact one. */
+export const PUBLIC_POINT_OFFSET_METERS = { min: 100, max: 350 };
+
 export const COORDINATE_RULES = {
   lat: { label: 'Latitude', min: -90, max: 90 },
   lng: { label: 'Longitude', min: -180, max: 180 },

@@ -1,5 +1,6 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import { Public } from '../auth/access.decorators.js';
 import { IdParam, ValidQuery } from '../http/parameters.js';
 import { QuoteQueryDto } from './dto/booking.dto.js';
 import { QuotesService } from './quotes.service.js';
@@ -12,6 +13,7 @@ export class QuotesController {
   }
 
   @Get('protection-plans')
+  @Public()
   @ApiOperation({ summary: 'List the protection plans' })
   listPlans() {
     return this.quotes.listPlans();

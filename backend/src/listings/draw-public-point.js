@@ -3,11 +3,11 @@ import {
   buildBoundsAround,
   computeDistanceMeters,
   getLongitudeSpan,
+  PUBLIC_POINT_OFFSET_METERS,
   wrapLongitude,
 } from '@stowhood/domain/geo';
 
-const MIN_OFFSET_METERS = 100;
-const MAX_OFFSET_METERS = 350;
+const { min: MIN_OFFSET_METERS, max: MAX_OFFSET_METERS } = PUBLIC_POINT_OFFSET_METERS;
 const FRACTION_STEP_COUNT = 2 ** 32;
 
 /** Draws uniformly from the ring around `exactPoint`, by rejection sampling of its bounding square. */
