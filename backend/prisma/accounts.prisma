@@ -23,6 +23,8 @@ model User {
   termsVersion     Int?
   status           UserStatus @default(active)
   suspensionReason String?
+  /// When a sweep next checks whether a deleted account's retained data is still needed.
+  retentionCheckAt DateTime?  @db.Timestamptz(3)
   createdAt        DateTime   @db.Timestamptz(3)
 
   photo          Photo?          @relation("ProfilePhoto", fields: [photoId], references: [id])
@@ -64,6 +66,7 @@ model User {
 
   @@index([createdAt, id])
   @@index([status, createdAt, id])
+  @@index([retentionCheckAt, id], where: raw("(\"retentionCheckAt\" IS NOT NULL)"))
   @@index([displayName(ops: raw("gin_trgm_ops"))], type: Gin)
   @@index([email(ops: raw("gin_trgm_ops"))], type: Gin)
 }

@@ -1,13 +1,16 @@
 import { Module } from '@nestjs/common';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { BackOfficeModule } from './back-office/back-office.module.js';
 import { BlocksModule } from './blocks/blocks.module.js';
 import { ConversationsModule } from './conversations/conversations.module.js';
 import { BookingsModule } from './bookings/bookings.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
+import { DataExportModule } from './data-export/data-export.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
+import { HelpModule } from './help/help.module.js';
 import { HostedPagesModule } from './hosted-pages/hosted-pages.module.js';
 import { LoggingModule } from './http/logging.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
@@ -31,6 +34,7 @@ import { VerificationModule } from './verification/verification.module.js';
 
 @Module({
   imports: [
+    AccountDeletionModule,
     AuthModule,
     BackOfficeModule,
     BlocksModule,
@@ -38,8 +42,10 @@ import { VerificationModule } from './verification/verification.module.js';
     BookingsModule,
     ClaimsModule,
     DatabaseModule,
+    DataExportModule,
     GatewayModule,
     HealthModule,
+    HelpModule,
     HostedPagesModule,
     IdempotencyModule,
     IdentityModule,

@@ -27,6 +27,18 @@ export class UserMapper {
     return { ...this.toSummary(user), status: user.status };
   }
 
+  /** Tells that a suspended member is unavailable, but not why, and withholds their free text. */
+  toPublicProfile(user) {
+    const isAvailable = user.status === 'active';
+    return {
+      ...this.toSummary(user),
+      city: user.city,
+      bio: isAvailable ? user.bio : null,
+      isAvailable,
+      isDeleted: user.status === 'deleted',
+    };
+  }
+
   toOwnProfile(user) {
     return {
       ...this.toSummary(user),

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MailClient } from '../integrations/mail-client.js';
+import { cancelJobs } from '../jobs/cancel-jobs.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { JobHandler } from '../jobs/job.decorators.js';
 import { renderMail } from '../mail/render-mail.js';
@@ -27,8 +28,15 @@ export class ContactAlertsService {
       path: 'sign-in-security',
     });
     if (channel === 'email') {
-      await enqueueJob(transaction, ALERT_PREVIOUS_ADDRESS_JOB, { to: previousUser.email });
+      const { id, email } = previousUser;
+      const options = { deduplicationKey: `${id}:${email}` };
+      await enqueueJob(transaction, ALERT_PREVIOUS_ADDRESS_JOB, { to: email }, options);
     }
+  }
+
+  /** For account deletion: an unsent alert holds the member's previous address. */
+  cancelPendingAlerts(transaction, userId) {
+    return cancelJobs(transaction, ALERT_PREVIOUS_ADDRESS_JOB, userId);
   }
 
   @JobHandler(ALERT_PREVIOUS_ADDRESS_JOB)

@@ -10,5 +10,6 @@ import { ContactUpdatesService } from './contact-updates.service.js';
   imports: [AuthModule, UsersModule],
   controllers: [ContactChecksController],
   providers: [ContactAlertsService, ContactChecksService, ContactUpdatesService],
+  exports: [ContactAlertsService],
 })
 export class VerificationModule {}

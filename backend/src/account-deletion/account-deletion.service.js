@@ -1,0 +1,62 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
+import { lockRow } from '../database/lock-row.js';
+import { PrismaService } from '../database/prisma.service.js';
+import { ConflictError, UnauthorizedError } from '../http/api-errors.js';
+import { ListingStatusService } from '../listings/listing-status.service.js';
+import { DeletionMailService } from './deletion-mail.service.js';
+import { findBlockingRentals } from './find-blocking-rentals.js';
+import { PersonalDataService } from './personal-data.service.js';
+import { RetainedDataService } from './retained-data.service.js';
+
+@Injectable()
+@Dependencies(
+  PrismaService,
+  ListingStatusService,
+  OpenRequestsService,
+  PersonalDataService,
+  RetainedDataService,
+  DeletionMailService,
+)
+export class AccountDeletionService {
+  constructor(prisma, listingStatus, openRequests, personalData, retainedData, deletionMail) {
+    this.prisma = prisma;
+    this.listingStatus = listingStatus;
+    this.openRequests = openRequests;
+    this.personalData = personalData;
+    this.retainedData = retainedData;
+    this.deletionMail = deletionMail;
+  }
+
+  async deleteAccount(userId) {
+    const { email } = await this.prisma.$transaction(async (transaction) => {
+      // A request or an approval locks both parties, so it comes wholly before or after this.
+      await lockRow(transaction, 'User', userId);
+      const user = await transaction.user.findUniqueOrThrow({ where: { id: userId } });
+      if (user.status === 'deleted') throw new UnauthorizedError();
+      await assertNoBlockingRentals(transaction, userId);
+
+      await this.listingStatus.eraseHostListings(transaction, userId);
+      await this.openRequests.closeOpenRequests(
+        transaction,
+        { renterId: userId },
+        'account_deleted',
+      );
+      await this.personalData.erasePersonalData(transaction, user);
+      await this.retainedData.eraseUnneededData(transaction, userId);
+      return user;
+    });
+    if (email) await this.deletionMail.sendConfirmation(email);
+  }
+}
+
+async function assertNoBlockingRentals(transaction, userId) {
+  const rentals = await findBlockingRentals(transaction, userId);
+  if (rentals.length > 0) {
+    throw new ConflictError(
+      'account_has_rentals',
+      'You can’t delete your account while a rental is under way. End it, and come back once it’s complete.',
+      { bookingIds: rentals.map(({ id }) => id) },
+    );
+  }
+}

@@ -1,0 +1,146 @@
+import { requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
+import {
+  createActiveBooking,
+  createEndingBooking,
+  createRequestedBooking,
+  fetchBooking,
+} from '@stowhood/dev/fixtures/bookings.js';
+import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
+import { createMember, generateEmail } from '@stowhood/dev/fixtures/members.js';
+import { completeStepUp, confirmContact } from '@stowhood/dev/fixtures/verification.js';
+import { setUpTestStack } from '../support/test-stack.js';
+import { deleteAccount, findTablesContaining } from './support.js';
+
+const stack = setUpTestStack();
+
+async function signIn(destination) {
+  await requireSuccess(stack.api.post('/auth/code', destination));
+  const code = stack.inbox.findLatestCode(destination.email ?? destination.phone);
+  return stack.api.post('/auth/session', { ...destination, code });
+}
+
+describe.each([
+  ['an active', createActiveBooking],
+  ['an ending', createEndingBooking],
+])('%s rental', (_description, createRental) => {
+  test.each(['renter', 'host'])('blocks the deletion of its %s', async (role) => {
+    const rental = await createRental(stack);
+
+    const response = await rental[role].api.delete('/me');
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'account_has_rentals' } });
+    expect((await rental[role].api.get('/me')).body.status).toBe('active');
+  });
+});
+
+test('the preview tells what blocks a deletion and what it would affect', async () => {
+  const { host, booking } = await createActiveBooking(stack);
+  await createRequestedBooking(stack, { host });
+
+  expect(await requireSuccess(host.api.get('/me/deletion-preview'))).toMatchObject({
+    blockingRentals: [{ id: booking.id, role: 'host' }],
+    listingCount: 2,
+    openRequestCount: 1,
+    openClaimCount: 0,
+    owedCents: booking.monthlyPriceCents,
+    hasPayoutAccount: true,
+  });
+});
+
+test('cancels a renter’s open request', async () => {
+  const { renter, host, booking } = await createRequestedBooking(stack);
+
+  await deleteAccount(stack, renter);
+
+  expect(await fetchBooking(host, booking)).toMatchObject({
+    status: 'cancelled',
+    closeReason: 'The other member closed their account.',
+  });
+});
+
+describe.each(['renter', 'host'])('the %s’s deletion racing an approval', (role) => {
+  const DELETION_WON = { deletion: 204, user: 'deleted', booking: 'cancelled', paymentCount: 0 };
+  const APPROVAL_WON = { deletion: 409, user: 'active', booking: 'active', paymentCount: 1 };
+
+  test.each([
+    ['deletion', 'approval'],
+    ['approval', 'deletion'],
+  ])('leaves one consistent result when the %s is sent first', async (...requestOrder) => {
+    const rental = await createRequestedBooking(stack);
+    const senders = {
+      deletion: () => rental[role].api.delete('/me'),
+      approval: () => rental.host.api.post(`/bookings/${rental.booking.id}/approve`),
+    };
+
+    const responses = await Promise.all(requestOrder.map((name) => senders[name]()));
+
+    const booking = await stack.prisma.booking.findUniqueOrThrow({
+      where: { id: rental.booking.id },
+      include: { [role]: true, payments: true },
+    });
+    expect([DELETION_WON, APPROVAL_WON]).toContainEqual({
+      deletion: responses[requestOrder.indexOf('deletion')].status,
+      user: booking[role].status,
+      booking: booking.status,
+      paymentCount: booking.payments.length,
+    });
+  });
+});
+
+test('the same phone number can join again, as a new account', async () => {
+  const member = await createMember(stack);
+  await deleteAccount(stack, member);
+
+  const { user } = await requireSuccess(signIn({ phone: member.phone }));
+
+  expect(user.id).not.toBe(member.id);
+});
+
+test('a suspended member’s phone number cannot join again', async () => {
+  const member = await createMember(stack, { status: 'suspended', suspensionReason: 'Fraud.' });
+  await deleteAccount(stack, member);
+
+  expect((await signIn({ phone: member.phone })).body.code).toBe('phone_banned');
+});
+
+test('removes a queued job that holds a previous e-mail address', async () => {
+  const member = await createMember(stack);
+  await completeStepUp(stack, member);
+  await requireSuccess(confirmContact(stack, member, 'email', generateEmail()));
+  expect(await findTablesContaining(stack, member.email)).toHaveLength(1);
+
+  await requireSuccess(member.api.delete('/me'));
+
+  expect(await findTablesContaining(stack, member.email)).toEqual([]);
+});
+
+test.each([
+  ['Al', 'Al’s garage by the alley', '[removed]’s garage by the alley'],
+  ['J. (Jo) [.*', 'Garage of J. (Jo) [.* in town', 'Garage of [removed] in town'],
+  ['', 'Garage by the alley', 'Garage by the alley'],
+])(
+  'redacts the name "%s" only as literal, whole words',
+  async (displayName, title, expectedTitle) => {
+    const host = await createHost(stack, { displayName });
+    const { id } = await createListing(stack, host, { title });
+
+    await deleteAccount(stack, host);
+
+    expect((await stack.prisma.listing.findUnique({ where: { id } })).title).toBe(expectedTitle);
+  },
+);
+
+test('confirms the deletion by e-mail', async () => {
+  const member = await createMember(stack);
+
+  await deleteAccount(stack, member);
+
+  expect(stack.inbox.listMessages(member.email)[0].text).toContain('account is deleted');
+});
+
+test('succeeds while the mail server is down', async () => {
+  const member = await createMember(stack);
+  jest.spyOn(stack.integrations.mail, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+  expect((await member.api.delete('/me')).status).toBe(204);
+});
