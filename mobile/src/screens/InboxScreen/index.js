@@ -1,28 +1,15 @@
 import { useConversations } from '../../api/conversations';
-import { useUnreadNotificationCount } from '../../api/notifications';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { ConversationRow } from './components/ConversationRow';
 
 export function InboxScreen({ navigation }) {
   const query = useConversations();
-  const notificationCount = useUnreadNotificationCount();
 
   return (
-    <Screen
-      title="Inbox"
-      isScrollable={false}
-      headerRight={
-        <IconButton
-          icon="notifications-outline"
-          label={notificationCount ? `Notifications, ${notificationCount} unread` : 'Notifications'}
-          badgeCount={notificationCount}
-          onPress={() => navigation.navigate('Notifications')}
-        />
-      }
-    >
+    <Screen title="Inbox" isScrollable={false} headerRight={<NotificationsButton />}>
       <PagedList
         query={query}
         renderItem={({ item }) => <ConversationRow conversation={item} />}

@@ -8,7 +8,7 @@ import { IconList } from '../../components/ui/IconList';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useSessionStore } from '../../session/sessionStore';
-import { SCENE_SIZE, StreetScene } from './components/StreetScene';
+import { SCENE_SIZE, StreetScene } from '../../components/brand/StreetScene';
 import { useStyles } from './WelcomeScreen.styles';
 
 const MAX_SCENE_HEIGHT_RATIO = 0.29;

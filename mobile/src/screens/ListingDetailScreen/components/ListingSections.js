@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ArticleRow } from '../../../components/account/ArticleRow';
 import { AccessCard } from '../../../components/listing/AccessCard';
 import { SpaceFactsCard } from '../../../components/listing/SpaceFactsCard';
 import { StorageRulesCard } from '../../../components/listing/StorageRulesCard';
@@ -38,18 +39,9 @@ function SafetyLinks({ listing }) {
   const navigation = useNavigation();
   return (
     <ListGroup>
-      <ListRow
-        icon="umbrella-outline"
-        title="Protection plans"
-        subtitle="Coverage for what you store"
-        onPress={() => navigation.navigate('Article', { slug: 'protection-plans' })}
-      />
-      <ListRow
-        icon="shield-checkmark-outline"
-        title="Host guarantee"
-        subtitle="How the host’s property is covered"
-        onPress={() => navigation.navigate('Article', { slug: 'host-guarantee' })}
-      />
+      <ArticleRow slug="protection-plans" subtitle="Coverage for what you store" />
+      <ArticleRow slug="host-guarantee" subtitle="How the host’s property is covered" />
+      <ArticleRow slug="why-stowhood" subtitle="How it compares with self-storage" />
       {!listing.isOwn && (
         <ListRow
           icon="flag-outline"

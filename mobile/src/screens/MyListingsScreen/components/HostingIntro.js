@@ -1,7 +1,10 @@
 import { View } from 'react-native';
+import { ArticleRow } from '../../../components/account/ArticleRow';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconList } from '../../../components/ui/IconList';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { createStyleHook } from '../../../theme/createStyleHook';
 
 const HOST_BENEFITS = [
   {
@@ -22,8 +25,9 @@ const HOST_BENEFITS = [
 ];
 
 export function HostingIntro() {
+  const styles = useStyles();
   return (
-    <View>
+    <View style={styles.intro}>
       <EmptyState
         icon="home-outline"
         title="Put your spare space to work"
@@ -32,6 +36,13 @@ export function HostingIntro() {
       <Card>
         <IconList items={HOST_BENEFITS} />
       </Card>
+      <ListGroup>
+        <ArticleRow slug="host-guarantee" subtitle="What it covers and how to claim" />
+      </ListGroup>
     </View>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  intro: { gap: spacing.md },
+}));

@@ -10,7 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { SPACING } from '../../../theme/tokens';
 import { HostShortcuts } from './HostShortcuts';
-import { RentalCard } from './RentalCard';
+import { RentalCard } from '../../../components/bookings/RentalCard';
 
 /** The viewer's bookings as `role`. Pending ones come first, because they have a deadline. */
 export function RentalList({ role }) {

@@ -1,7 +1,7 @@
 import { LOGO_PATH } from '@stowhood/domain/logo';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { ILLUSTRATION_COLORS } from '../../../theme/illustrationColors';
-import { useTheme } from '../../../theme/useTheme';
+import { ILLUSTRATION_COLORS } from '../../theme/illustrationColors';
+import { useTheme } from '../../theme/useTheme';
 
 export const SCENE_SIZE = { width: 390, height: 240 };
 

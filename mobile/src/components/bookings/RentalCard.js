@@ -11,14 +11,14 @@ import {
   getBookingPhase,
   getCounterparty,
   getPeriodAmountCents,
-} from '../../../components/bookings/bookingPresentation';
-import { BookingStatusBadge } from '../../../components/bookings/BookingStatusBadge';
-import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
-import { Photo } from '../../../components/ui/Photo';
-import { Text } from '../../../components/ui/Text';
-import { createStyleHook } from '../../../theme/createStyleHook';
-import { useTheme } from '../../../theme/useTheme';
+} from './bookingPresentation';
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Photo } from '../ui/Photo';
+import { Text } from '../ui/Text';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { useTheme } from '../../theme/useTheme';
 
 export function RentalCard({ booking }) {
   const styles = useStyles();

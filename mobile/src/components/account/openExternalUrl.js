@@ -1,0 +1,10 @@
+import * as Linking from 'expo-linking';
+import { showToast } from '../overlay/Toast';
+
+export async function openExternalUrl(url) {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showToast('No app on this phone can open that.', { tone: 'bad' });
+  }
+}

@@ -1,0 +1,72 @@
+import { DELETED_MEMBER_NAME } from '@stowhood/domain/account';
+import { formatPrice } from '@stowhood/domain/money';
+
+function formatOwnedCount(count, noun) {
+  return count === 1 ? `Your ${noun}` : `Your ${count} ${noun}s`;
+}
+
+/** IconList items for what a deletion removes. */
+export function listErasedData({ listingCount, openRequestCount }) {
+  return [
+    {
+      icon: 'person-outline',
+      title: 'Your profile',
+      detail: 'Name, photo, rating, contact details and ID photos.',
+    },
+    listingCount > 0 && {
+      icon: 'home-outline',
+      title: formatOwnedCount(listingCount, 'listing'),
+      detail: 'Taken out of search, with every photo.',
+    },
+    openRequestCount > 0 && {
+      icon: 'hourglass-outline',
+      title: formatOwnedCount(openRequestCount, 'open request'),
+      detail: 'Cancelled at no cost. We tell the other side.',
+    },
+    {
+      icon: 'card-outline',
+      title: 'What you saved',
+      detail: 'Cards, saved spaces, notifications and settings.',
+    },
+  ].filter(Boolean);
+}
+
+/** IconList items for what outlives the account. */
+export function listRetainedData({ owedCents, openClaimCount, hasPayoutAccount }, user) {
+  return [
+    owedCents > 0 &&
+      hasPayoutAccount && {
+        icon: 'wallet-outline',
+        title: `The ${formatPrice(owedCents)} we owe you`,
+        detail: 'Still sent to your payout account, which you can’t change afterwards.',
+      },
+    openClaimCount > 0 && {
+      icon: 'shield-checkmark-outline',
+      title: formatOwnedCount(openClaimCount, 'open claim'),
+      detail: 'Still decided, but you can’t answer our questions or see the result.',
+    },
+    {
+      icon: 'receipt-outline',
+      title: 'Rentals, messages and reviews',
+      detail: `Others keep their history with you, under “${DELETED_MEMBER_NAME}”.`,
+    },
+    {
+      icon: 'images-outline',
+      title: 'Item, hand-over and claim photos',
+      detail: 'Only until no claim is open or possible.',
+    },
+    user.status === 'suspended' && {
+      icon: 'ban-outline',
+      title: 'Your suspension',
+      detail: 'Your phone number and ID can’t be used to join again.',
+    },
+  ].filter(Boolean);
+}
+
+/** A warning when money is due, or may be, with no account to send it to. */
+export function describeUnpayableMoney({ owedCents, openClaimCount, hasPayoutAccount }) {
+  if (hasPayoutAccount) return undefined;
+  if (owedCents > 0) return `We owe you ${formatPrice(owedCents)} and have nowhere to send it.`;
+  if (openClaimCount > 0) return 'If your claim is approved, we’ll have nowhere to send the money.';
+  return undefined;
+}
