@@ -1,60 +1,78 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
-import { runCommand, UsageError } from '@stowhood/backend/cli/run-command';
-import { migrateDatabase } from '@stowhood/backend/database/migrate-database';
-import { createBrowserTarget, createPhoneTarget } from './stack/app-targets.js';
-import { OffsetClock } from './stack/clocks.js';
-import { getDatabaseName, getDevDatabaseUrl, listDatabaseNames } from './stack/databases.js';
-import { startStack } from './stack/start-stack.js';
-import { createToolboxRouter } from './toolbox/toolbox-router.js';
+import { runCommand } from '@stowhood/backend/cli/run-command';
+import { createBrowserTarget, createPhoneTarget } from './launcher/app-targets.js';
+import { buildConsole, killOnExit } from './launcher/child-processes.js';
+import { assertDatabaseServerAnswers, assertPortsAreFree } from './launcher/preconditions.js';
+import { getDevDatabaseUrl } from './stack/databases.js';
 
-const { PORT = 4000, DEV_APP_PORT = '8081', DEV_TOOLBOX_PORT = 4100 } = process.env;
-const { APP_LINK_PREFIX, DEV_HOST } = process.env;
+const { APP_LINK_PREFIX, DEV_APP_PORT, DEV_HOST, DEV_TOOLBOX_PORT, PORT } = process.env;
+const apiPort = Number(PORT || 4000);
+const appPort = Number(DEV_APP_PORT || 8081);
+const toolboxPort = Number(DEV_TOOLBOX_PORT || 4100);
 const isForPhone = process.argv.includes('--phone');
 
+let stack;
+let isStopping = false;
+
+function reportProgress(message) {
+  console.log(`${String(Math.round(process.uptime())).padStart(3)} s  ${message}`);
+}
+
+// Ctrl-C arrives twice, from the terminal and from npm.
+async function stopAndExit(exitCode) {
+  if (isStopping) return;
+  isStopping = true;
+  await stack?.stop();
+  process.exit(exitCode);
+}
+
+function printAddresses({ appUrl }) {
+  const toolboxHint = isForPhone ? 'anyone on this network can reach it' : 'start here';
+  console.log(`
+  Toolbox   ${stack.toolboxUrl}  (${toolboxHint})
+  App       ${appUrl}${isForPhone ? '  (open it in Expo Go)' : ''}
+  Console   ${stack.apiUrl}/console/
+  API docs  ${stack.apiUrl}/docs
+
+  Ctrl-C stops everything and keeps all data.
+`);
+}
+
 await runCommand(async () => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(0));
+
   const databaseUrl = getDevDatabaseUrl();
-  const databaseName = getDatabaseName(databaseUrl);
-  const stateDirectory = path.join(import.meta.dirname, '.state', databaseName);
-
-  const databaseNames = await listDatabaseNames().catch((error) => {
-    throw new UsageError(
-      `PostgreSQL did not answer at ${new URL(databaseUrl).host} (${error.message || error.code}): start it, or set DATABASE_URL in .env.`,
-    );
-  });
-  if (!databaseNames.includes(databaseName)) {
-    await rm(stateDirectory, { recursive: true, force: true });
-  }
-  console.log('Migrating the database…');
-  await migrateDatabase(databaseUrl);
-
   const target = isForPhone
-    ? createPhoneTarget(DEV_APP_PORT, { host: DEV_HOST, appLinkPrefix: APP_LINK_PREFIX })
-    : createBrowserTarget(DEV_APP_PORT);
-  const stack = await startStack({
-    databaseUrl,
-    stateDirectory,
-    clock: new OffsetClock(path.join(stateDirectory, 'clock.json')),
-    apiPort: Number(PORT),
-    toolboxPort: Number(DEV_TOOLBOX_PORT),
-    host: target.host,
-    environment: target.environment,
+    ? createPhoneTarget(appPort, { host: DEV_HOST || undefined, appLinkPrefix: APP_LINK_PREFIX })
+    : createBrowserTarget(appPort);
+  await assertDatabaseServerAnswers(databaseUrl);
+  await assertPortsAreFree(target.host, {
+    PORT: apiPort,
+    DEV_APP_PORT: appPort,
+    DEV_TOOLBOX_PORT: toolboxPort,
   });
-  stack.toolboxApp.use(createToolboxRouter(stack));
-  await stack.startWorker();
 
-  const bundler = target.startBundler(stack);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      bundler.kill();
-      await stack.stop();
-      process.exit();
-    });
-  }
-  console.log(
-    `App      ${target.appUrl}\nToolbox  ${stack.toolboxUrl}\nAPI      ${stack.apiUrl}/docs`,
+  reportProgress('Building the app and the staff console…');
+  const bundler = killOnExit(
+    target.startBundler({
+      apiUrl: `http://${target.host}:${apiPort}`,
+      toolboxUrl: `http://${target.host}:${toolboxPort}`,
+    }),
   );
-  if (isForPhone) {
-    console.log('Open the app’s address in Expo Go. Anyone on this network can reach the toolbox.');
+  bundler.once('exit', (exitCode) => stopAndExit(exitCode ?? 0));
+  // Expo prints its address long before the app can load, so its output is dropped until then.
+  bundler.stdout.resume();
+
+  async function startBackend() {
+    // Imported here, so that the builds and the checks above do not wait for the backend to load.
+    const { startDevStack } = await import('./launcher/start-dev-stack.js');
+    stack = await startDevStack({ databaseUrl, target, apiPort, toolboxPort, reportProgress });
   }
+  await Promise.all([
+    startBackend().then(() => reportProgress('The API and the worker are running.')),
+    buildConsole().then(() => reportProgress('The staff console is built.')),
+    target.warmUp().then(() => reportProgress('The app is ready to load.')),
+  ]);
+
+  printAddresses(target);
+  bundler.stdout.pipe(process.stdout);
 });

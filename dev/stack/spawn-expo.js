@@ -7,10 +7,10 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs the Expo CLI on the dev app, which calls `apiUrl` and draws map tiles from `toolboxUrl`. */
 export function spawnExpo(commandArguments, { apiUrl, toolboxUrl }, options = {}) {
-  const { projectDirectory = DEV_DIRECTORY, environment } = options;
+  const { projectDirectory = DEV_DIRECTORY, environment, stdout = 'inherit' } = options;
   return spawn(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', stdout, 'inherit'],
     env: {
       ...process.env,
       BROWSER: 'none',

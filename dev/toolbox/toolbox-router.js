@@ -1,32 +1,32 @@
-import { normalizeEmail, normalizePhone } from '@stowhood/domain/account';
-import { validateNumber } from '@stowhood/domain/field-rules';
 import express from 'express';
-import { createSpecimensRouter } from '../specimens/specimens-router.js';
 import { createTileRouter } from '../base-map/tile-router.js';
+import { createSpecimensRouter } from '../specimens/specimens-router.js';
+import { createClockRouter } from './clock-router.js';
+import { createInboxRouter } from './inbox-router.js';
+import { createPageRouter } from './page-router.js';
+import { createSandboxRouter } from './sandbox-router.js';
+import { createStaffRouter } from './staff-router.js';
+import { sendToolboxError, ToolboxError } from './toolbox-error.js';
 
-const ADVANCE_HOURS_RULE = { label: 'advanceHours', min: 0, max: 366 * 24 };
+/** `app` is `{ appUrl, frameUrls }`: the page shows one phone frame for each of `frameUrls`. */
+export function createToolboxRouter(stack, app) {
+  return express
+    .Router()
+    .use(createPageRouter(stack, app))
+    .use(createSpecimensRouter(stack.clock))
+    .use('/tiles', createTileRouter(stack))
+    .use('/api', requireJsonWrites, express.json())
+    .use('/api/clock', createClockRouter(stack))
+    .use('/api/inbox', createInboxRouter(stack))
+    .use('/api/sandbox', createSandboxRouter(stack))
+    .use('/api/staff', createStaffRouter(stack))
+    .use(sendToolboxError);
+}
 
-export function createToolboxRouter(stack) {
-  const router = express.Router();
-  router.use(createSpecimensRouter(stack.clock));
-  router.use('/tiles', createTileRouter(stack));
-
-  router.get('/api/inbox', ({ query }, response) => {
-    const to = String(query.to ?? '');
-    const recipient = to.includes('@') ? normalizeEmail(to) : (normalizePhone(to) ?? to);
-    response.json({ items: stack.inbox.listMessages(recipient) });
-  });
-
-  router.post('/api/clock', express.json(), async ({ body }, response) => {
-    const message = validateNumber(body?.advanceHours, ADVANCE_HOURS_RULE);
-    if (message) {
-      response.status(422).json({ code: 'invalid_input', message });
-      return;
-    }
-    stack.clock.advanceTime({ hours: body.advanceHours });
-    await stack.runDueWork();
-    response.json({ now: stack.clock.now() });
-  });
-
-  return router;
+// A browser does not let another site send JSON here, but it does let one submit a form.
+function requireJsonWrites(request, _response, next) {
+  if (request.method === 'POST' && !request.is('json')) {
+    throw new ToolboxError(415, 'Expected a body with Content-Type application/json');
+  }
+  next();
 }

@@ -1,5 +1,6 @@
 import { test as baseTest } from '@playwright/test';
 import { startTemporaryStack } from '@stowhood/dev/stack/temporary-stack.js';
+import { buildFrameUrls } from '@stowhood/dev/toolbox/frame-urls.js';
 import { createToolboxRouter } from '@stowhood/dev/toolbox/toolbox-router.js';
 import { buildLaunchOptions } from './chromium.js';
 import { provideOpenApp } from './open-app.js';
@@ -14,11 +15,12 @@ export const test = baseTest.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, use) => {
       const appServer = await serveWebBuild();
+      const frameUrls = buildFrameUrls(appServer.port);
       const stack = await startTemporaryStack({
         templateName: process.env.TEMPLATE_DATABASE_NAME,
-        environment: { APP_LINK_PREFIX: `${appServer.url}/`, CORS_ORIGINS: appServer.url },
+        environment: { APP_LINK_PREFIX: `${appServer.url}/`, CORS_ORIGINS: frameUrls.join() },
       });
-      stack.toolboxApp.use(createToolboxRouter(stack));
+      stack.toolboxApp.use(createToolboxRouter(stack, { appUrl: appServer.url, frameUrls }));
       await stack.startWorker();
 
       await use({ ...stack, appUrl: appServer.url });

@@ -8,7 +8,7 @@ import { findCountedPage } from './find-counted-page.js';
 import { toStaffMember } from './staff.mapper.js';
 import { findTotpStep, generateTotpEnrollment } from './totp.js';
 
-const TOTP_KEY_PURPOSE = 'staff-totp';
+export const TOTP_KEY_PURPOSE = 'staff-totp';
 const TEAM_PAGE_SIZE = 200;
 
 /** `adminId` is the admin who acts, or null for the command line. */

@@ -1,22 +1,28 @@
-/** Where the app runs in development. Each target is `{ host, appUrl, environment, startBundler }`. */
+/**
+ * Where the app runs in development. Each target is
+ * `{ host, appUrl, frameUrls, environment, startBundler, warmUp }`.
+ */
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { UsageError } from '@stowhood/backend/cli/run-command';
-import { LOOPBACK_HOST } from './servers.js';
-import { spawnExpo } from './spawn-expo.js';
+import { LOOPBACK_HOST } from '../stack/servers.js';
+import { spawnExpo } from '../stack/spawn-expo.js';
+import { buildFrameUrls } from '../toolbox/frame-urls.js';
+import { waitForBundler, warmWebBundle } from './warm-bundler.js';
 
 const PHONE_PROJECT_DIRECTORY = path.join(import.meta.dirname, '../app/phone');
 
 export function createBrowserTarget(port) {
-  const appUrl = `http://localhost:${port}`;
+  const frameUrls = buildFrameUrls(port);
+  const [appUrl] = frameUrls;
   return {
     host: LOOPBACK_HOST,
     appUrl,
-    environment: {
-      APP_LINK_PREFIX: `${appUrl}/`,
-      CORS_ORIGINS: `${appUrl},http://${LOOPBACK_HOST}:${port}`,
-    },
-    startBundler: (stack) => spawnExpo(['start', '--web', '--localhost', '--port', port], stack),
+    frameUrls,
+    environment: { APP_LINK_PREFIX: `${appUrl}/`, CORS_ORIGINS: frameUrls.join() },
+    startBundler: (urls) =>
+      spawnExpo(['start', '--web', '--localhost', '--port', port], urls, { stdout: 'pipe' }),
+    warmUp: () => warmWebBundle(`http://${LOOPBACK_HOST}:${port}`),
   };
 }
 
@@ -27,12 +33,15 @@ export function createPhoneTarget(port, { host = findLanAddress(), appLinkPrefix
   return {
     host,
     appUrl,
+    frameUrls: [],
     environment: { APP_LINK_PREFIX: appLinkPrefix ?? `${appUrl}/--/` },
-    startBundler: (stack) =>
-      spawnExpo(['start', hostFlag, '--port', port], stack, {
+    startBundler: (urls) =>
+      spawnExpo(['start', hostFlag, '--port', port], urls, {
         projectDirectory: PHONE_PROJECT_DIRECTORY,
         environment: { REACT_NATIVE_PACKAGER_HOSTNAME: host },
+        stdout: 'pipe',
       }),
+    warmUp: () => waitForBundler(`http://${LOOPBACK_HOST}:${port}`),
   };
 }
 

@@ -1,0 +1,24 @@
+import pWaitFor from 'p-wait-for';
+
+const POLL_INTERVAL_MS = 250;
+const BUNDLE_PATH_PATTERN = /<script src="([^"]+\.bundle[^"]*)"/;
+
+export function waitForBundler(bundlerUrl) {
+  const isListening = () =>
+    fetch(`${bundlerUrl}/status`).then(
+      (response) => response.ok,
+      () => false,
+    );
+  return pWaitFor(isListening, { interval: POLL_INTERVAL_MS });
+}
+
+/** Metro builds on the first request. Making it here spares the first visitor a blank page. */
+export async function warmWebBundle(bundlerUrl) {
+  await waitForBundler(bundlerUrl);
+  const page = await fetch(bundlerUrl);
+  const [, bundlePath] = (await page.text()).match(BUNDLE_PATH_PATTERN);
+  // With this header Metro streams its progress, so a slow build does not reach fetch's timeout.
+  const headers = { Accept: 'multipart/mixed' };
+  const bundle = await fetch(new URL(bundlePath, bundlerUrl), { headers });
+  await bundle.arrayBuffer();
+}
