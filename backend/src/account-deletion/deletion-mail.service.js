@@ -26,9 +26,8 @@ export class DeletionMailService {
       await this.mail.sendMail({ to, ...mail });
     } catch (error) {
       // An SMTP error's message can quote the recipient's address.
-      this.#logger.warn(
-        `Sending a deletion confirmation failed: ${error.responseCode ?? error.code}`,
-      );
+      const cause = error.responseCode ?? error.code ?? error.name;
+      this.#logger.warn(`Sending a deletion confirmation failed: ${cause}`);
     }
   }
 }

@@ -32,15 +32,8 @@ export const REPORT_DETAILS = `${NAME} told me to write to ${EMAIL} or text ${FO
  * free text of others. The test file must mock read-document.js.
  */
 export async function createMemberWithHistory(stack) {
-  const member = await createHost(stack, {
-    displayName: NAME,
-    email: EMAIL,
-    phone: PHONE,
-    idVerified: false,
-  });
+  const member = await createHost(stack, { displayName: NAME, email: EMAIL, phone: PHONE });
   const card = await addCard(stack, member);
-  const identityCheck = await submitLicense(stack, member, buildDocumentFields({ fullName: NAME }));
-  await approveWaitingChecks(stack, await createStaff(stack));
   const profilePhoto = await uploadPhoto(member, 'profile');
   const profile = { photoId: profilePhoto.id, bio: `Hi, I’m ${NAME}.` };
   await requireSuccess(member.api.patch('/me', profile));
@@ -70,7 +63,16 @@ export async function createMemberWithHistory(stack) {
   await addSupportHistory(stack, member, renting);
   await addPrivateRecords(stack, member, renting.listing);
   const openRequest = await createRequestedBooking(stack, { host: member, listing });
+  // Last, because ID images do not outlast a rental period.
+  const identityCheck = await addIdentityCheck(stack, member);
   return { member, card, identityCheck, profilePhoto, listing, hosting, renting, openRequest };
+}
+
+async function addIdentityCheck(stack, member) {
+  await stack.prisma.user.update({ where: { id: member.id }, data: { idVerified: false } });
+  const check = await submitLicense(stack, member, buildDocumentFields({ fullName: NAME }));
+  await approveWaitingChecks(stack, await createStaff(stack));
+  return check;
 }
 
 async function addSupportHistory(stack, member, { host, booking, listing }) {

@@ -30,7 +30,7 @@ async function createDocumentedRental() {
   return { ...rental, photos };
 }
 
-/** Runs the photo sweep first, since it may have run before the sweep that releases photos. */
+/** One sweep releases a photo and another deletes its files, so this runs the sweeps once more. */
 async function countStoredPhotos(photos) {
   await stack.runDueWork();
   return (await findStoredIds(stack, photos)).length;
