@@ -67,6 +67,12 @@ test('a new user passes both checks and returns to the listing', async ({
     await page.getByRole('button', { name: 'Request to book' }).click();
     await expect(page.getByRole('textbox', { name: 'Estimated value' })).toBeVisible();
   });
+
+  await test.step('the badges show on the public profile', async () => {
+    await page.goto(`/users/${renter.id}`);
+    await expect(page.getByText('ID verified')).toBeVisible();
+    await expect(page.getByText('Phone verified')).toBeVisible();
+  });
 });
 
 test('a rejection in the console shows in the app with its reason', async ({
