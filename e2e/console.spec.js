@@ -83,6 +83,10 @@ test('a renter files a claim with photos, staff approve part, and the renter see
   );
   await expect(staffPage.getByText('Booking confirmed')).toBeVisible();
   expect(await findAccessibilityViolations(staffPage)).toEqual([]);
+  await pressButton(staffPage, 'Claim photo 1');
+  await pressButton(staffPage, 'Next photo');
+  await expect(staffPage.getByRole('dialog')).toContainText('2 of 2');
+  await pressButton(staffPage, 'Close');
   await performAction(staffPage, 'Approve', {
     'Amount to pay': '450',
     Reason: 'We cover the used value.',
@@ -170,4 +174,18 @@ test('an admin finds a member’s booking, refunds it, and sees that in the audi
   await expect(
     page.getByRole('row', { name: /Refunded a payment.*Locked out for a week/ }),
   ).toBeVisible();
+});
+
+test('a staff member whose session has ended returns to sign-in', async ({
+  stack,
+  openConsole,
+}) => {
+  const staff = await createStaff(stack);
+  const page = await openConsole(staff);
+  await page.getByText('Charged to renters').waitFor();
+  await staff.api.delete('/staff/auth/session');
+
+  await page.getByRole('link', { name: 'Members' }).click();
+
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
 });

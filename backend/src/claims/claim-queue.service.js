@@ -13,12 +13,12 @@ export class ClaimQueueService {
     this.claimMapper = claimMapper;
   }
 
-  listClaims({ cursor, view = 'open', userId }) {
+  listClaims({ cursor, view = 'open', userId, bookingId }) {
     const { where, ...order } = CLAIM_VIEWS[view];
     return findCountedPage(this.prisma.claim, {
       ...order,
       cursor,
-      where: { ...where, filerId: userId },
+      where: { ...where, bookingId, filerId: userId },
       include: { ...CLAIM_SUMMARY_INCLUDE, filer: true },
       mapRow: (claim) => this.claimMapper.toStaffSummary(claim),
     });

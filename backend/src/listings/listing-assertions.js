@@ -51,17 +51,19 @@ export async function assertNotRented(transaction, listingId, action) {
   }
 }
 
-/** A takedown also bars the host's drafts at the same place, so a copy cannot replace it. */
 export async function assertNotTakenDown(transaction, listing) {
-  const { hostId, status, approxLat, approxLng, takedownReason } = listing;
-  if (takedownReason) {
+  if (listing.takedownReason) {
     throw new ForbiddenError(
       'listing_taken_down',
       'Stowhood took this listing down. Contact support to have it reviewed.',
     );
   }
-  if (status !== 'draft' || approxLat === null) return;
+  if (listing.status === 'draft') await assertNoTakedownAtLocation(transaction, listing);
+}
 
+/** Keeps a host from replacing a taken-down listing with a new or relocated one. */
+export async function assertNoTakedownAtLocation(transaction, { hostId, approxLat, approxLng }) {
+  if (approxLat === null) return;
   const where = { hostId, takedownLat: approxLat, takedownLng: approxLng };
   if ((await transaction.listing.count({ where })) > 0) {
     throw new ForbiddenError(

@@ -8,6 +8,7 @@ import { Clock } from '../integrations/clock.js';
 import {
   assertConsistentFields,
   assertEnoughSpots,
+  assertNoTakedownAtLocation,
   assertPublishable,
 } from './listing-assertions.js';
 import { ListingLocationService } from './listing-location.service.js';
@@ -21,6 +22,9 @@ const COLUMNS_NOT_DUPLICATED = {
   takenSpotCount: true,
   rating: true,
   reviewCount: true,
+  takedownReason: true,
+  takedownLat: true,
+  takedownLng: true,
 };
 
 @Injectable()
@@ -92,6 +96,9 @@ export class ListingEditorService {
     if (listing.status !== 'draft') {
       assertGoodStanding(listing.host);
       assertPublishable(editedListing);
+      if (editedListing.approxLat !== listing.approxLat) {
+        await assertNoTakedownAtLocation(transaction, editedListing);
+      }
     }
 
     if (photoIds) await this.listingPhotos.replacePhotos(transaction, listing, photoIds);

@@ -5,7 +5,7 @@ import {
   fetchBooking,
 } from '@stowhood/dev/fixtures/bookings.js';
 import { createChat, postMessage, sendMessage } from '@stowhood/dev/fixtures/conversations.js';
-import { createDraftListing } from '@stowhood/dev/fixtures/listings.js';
+import { createDraftListing, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { fileReport, postReport, suspendMember } from '@stowhood/dev/fixtures/reports.js';
 import { createStaff } from '@stowhood/dev/fixtures/staff.js';
@@ -195,5 +195,28 @@ describe('a takedown', () => {
     expect((await host.api.post(`/listings/${draft.id}/publish`)).body.code).toBe(
       'listing_taken_down',
     );
+  });
+
+  test('blocks moving another listing to the same place', async () => {
+    const { host, listing } = await createChat(stack);
+    const otherListing = await createListing(stack, host, { lat: listing.lat + 0.05 });
+    await moderateListing(listing, 'take-down');
+
+    const { body } = await host.api.patch(`/listings/${otherListing.id}`, {
+      lat: listing.lat,
+      lng: listing.lng,
+    });
+
+    expect(body.code).toBe('listing_taken_down');
+  });
+
+  test('that is lifted leaves a copy of the listing publishable', async () => {
+    const { host, listing } = await createChat(stack);
+    await moderateListing(listing, 'take-down');
+    const copy = await requireSuccess(host.api.post(`/listings/${listing.id}/duplicate`));
+
+    await moderateListing(listing, 'restore');
+
+    expect((await host.api.post(`/listings/${copy.id}/publish`)).body.status).toBe('active');
   });
 });

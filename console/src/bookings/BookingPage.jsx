@@ -1,8 +1,10 @@
 import { BOOKING_TIMELINE_STEPS } from '@stowhood/domain/booking-timeline';
+import { CLAIM_COLUMNS } from '../claims/claimColumns';
 import { Columns } from '../components/Columns';
 import { Entry } from '../components/Entry';
 import { Panel } from '../components/Panel';
 import { RecordView } from '../components/RecordView';
+import { RelatedRecords } from '../components/RelatedRecords';
 import { getBookingStatus } from '../components/statuses';
 import { BookingMoney } from './BookingMoney';
 import { BookingEvidence, BookingTerms } from './BookingPanels';
@@ -24,6 +26,12 @@ export function BookingPage({ record: booking }) {
         }
       >
         <BookingMoney booking={booking} />
+        <RelatedRecords
+          title="Claims"
+          resource="claims"
+          filter={{ bookingId: booking.id, view: 'all' }}
+          columns={CLAIM_COLUMNS}
+        />
         <BookingEvidence booking={booking} />
       </Columns>
     </RecordView>

@@ -49,6 +49,7 @@ export function BookingTerms({ booking, action }) {
             'Plan',
             planName ? `${planName}, up to ${formatPrice(booking.planCoverageCents)}` : 'None',
           ],
+          ['Unpaid rent', booking.unpaidRentCents > 0 && formatPrice(booking.unpaidRentCents)],
           ['Vehicle rules', formatLabels(booking.vehicleConditions, VEHICLE_CONDITION_LABELS)],
           ['House rules', booking.houseRules],
         ]}

@@ -1,51 +1,23 @@
 import { Alert } from '@mui/material';
 import { AUDIT_ACTIONS } from '@stowhood/domain/audit-actions';
-import { formatPrice } from '@stowhood/domain/money';
 import { useCursorList } from '../api/useCursorList';
 import { BOOKING_COLUMNS } from '../bookings/BookingSearch';
+import { CLAIM_COLUMNS } from '../claims/claimColumns';
 import { ActionButton } from '../components/ActionButton';
 import { Columns } from '../components/Columns';
 import { Entry } from '../components/Entry';
 import { ReasonInput } from '../components/inputs';
 import { getMemberName, MemberAvatar } from '../components/MemberLink';
 import { Panel } from '../components/Panel';
-import { RecordLink } from '../components/RecordLink';
 import { RecordView } from '../components/RecordView';
 import { RelatedRecords } from '../components/RelatedRecords';
 import { ShowMoreButton } from '../components/ShowMoreButton';
-import { getClaimStatus, getMemberStatus, getReportStatus } from '../components/statuses';
-import { buildCreatedColumn, buildStatusColumn } from '../components/tableColumns';
-import { TwoLines } from '../components/TwoLines';
+import { getMemberStatus } from '../components/statuses';
 import { LISTING_COLUMNS } from '../listings/ListingSearch';
+import { REPORT_COLUMNS } from '../reports/reportColumns';
 import { NotesPanel } from './NotesPanel';
 import { ProfileFacts } from './ProfileFacts';
 import { SuspendButton } from './SuspendButton';
-
-const CLAIM_COLUMNS = [
-  {
-    label: 'Claim',
-    render: ({ id, amountCents, description }) => (
-      <RecordLink resource="claims" id={id}>
-        <TwoLines title={formatPrice(amountCents)} subtitle={description} />
-      </RecordLink>
-    ),
-  },
-  buildCreatedColumn('Filed'),
-  buildStatusColumn(getClaimStatus),
-];
-
-const REPORT_COLUMNS = [
-  {
-    label: 'Reason',
-    render: ({ id, reason, reporter }) => (
-      <RecordLink resource="reports" id={id}>
-        <TwoLines title={reason} subtitle={`From ${getMemberName(reporter)}`} />
-      </RecordLink>
-    ),
-  },
-  buildCreatedColumn('Reported'),
-  buildStatusColumn(getReportStatus),
-];
 
 export function MemberPage({ record: member }) {
   const userId = member.id;

@@ -8,6 +8,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { getClaimBadge, getCoverageName } from './claimPresentation';
 
@@ -20,7 +21,8 @@ export function BookingClaims({ booking }) {
 function ClaimsCard({ bookingId }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { terms, items = [] } = useBookingClaims(bookingId).data ?? {};
+  const { data, error, refetch } = useBookingClaims(bookingId);
+  const { terms, items = [] } = data ?? {};
 
   return (
     <Card title="Claims">
@@ -28,6 +30,13 @@ function ClaimsCard({ bookingId }) {
         <Text variant="small" tone="quiet">
           {terms.blocker?.message ?? describeCoverage(terms)}
         </Text>
+      )}
+      {error && !data && (
+        <Notice
+          tone="caution"
+          message="Your claims didn’t load."
+          action={{ label: 'Try again', onPress: () => refetch() }}
+        />
       )}
       {items.map((claim) => (
         <ListRow

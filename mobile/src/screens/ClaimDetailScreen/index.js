@@ -41,7 +41,7 @@ export function ClaimDetailScreen({ navigation, route }) {
               <Text>{claim.description}</Text>
               {claim.photos.length > 0 && <PhotoStrip photos={claim.photos} />}
             </Card>
-            {claim.messages.length > 0 && <ClaimMessages messages={claim.messages} />}
+            <ClaimMessages claim={claim} />
             <ListGroup>
               <ListRow
                 icon="cube-outline"

@@ -12,8 +12,12 @@ const AUTHOR_BY_KIND = {
   answer: { name: 'You', tone: 'default' },
 };
 
-export function ClaimMessages({ messages }) {
+export function ClaimMessages({ claim }) {
   const styles = useStyles();
+  // The open question is shown at the top of the screen.
+  const messages = claim.isAwaitingAnswer ? claim.messages.slice(0, -1) : claim.messages;
+  if (messages.length === 0) return null;
+
   return (
     <Card title="Messages">
       {messages.map(({ id, kind, text, photos, createdAt }, index) => (

@@ -24,7 +24,7 @@ export function ListingActionBar({ listing }) {
       {listing.status === 'active' && (
         <Button label="Pause" onPress={actions.pauseListing} {...buttonProps} />
       )}
-      {listing.status === 'paused' && (
+      {listing.status === 'paused' && !listing.takedownReason && (
         <Button label="Resume" onPress={actions.resumeListing} {...buttonProps} />
       )}
       <IconButton
