@@ -70,7 +70,7 @@ await runCommand(async () => {
   await Promise.all([
     startBackend().then(() => reportProgress('The API and the worker are running.')),
     buildConsole().then(() => reportProgress('The staff console is built.')),
-    target.warmUp().then(() => reportProgress('The app is ready to load.')),
+    target.warmUp().then(() => reportProgress('The app’s bundler is ready.')),
   ]);
 
   printAddresses(target);

@@ -19,6 +19,11 @@ export async function warmWebBundle(bundlerUrl) {
   const [, bundlePath] = (await page.text()).match(BUNDLE_PATH_PATTERN);
   // With this header Metro streams its progress, so a slow build does not reach fetch's timeout.
   const headers = { Accept: 'multipart/mixed' };
-  const bundle = await fetch(new URL(bundlePath, bundlerUrl), { headers });
-  await bundle.arrayBuffer();
+  const bundleUrl = new URL(bundlePath, bundlerUrl);
+  const progressStream = await fetch(bundleUrl, { headers });
+  await progressStream.arrayBuffer();
+
+  // Not fatal: Metro rebuilds as soon as the file is fixed.
+  const { ok } = await fetch(bundleUrl, { method: 'HEAD' });
+  if (!ok) console.warn('The app has a build error. Open it, and the error is printed here.');
 }
