@@ -21,6 +21,7 @@ import { KeyringModule } from './keyring/keyring.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { LiveGatewayModule } from './live/live-gateway.module.js';
 import { LiveModule } from './live/live.module.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhotosModule } from './photos/photos.module.js';
 import { PlacesModule } from './places/places.module.js';
@@ -55,6 +56,7 @@ import { VerificationModule } from './verification/verification.module.js';
     LiveGatewayModule,
     LiveModule,
     LoggingModule,
+    MetricsModule,
     NotificationsModule,
     PhotosModule,
     PlacesModule,

@@ -7,8 +7,11 @@ import { DtoValidationPipe } from './http/dto-validation.pipe.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createJsonBodyMiddleware } from './http/json-body.js';
 import { serveOpenApi } from './http/openapi.js';
+import { MetricsService } from './metrics/metrics.service.js';
 
 const CORS_PREFLIGHT_TTL_SECONDS = 7200;
+// Longer than a proxy's usual 60 seconds, so that it never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 function buildCspDirectives(settings) {
   return {
@@ -31,6 +34,8 @@ export async function createApi(integrations) {
   app.useLogger(app.get(Logger));
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.use(app.get(MetricsService).createRequestMiddleware());
   app.use(helmet({ contentSecurityPolicy: { directives: buildCspDirectives(settings) } }));
   app.enableCors({ origin: settings.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_TTL_SECONDS });
   app.use(createJsonBodyMiddleware());

@@ -18,3 +18,10 @@ export async function startHttpServer(handler, { host = LOOPBACK_HOST, port = 0 
     },
   };
 }
+
+/** Resolves to the `port` and `url` of a loopback port that a child process can listen on. */
+export async function findFreeAddress() {
+  const { port, url, stop } = await startHttpServer();
+  await stop();
+  return { port, url };
+}

@@ -31,6 +31,7 @@ export class SessionGuard {
     const user = await this.sessions.authenticateToken(readBearerToken(request));
     if (!user) throw new UnauthorizedError();
     request.user = user;
+    context.switchToHttp().getResponse().set('Cache-Control', 'no-store');
 
     if (isWriteRequest(request)) await this.rateLimits.consumeHit(this.writeLimit, user.id);
     const assertions = this.reflector.getAllAndOverride(REQUIREMENTS_METADATA, targets) ?? [];

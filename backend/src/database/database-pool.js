@@ -3,11 +3,14 @@ import pg from 'pg';
 import { SETTINGS } from '../settings/settings.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const DEFAULT_PARAMETERS = {
   // Prisma's adapter exchanges timestamps without an offset.
   TimeZone: 'UTC',
   // Compiling a query takes far longer than running any of ours.
   jit: 'off',
+  // Frees the row locks of a process that froze or lost its network mid-transaction.
+  idle_in_transaction_session_timeout: '60s',
 };
 
 /** Shared by Prisma, the job runner, and hot paths that use prepared statements. */
@@ -20,6 +23,8 @@ export class DatabasePool extends pg.Pool {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       options: Object.entries({ ...DEFAULT_PARAMETERS, ...parameters })
         .map(([name, value]) => `-c ${name}=${value}`)
         .join(' '),

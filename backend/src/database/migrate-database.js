@@ -16,9 +16,14 @@ export function runPrismaCommand(databaseUrl, commandArguments) {
   });
 }
 
-/** Creates the database if it is missing, applies all migrations, and loads towns and ZIP codes. */
-export async function migrateDatabase(databaseUrl) {
+/** Creates the database if it is missing, and applies our migrations and the job queue's. */
+export async function applyMigrations(databaseUrl) {
   await runPrismaCommand(databaseUrl, ['migrate', 'deploy']);
   await runMigrations({ connectionString: databaseUrl });
+}
+
+/** Applies all migrations, and loads towns and ZIP codes. */
+export async function migrateDatabase(databaseUrl) {
+  await applyMigrations(databaseUrl);
   await withConnection(databaseUrl, loadGazetteer);
 }

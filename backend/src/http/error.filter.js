@@ -1,5 +1,6 @@
 import { Catch, Logger } from '@nestjs/common';
-import { ApiError, NotFoundError } from './api-errors.js';
+import { isDatabaseUnavailable } from '../database/is-database-unavailable.js';
+import { ApiError, NotFoundError, UnavailableError } from './api-errors.js';
 
 @Catch()
 export class ErrorFilter {
@@ -22,6 +23,9 @@ export class ErrorFilter {
 // Nest, Express and their parsers all put an HTTP status on the errors that they raise.
 function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new UnavailableError('Stowhood is briefly unavailable. Please try again.');
+  }
   if (error.status === 404) return new NotFoundError();
   if (error.status === 413) return new ApiError(413, 'too_large', 'That request is too large.');
   if (error.status >= 400 && error.status < 500) {

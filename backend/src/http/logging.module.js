@@ -1,9 +1,10 @@
 import { LoggerModule } from 'nestjs-pino';
 import { SETTINGS } from '../settings/settings.js';
+import { getRoutePattern } from './get-route-pattern.js';
 
 // URLs, headers and bodies can hold tokens and addresses, so only the route pattern is logged.
 function buildLoggerOptions(settings) {
-  const describeRequest = (request) => `${request.method} ${request.route?.path ?? '(no route)'}`;
+  const describeRequest = (request) => `${request.method} ${getRoutePattern(request)}`;
   return {
     pinoHttp: {
       level: settings.LOG_LEVEL,

@@ -14,6 +14,7 @@ const DRAIN_POLL_MS = 25;
 export class JobRunnerService {
   #logger = new Logger(JobRunnerService.name);
   #runner;
+  #isShuttingDown = false;
   #completedJobCount = 0;
 
   constructor(settings, pool, discovery, metadataScanner) {
@@ -33,7 +34,15 @@ export class JobRunnerService {
     this.#runner = await run({
       ...this.#buildRunnerOptions(),
       parsedCronItems: parseCronItems(cronItems),
+      // Only batched results are retried. Unbatched, a lost connection is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
+  }
+
+  /** Rejects if the runner gives up by itself, as it does after a long database outage. */
+  async waitForShutdown() {
+    await this.#runner.promise;
+    if (!this.#isShuttingDown) throw new Error('The job runner stopped without a shutdown signal');
   }
 
   /**
@@ -50,6 +59,7 @@ export class JobRunnerService {
   }
 
   async beforeApplicationShutdown() {
+    this.#isShuttingDown = true;
     await this.#runner?.stop();
   }
 

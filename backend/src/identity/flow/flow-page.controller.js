@@ -29,7 +29,7 @@ export class FlowPageController {
   @Public()
   @Header('Cache-Control', 'no-store')
   @ApiOperation({ summary: 'Open the hosted ID check, which ties its link to this browser' })
-  @ApiParam({ name: 'token' })
+  @ApiParam({ name: 'token', type: String })
   @Bind(Req(), Res({ passthrough: true }))
   async openPage(request, response) {
     const linkToken = request.params.token;

@@ -20,7 +20,11 @@ import { FlowStepsService } from './flow-steps.service.js';
 @Controller('identity/:token')
 @Public()
 @UseGuards(FlowLinkGuard)
-@ApiParam({ name: 'token', description: 'Valid only with the cookie that its page set' })
+@ApiParam({
+  name: 'token',
+  type: String,
+  description: 'Valid only with the cookie that its page set',
+})
 @Dependencies(FlowStepsService)
 export class FlowStepsController {
   constructor(steps) {

@@ -1,0 +1,83 @@
+import { createApiClient } from '@stowhood/dev/fixtures/api-client.js';
+import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { findFreeAddress } from '@stowhood/dev/stack/servers.js';
+import { startTcpProxy } from '@stowhood/dev/stack/tcp-proxy.js';
+import { MetricsService } from '../../src/metrics/metrics.service.js';
+import { setUpTestStack } from '../support/test-stack.js';
+import { startSecondApi } from './second-api.js';
+import { interruptRequest } from './table-lock.js';
+
+const stack = setUpTestStack({ LOG_LEVEL: 'silent' });
+let proxy;
+let server;
+let member;
+let api;
+
+beforeAll(async () => {
+  proxy = await startTcpProxy(stack.settings.DATABASE_URL);
+  server = await startSecondApi(stack, { DATABASE_URL: proxy.url });
+  member = await createMember(stack);
+  api = createApiClient(server.url, member.token);
+});
+afterEach(() => proxy.setMode('relay'));
+afterAll(async () => {
+  await server.app.close();
+  await proxy.stop();
+});
+
+function terminateBlockedBackends() {
+  return stack.prisma.$executeRaw`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+}
+
+describe.each([
+  ['a Prisma query', 'Booking', () => api.get('/bookings')],
+  ['a raw Prisma query', 'RateLimitWindow', () => api.patch('/me', { city: 'Austin' })],
+  ['a transaction', 'Listing', () => api.post('/listings', {})],
+  ['a pg query', 'Place', () => api.get('/geocode?q=Chicago')],
+])('during %s', (_name, tableName, sendRequest) => {
+  test.each([
+    ['a dropped connection', () => proxy.setMode('reset')],
+    ['a terminated backend', terminateBlockedBackends],
+  ])('%s gets a 503', async (_faultName, injectFault) => {
+    const { status, body } = await interruptRequest(stack, tableName, sendRequest, injectFault);
+
+    expect([status, body.code]).toEqual([503, 'unavailable']);
+  });
+});
+
+describe('while the database is down', () => {
+  beforeEach(() => proxy.setMode('reset'));
+
+  test('liveness passes', async () => {
+    expect((await api.get('/health')).status).toBe(200);
+  });
+
+  test('readiness fails', async () => {
+    expect((await api.get('/health/ready')).status).toBe(503);
+  });
+
+  test('the metrics report it', async () => {
+    expect(await server.app.get(MetricsService).renderMetrics()).toMatch(
+      /^stowhood_database_up 0/m,
+    );
+  });
+
+  test('requests fail until it is back', async () => {
+    const responseDuringOutage = await api.get('/me');
+    proxy.setMode('relay');
+
+    expect([responseDuringOutage.status, (await api.get('/me')).status]).toEqual([503, 200]);
+  });
+});
+
+test('a refused connection gets a 503', async () => {
+  const { host } = new URL((await findFreeAddress()).url);
+  const { app, url } = await startSecondApi(stack, { DATABASE_URL: `postgres://${host}/none` });
+
+  const { status } = await createApiClient(url).post('/auth/code', { email: member.email });
+  await app.close();
+
+  expect(status).toBe(503);
+});
