@@ -1,6 +1,6 @@
 import { runCommand } from '@stowhood/backend/cli/run-command';
 import { createBrowserTarget, createPhoneTarget } from './launcher/app-targets.js';
-import { buildConsole, killOnExit } from './launcher/child-processes.js';
+import { buildConsole, killOnExit, watchParentExit } from './launcher/processes.js';
 import { assertDatabaseServerAnswers, assertPortsAreFree } from './launcher/preconditions.js';
 import { getDevDatabaseUrl } from './stack/databases.js';
 
@@ -39,11 +39,12 @@ function printAddresses({ appUrl }) {
 
 await runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(0));
+  watchParentExit(() => stopAndExit(0));
 
   const databaseUrl = getDevDatabaseUrl();
   const target = isForPhone
     ? createPhoneTarget(appPort, { host: DEV_HOST || undefined, appLinkPrefix: APP_LINK_PREFIX })
-    : createBrowserTarget(appPort);
+    : await createBrowserTarget(appPort);
   await assertDatabaseServerAnswers(databaseUrl);
   await assertPortsAreFree(target.host, {
     PORT: apiPort,

@@ -3,21 +3,21 @@ export const DEMO_ACCOUNTS = {
   host: {
     email: 'host@example.com',
     name: 'Maya Ortiz',
-    summary: 'Host with five listings, open requests and months of earnings.',
+    summary: 'Host with open requests and earnings',
   },
   renter: {
     email: 'renter@example.com',
     name: 'Jordan Lee',
-    summary: 'Renter with a good card, saved spaces and rentals in every state.',
+    summary: 'Renter with rentals in every state',
   },
   declined: {
     email: 'declined@example.com',
     name: 'Casey Novak',
-    summary: 'Renter whose card declines when a host approves.',
+    summary: 'Renter whose card always declines',
   },
   staff: {
     email: 'staff@example.com',
     name: 'Sam Okafor',
-    summary: 'Admin of the staff console, with ID checks, reports and claims to decide.',
+    summary: 'Console admin with cases to decide',
   },
 };

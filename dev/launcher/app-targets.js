@@ -1,25 +1,30 @@
 /**
  * Where the app runs in development. Each target is
- * `{ host, appUrl, frameUrls, environment, startBundler, warmUp }`.
+ * `{ host, appUrl, framePorts, environment, startBundler, warmUp }`.
  */
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { UsageError } from '@stowhood/backend/cli/run-command';
 import { LOOPBACK_HOST } from '../stack/servers.js';
 import { spawnExpo } from '../stack/spawn-expo.js';
-import { buildFrameUrls } from '../toolbox/frame-urls.js';
+import { startPortForwarder } from './port-forwarder.js';
 import { waitForBundler, warmWebBundle } from './warm-bundler.js';
 
 const PHONE_PROJECT_DIRECTORY = path.join(import.meta.dirname, '../app/phone');
 
-export function createBrowserTarget(port) {
-  const frameUrls = buildFrameUrls(port);
-  const [appUrl] = frameUrls;
+export async function createBrowserTarget(port) {
+  const appUrl = `http://${LOOPBACK_HOST}:${port}`;
+  // Each of the toolbox's frames needs an origin of its own, for its own storage. A second host name
+  // would not do: a browser that blocks third-party cookies denies storage to such a frame.
+  const framePorts = [port, await startPortForwarder(port)];
+  const origins = framePorts.flatMap((framePort) =>
+    [LOOPBACK_HOST, 'localhost'].map((host) => `http://${host}:${framePort}`),
+  );
   return {
     host: LOOPBACK_HOST,
     appUrl,
-    frameUrls,
-    environment: { APP_LINK_PREFIX: `${appUrl}/`, CORS_ORIGINS: frameUrls.join() },
+    framePorts,
+    environment: { APP_LINK_PREFIX: `${appUrl}/`, CORS_ORIGINS: origins.join() },
     startBundler: (urls) =>
       spawnExpo(['start', '--web', '--localhost', '--port', port], urls, { stdout: 'pipe' }),
     warmUp: () => warmWebBundle(`http://${LOOPBACK_HOST}:${port}`),
@@ -33,7 +38,7 @@ export function createPhoneTarget(port, { host = findLanAddress(), appLinkPrefix
   return {
     host,
     appUrl,
-    frameUrls: [],
+    framePorts: [],
     environment: { APP_LINK_PREFIX: appLinkPrefix ?? `${appUrl}/--/` },
     startBundler: (urls) =>
       spawnExpo(['start', hostFlag, '--port', port], urls, {

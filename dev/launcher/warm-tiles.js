@@ -4,7 +4,7 @@ import { createTileRouter } from '../base-map/tile-router.js';
 import { startHttpServer } from '../stack/servers.js';
 
 // What Search shows first to a member whose city is Chicago.
-const OPENING_VIEW = { zoom: 11, west: -87.74, south: 41.71, east: -87.56, north: 42.01 };
+const OPENING_VIEW = { zoom: 12, west: -87.74, south: 41.71, east: -87.56, north: 42.01 };
 
 /** Renders the opening view's tiles, which are the slowest ones, into the tile cache. */
 export async function warmTiles(stack) {

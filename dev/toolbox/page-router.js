@@ -17,11 +17,11 @@ const INTER_DIRECTORY = path.dirname(require.resolve('@fontsource/inter/package.
 const LIT_HTML_DIRECTORY = path.join(require.resolve('lit-html'), '../..');
 const eta = new Eta({ views: import.meta.dirname });
 
-export function createPageRouter({ apiUrl }, { appUrl, frameUrls }) {
+export function createPageRouter({ apiUrl }, { appUrl, framePorts }) {
   const config = {
     apiUrl,
     appUrl,
-    frameUrls,
+    framePorts,
     accounts: DEMO_ACCOUNTS,
     cards: TEST_CARDS,
     bankAccounts: TEST_BANK_ACCOUNTS,

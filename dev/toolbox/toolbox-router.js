@@ -8,7 +8,7 @@ import { createSandboxRouter } from './sandbox-router.js';
 import { createStaffRouter } from './staff-router.js';
 import { sendToolboxError, ToolboxError } from './toolbox-error.js';
 
-/** `app` is `{ appUrl, frameUrls }`: the page shows one phone frame for each of `frameUrls`. */
+/** `app` is `{ appUrl, framePorts }`: the page shows one phone frame for each of `framePorts`. */
 export function createToolboxRouter(stack, app) {
   return express
     .Router()

@@ -1,6 +1,5 @@
 import { test as baseTest } from '@playwright/test';
 import { startTemporaryStack } from '@stowhood/dev/stack/temporary-stack.js';
-import { buildFrameUrls } from '@stowhood/dev/toolbox/frame-urls.js';
 import { createToolboxRouter } from '@stowhood/dev/toolbox/toolbox-router.js';
 import { buildLaunchOptions } from './chromium.js';
 import { provideOpenApp } from './open-app.js';
@@ -15,18 +14,22 @@ export const test = baseTest.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, use) => {
       const appServer = await serveWebBuild();
-      const frameUrls = buildFrameUrls(appServer.port);
+      const secondAppServer = await serveWebBuild();
+      const framePorts = [appServer.port, secondAppServer.port];
       const stack = await startTemporaryStack({
         templateName: process.env.TEMPLATE_DATABASE_NAME,
-        environment: { APP_LINK_PREFIX: `${appServer.url}/`, CORS_ORIGINS: frameUrls.join() },
+        environment: {
+          APP_LINK_PREFIX: `${appServer.url}/`,
+          CORS_ORIGINS: `${appServer.url},${secondAppServer.url}`,
+        },
       });
-      stack.toolboxApp.use(createToolboxRouter(stack, { appUrl: appServer.url, frameUrls }));
+      stack.toolboxApp.use(createToolboxRouter(stack, { appUrl: appServer.url, framePorts }));
       await stack.startWorker();
 
       await use({ ...stack, appUrl: appServer.url });
 
       await stack.stop();
-      await appServer.stop();
+      await Promise.all([appServer.stop(), secondAppServer.stop()]);
     },
     { scope: 'worker' },
   ],

@@ -17,7 +17,8 @@ function findRecentCode(inbox, email) {
 }
 
 // The frames are not allowed geolocation, so Search opens on the profile's city and its listings.
-function renderPhone({ label, email }, url, inbox) {
+function renderPhone({ label, email }, port, inbox) {
+  const url = `http://${location.hostname}:${port}`;
   const code = findRecentCode(inbox, email);
   return html`
     <figure class="phone" aria-label="${label}’s phone">
@@ -31,7 +32,7 @@ function renderPhone({ label, email }, url, inbox) {
 }
 
 export function renderPhones({ inbox }) {
-  if (config.frameUrls.length === 0) {
+  if (config.framePorts.length === 0) {
     return html`
       <section class="empty">
         <h2>The app is on your phone</h2>
@@ -42,7 +43,7 @@ export function renderPhones({ inbox }) {
   }
   return html`
     <div class="phones">
-      ${config.frameUrls.map((url, index) => renderPhone(PHONES[index], url, inbox))}
+      ${config.framePorts.map((port, index) => renderPhone(PHONES[index], port, inbox))}
     </div>
   `;
 }

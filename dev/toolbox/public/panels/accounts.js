@@ -9,8 +9,7 @@ function renderAuthenticatorRow({ clock, totp }) {
     TOTP_PERIOD_SECONDS - (new Date(clock.now).getSeconds() % TOTP_PERIOD_SECONDS);
   return renderRow({
     title: 'Staff authenticator',
-    detail:
-      totp.message ?? `The console asks for it after the e-mail code. New in ${secondsLeft} s.`,
+    detail: totp.message ?? `The console’s second code. New in ${secondsLeft} s.`,
     control: totp.code && renderCopyButton(totp.code, 'accent'),
   });
 }

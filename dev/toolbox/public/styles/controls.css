@@ -40,7 +40,7 @@ button:disabled {
 }
 .copy {
   border: 1px solid var(--hairline);
-  background: var(--inset);
+  background: var(--card);
   font-variant-numeric: tabular-nums;
   user-select: text;
 }

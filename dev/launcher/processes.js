@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { UsageError } from '@stowhood/backend/cli/run-command';
 
+const PARENT_POLL_INTERVAL_MS = 500;
 const CONSOLE_DIRECTORY = path.join(import.meta.dirname, '../../console/');
 const VITE_PACKAGE_PATH = createRequire(CONSOLE_DIRECTORY).resolve('vite/package.json');
 
@@ -11,6 +12,15 @@ const VITE_PACKAGE_PATH = createRequire(CONSOLE_DIRECTORY).resolve('vite/package
 export function killOnExit(child) {
   process.once('exit', () => child.kill());
   return child;
+}
+
+/** A signal sent to npm alone ends the shell that runs the script, and never reaches this process. */
+export function watchParentExit(onExit) {
+  const parentId = process.ppid;
+  const timer = setInterval(() => {
+    if (process.ppid !== parentId) onExit();
+  }, PARENT_POLL_INTERVAL_MS);
+  timer.unref();
 }
 
 // Vite is spawned directly, because a signal sent to `npm run` does not reach its grandchild.
