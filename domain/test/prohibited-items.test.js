@@ -19,6 +19,16 @@ test.each([
   ['A freezer full of meat', 'food'],
   ['My houseplants for the winter', 'organisms'],
   ['I would sleep in the van on weekends', 'occupancy'],
+  ['Tree stand, a 12 gauge and a few boxes of shells', 'firearms'],
+  ['No sofa and guns', 'firearms'],
+  ['Bottle rockets from July 4th', 'explosives'],
+  ['Generator with 10 gallons of diesel', 'fuel'],
+  ['Drums of bleach for my cleaning company', 'chemicals'],
+  ['Weed killer', 'chemicals'],
+  ['Chest freezer with venison', 'food'],
+  ['My rabbit in his hutch', 'organisms'],
+  ['My dog\nTwo chairs', 'organisms'],
+  ['Planning to live aboard while I fix her up', 'occupancy'],
 ])('flags %j as %s', (description, ruleId) => {
   expect(detectRuleIds(description)).toEqual([ruleId]);
 });
@@ -42,6 +52,33 @@ test.each([
 ])('does not flag %j', (description) => {
   expect(detectRuleIds(description)).toEqual([]);
 });
+
+test.each([
+  'Sofa with cat scratches and some dog hair',
+  'Chemical engineering textbooks',
+  'Fruit crates full of records',
+  'My dog’s old crate',
+  'Sea Ray with a gasoline inboard',
+])('does not flag a term that modifies another noun: %j', (description) => {
+  expect(detectRuleIds(description)).toEqual([]);
+});
+
+test.each([
+  'I don’t have any guns or chemicals',
+  'Travel trailer, we won’t be sleeping in it',
+  'From a smoke free, pet free home',
+  'Chest freezer, all food removed',
+  'Class C, propane tanks drained',
+])('does not flag a negated term: %j', (description) => {
+  expect(detectRuleIds(description)).toEqual([]);
+});
+
+test.each(['Pontoon, half a tank of gasoline', 'Truck with 10 gallons of diesel in the tank'])(
+  'does not flag fuel in a vehicle’s own tank: %j',
+  (description) => {
+    expect(detectRuleIds(description)).toEqual([]);
+  },
+);
 
 test('reports each rule once, with the text that matched', () => {
   expect(detectProhibitedItems('Guns, ammo and fireworks')).toEqual([
