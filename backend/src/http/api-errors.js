@@ -43,10 +43,11 @@ export class ConflictError extends ApiError {
   }
 }
 
-/** `fields` maps each invalid field's name to its message. */
+/** `fields` maps each invalid field's name to its message. `details` holds the invalid ids. */
 export class ValidationError extends ApiError {
-  constructor(fields, code = 'invalid_input') {
+  constructor(fields, code = 'invalid_input', details) {
     super(422, code, Object.values(fields)[0], fields);
+    this.details = details;
   }
 }
 

@@ -59,13 +59,19 @@ export class PhotosService {
 
   /** Keeps the photos from being swept. Throws unless `ownerId` uploaded each for `purpose`. */
   async attachPhotos(transaction, photoIds, { ownerId, purpose, fieldName = 'photoIds' }) {
-    const { count } = await transaction.photo.updateMany({
+    const attachedPhotos = await transaction.photo.updateManyAndReturn({
       where: { id: { in: photoIds }, ownerId, purpose, ...this.#buildUnexpiredFilter() },
       data: { deleteAfter: null },
+      select: { id: true },
     });
-    if (count !== photoIds.length) {
-      throw new ValidationError({ [fieldName]: 'A photo is no longer available. Add it again.' });
-    }
+    if (attachedPhotos.length === photoIds.length) return;
+
+    const attachedIds = attachedPhotos.map(({ id }) => id);
+    throw new ValidationError(
+      { [fieldName]: 'A photo is no longer available. Add it again.' },
+      'photo_unavailable',
+      { photoIds: photoIds.filter((id) => !attachedIds.includes(id)) },
+    );
   }
 
   /** Stops serving the photos at `deleteAfter`; the sweep then deletes them. */

@@ -95,3 +95,7 @@ test('a time past 24:00 is refused', async () => {
 
   expect(await listRefusedFields({ accessHours })).toEqual(['accessHours.0.closesAt']);
 });
+
+test('the currency code is accepted in lowercase', async () => {
+  expect((await patchDraft({ currency: 'usd' })).body.currency).toBe('USD');
+});

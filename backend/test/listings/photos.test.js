@@ -74,3 +74,13 @@ test('a photo shared with a duplicate lasts until both listings are deleted', as
   await host.api.delete(`/listings/${duplicate.id}`);
   expect(await isPhotoServed(photoId)).toBe(false);
 });
+
+test('a refusal identifies the upload that expired', async () => {
+  const [expiredId] = await uploadListingPhotos(1);
+  stack.clock.advanceTime({ days: 8 });
+  const [recentId] = await uploadListingPhotos(1);
+
+  const { body } = await host.api.post('/listings', { photoIds: [recentId, expiredId] });
+
+  expect(body).toMatchObject({ code: 'photo_unavailable', details: { photoIds: [expiredId] } });
+});

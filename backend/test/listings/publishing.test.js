@@ -1,6 +1,8 @@
 import { ListingStatusService } from '@stowhood/backend/listings/listing-status.service';
 import { createDraftListing, createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
+import { ACCESS_TYPES } from '@stowhood/domain/listing-options';
 import { setUpTestStack } from '../support/test-stack.js';
 
 const stack = setUpTestStack();
@@ -28,6 +30,27 @@ describe('publishing', () => {
     const { body } = await member.api.post(`/listings/${draft.id}/publish`);
 
     expect(body.code).toBe('payout_account_required');
+  });
+
+  test.each(ACCESS_TYPES)('needs no optional field when access is %s', async (accessType) => {
+    const host = await createHost(stack);
+    const { body: draft } = await host.api.post('/listings', {
+      title: 'Long driveway',
+      spaceType: 'driveway',
+      widthFt: 10,
+      lengthFt: 40,
+      monthlyPriceCents: 9000,
+      address: '2140 N Damen Ave, Chicago, IL 60647',
+      lat: 41.9209,
+      lng: -87.678,
+      accessType,
+      allowedItems: ['boat'],
+      photoIds: [(await uploadPhoto(host, 'listing')).id],
+    });
+
+    const { body } = await host.api.post(`/listings/${draft.id}/publish`);
+
+    expect(body.status).toBe('active');
   });
 
   test('names everything that an empty draft lacks', async () => {

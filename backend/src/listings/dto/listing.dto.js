@@ -9,6 +9,7 @@ import {
 } from '@stowhood/domain/listing-options';
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
 import { CURRENCY } from '@stowhood/domain/money';
+import { Transform } from 'class-transformer';
 import {
   BooleanField,
   EnumField,
@@ -66,6 +67,7 @@ export class ListingFieldsDto {
   monthlyPriceCents;
 
   @EnumField([CURRENCY], OPTIONAL)
+  @Transform(({ value }) => (typeof value === 'string' ? value.toUpperCase() : value))
   currency;
 
   @TextField(LISTING_RULES.address, NULLABLE)
