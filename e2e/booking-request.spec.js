@@ -1,10 +1,9 @@
 import { requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
 import { createParties } from '@stowhood/dev/fixtures/bookings.js';
-import { createMember } from '@stowhood/dev/fixtures/members.js';
-import { createPlainImage } from '@stowhood/dev/fixtures/photos.js';
+import { createMember, generatePhone } from '@stowhood/dev/fixtures/members.js';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import { completeHostedSetup, confirmDialog, pressButton } from './support/rental-steps.js';
-import { chooseOption, fillRequest } from './support/request-steps.js';
+import { addPhoto, chooseOption, fillRequest } from './support/request-steps.js';
 import { expect, test } from './support/test.js';
 
 /** Resolves to the parties and the renter's `page`, which shows a completed form. */
@@ -52,11 +51,7 @@ test('the host sees the photo and the prohibited-item warning before approving',
   const { page, renter, host } = await openFilledRequest({ stack, openApp, description });
   const warning = 'Never allowed on Stowhood: explosives and fireworks.';
   await expect(page.getByText(warning)).toBeVisible();
-  await pressButton(page, 'Add photos');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  const buffer = await createPlainImage().jpeg().toBuffer();
-  await (await fileChooser).setFiles({ name: 'boxes.jpg', mimeType: 'image/jpeg', buffer });
+  await addPhoto(page);
   await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
   await pressButton(page, 'Send request');
   const [booking] = await fetchSentBookings({ page, renter });
@@ -73,6 +68,27 @@ test('a renter with no card adds one and keeps the form', async ({ stack, openAp
   await expect(page.getByRole('button', { name: 'Send request' })).toBeDisabled();
 
   await completeHostedSetup(page, () => pressButton(page, 'Add a card'), 'Pays once');
+  await pressButton(page, 'Send request');
+
+  expect(await fetchSentBookings({ page, renter })).toMatchObject([
+    { itemDescription: 'Winter coats' },
+  ]);
+});
+
+test('a renter who must verify again returns to the filled form', async ({ stack, openApp }) => {
+  const { page, renter } = await openFilledRequest({ stack, openApp, description: 'Winter coats' });
+  await stack.prisma.user.update({
+    where: { id: renter.id },
+    data: { phone: null, phoneVerified: false },
+  });
+
+  await pressButton(page, 'Send request');
+  const phone = generatePhone();
+  await pressButton(page, 'Verify phone number');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(phone.replace('+1', ''));
+  await pressButton(page, 'Send code');
+  await page.getByRole('heading', { name: 'Enter your code' }).waitFor();
+  await page.getByRole('textbox', { name: 'Code' }).fill(stack.inbox.findLatestCode(phone));
   await pressButton(page, 'Send request');
 
   expect(await fetchSentBookings({ page, renter })).toMatchObject([

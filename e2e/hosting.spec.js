@@ -1,8 +1,10 @@
 import { createActiveBooking, createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createDraftListing, createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
-import { createPlainImage, uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
+import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { loadStreetAddress } from '@stowhood/dev/fixtures/places.js';
+import { completeHostedSetup } from './support/rental-steps.js';
+import { addPhoto } from './support/request-steps.js';
 import { expect, test } from './support/test.js';
 
 const MY_LISTINGS = { path: '/my-listings' };
@@ -13,14 +15,6 @@ function getButton(page, name) {
 
 function getTextbox(page, name) {
   return page.getByRole('textbox', { name, exact: true });
-}
-
-async function addPhoto(page, bytes) {
-  const buffer = bytes ?? (await createPlainImage().jpeg().toBuffer());
-  await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles({ name: 'garage.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function fetchOwnListings(host) {
@@ -124,6 +118,22 @@ test('a duplicate opens in the editor, and deleting it keeps the original', asyn
   expect(await fetchOwnListings(host)).toMatchObject([{ id: original.id }]);
 });
 
+test('a listing that was taken down offers neither Resume nor Duplicate', async ({
+  openApp,
+  stack,
+}) => {
+  const host = await createHost(stack);
+  const { id } = await createListing(stack, host);
+  const takedown = { status: 'paused', takedownReason: 'Misleading photos' };
+  await stack.prisma.listing.update({ where: { id }, data: takedown });
+  const page = await openApp(host, MY_LISTINGS);
+
+  await getButton(page, 'More actions').click();
+
+  await expect(getButton(page, 'Delete')).toBeVisible();
+  await expect(page.getByText(/^(Resume|Duplicate)$/)).toHaveCount(0);
+});
+
 test('input typed offline survives a restart and becomes one draft', async ({ openApp, stack }) => {
   const host = await createHost(stack);
   const page = await openApp(host, MY_LISTINGS);
@@ -161,6 +171,21 @@ test('an address known only by its ZIP needs the pin to be moved', async ({ open
   await expect(getTextbox(page, 'Street address')).toHaveValue('77 Unlisted Way, 60622');
 });
 
+test('the phone’s location can serve as the pin', async ({ openApp, stack }) => {
+  const host = await createHost(stack);
+  await createDraftListing(stack, host, { lat: null, lng: null });
+  const geolocation = { latitude: 41.9105, longitude: -87.6772 };
+  const page = await openApp(host, { ...MY_LISTINGS, geolocation });
+  await getButton(page, 'Finish listing').click();
+
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await getButton(page, 'Confirm pin').click();
+
+  await expect
+    .poll(() => fetchOwnListings(host))
+    .toMatchObject([{ lat: geolocation.latitude, lng: geolocation.longitude }]);
+});
+
 test('Review keeps its input through verification and payout set-up', async ({
   openApp,
   stack,
@@ -176,14 +201,8 @@ test('Review keeps its input through verification and payout set-up', async ({
   await page.getByRole('button', { name: 'Verify your ID' }).click();
   await stack.prisma.user.update({ where: { id: member.id }, data: { idVerified: true } });
   await getButton(page, 'Back').click();
-  const popup = page.context().waitForEvent('page');
-  await page.getByRole('button', { name: 'Set up payouts' }).click();
-  const hostedPage = await popup;
-  await hostedPage.getByRole('button', { name: 'Receives payouts' }).click();
-  await expect
-    .poll(async () => (await member.api.get('/payout-account')).body.status)
-    .toBe('ready');
-  await hostedPage.close();
+  const payoutsRow = page.getByRole('button', { name: 'Set up payouts' });
+  await completeHostedSetup(page, () => payoutsRow.click(), 'Receives payouts');
   await getButton(page, 'Publish').click();
 
   await expect(page.getByText('Your listing is live')).toBeVisible();
@@ -241,6 +260,18 @@ test.describe('the Photos step of a published listing', () => {
     await getButton(page, 'Retry photo 3').click();
 
     expect(await saveAndListPhotoIds()).toHaveLength(3);
+  });
+
+  test('points out an upload that expired before it was saved', async ({ stack }) => {
+    await addPhoto(page);
+    await getButton(page, 'Back to review').click();
+    await expect(getButton(page, 'Save changes')).toBeEnabled();
+    await stack.prisma.photo.deleteMany({ where: { ownerId: host.id, id: { notIn: photoIds } } });
+
+    await getButton(page, 'Save changes').click();
+    await page.getByRole('button', { name: 'Photo 3 can’t be used' }).click();
+
+    await expect(page.getByRole('alert')).toContainText('Photo 3: The upload has expired');
   });
 
   test('explains why a file is refused', async () => {

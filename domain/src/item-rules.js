@@ -60,6 +60,12 @@ export function findCoveringPlan(plans, itemValueCents) {
     .sort((first, second) => first.monthlyCostCents - second.monthlyCostCents)[0];
 }
 
+/** The covering plan, or the one with the most coverage when `itemValueCents` exceeds them all. */
+export function findRecommendedPlan(plans, itemValueCents) {
+  const maxCoverageCents = Math.max(...plans.map(({ coverageCents }) => coverageCents));
+  return findCoveringPlan(plans, Math.min(itemValueCents, maxCoverageCents));
+}
+
 /** The host's `vehicleConditions` bind only vehicles, boats and RVs. */
 export function listApplicableConditions(itemCategory, vehicleConditions) {
   return VEHICLE_CATEGORIES.includes(itemCategory) ? vehicleConditions : [];

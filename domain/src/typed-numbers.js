@@ -80,6 +80,14 @@ export function formatMoneyInput(cents) {
   return (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
 }
 
+/** The text that an input shows for a stored length: 8.58 is `8'7"`, while 8 and 8.1 stay decimal. */
+export function formatFeetInput(lengthFt) {
+  const feet = Math.floor(lengthFt);
+  const inches = Math.round((lengthFt - feet) * INCHES_PER_FOOT);
+  const hasWholeInches = inches > 0 && convertToFeet(feet, inches) === lengthFt;
+  return hasWholeInches ? `${feet}'${inches}"` : String(lengthFt);
+}
+
 // Removes only the commas that group thousands, so that any other comma can be reported.
 function normalizeNumberText(text) {
   return text

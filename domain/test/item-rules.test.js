@@ -1,5 +1,6 @@
 import {
   findCoveringPlan,
+  findRecommendedPlan,
   listApplicableConditions,
   listRequestWarnings,
 } from '../src/item-rules.js';
@@ -54,6 +55,13 @@ test.each([
     { name: 'Basic', coverageCents: 500_000, monthlyCostCents: 900 },
   ];
   expect(findCoveringPlan(plans, itemValueCents)?.name).toBe(planName);
+});
+
+test('the largest plan is recommended for a value that no plan covers', () => {
+  const basicPlan = { coverageCents: 500_000, monthlyCostCents: 900 };
+  const premiumPlan = { coverageCents: 2_500_000, monthlyCostCents: 2900 };
+
+  expect(findRecommendedPlan([basicPlan, premiumPlan], 3_800_000)).toBe(premiumPlan);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import {
   formatArea,
   formatDimensions,
   formatFeet,
+  formatFeetInput,
   formatMoneyInput,
   parseFeet,
   parseMoney,
@@ -91,6 +92,15 @@ describe('parseFeet', () => {
     );
   });
 
+  test('inverts formatFeetInput', () => {
+    fc.assert(
+      fc.property(fc.nat(100_000), (hundredths) => {
+        const lengthFt = hundredths / 100;
+        expect(parseFeet(formatFeetInput(lengthFt))).toEqual({ value: lengthFt });
+      }),
+    );
+  });
+
   test('inverts formatFeet for whole inches', () => {
     fc.assert(
       fc.property(fc.nat(12_000), (inchCount) => {
@@ -129,6 +139,14 @@ test.each([
   [9.99, '10 ft'],
 ])('formatFeet shows %s as %s', (lengthFt, expectedText) => {
   expect(formatFeet(lengthFt)).toBe(expectedText);
+});
+
+test.each([
+  [8, '8'],
+  [8.1, '8.1'],
+  [8.58, `8'7"`],
+])('formatFeetInput shows %s as %s', (lengthFt, expectedText) => {
+  expect(formatFeetInput(lengthFt)).toBe(expectedText);
 });
 
 test('formatDimensions leaves out an unknown height', () => {

@@ -1,3 +1,4 @@
+import { createPlainImage } from '@stowhood/dev/fixtures/photos.js';
 import { pressButton } from './rental-steps.js';
 
 /** `texts` maps the label of each text field to what is typed in it. */
@@ -9,6 +10,15 @@ export async function fillTextFields(scope, texts) {
 
 export function chooseOption(scope, name) {
   return scope.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}
+
+/** Adds `bytes`, or a small plain image, to the photo grid on `page`. */
+export async function addPhoto(page, bytes) {
+  const buffer = bytes ?? (await createPlainImage().jpeg().toBuffer());
+  await pressButton(page, 'Add photos');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 /** From Listing detail, opens the request form and fills in all that it requires. */

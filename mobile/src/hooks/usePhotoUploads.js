@@ -6,6 +6,7 @@ import { useUploadPhoto } from '../api/photos';
 import { usePhotoPicker } from './usePhotoPicker';
 
 const REFUSED_FILE_STATUSES = [413, 422];
+const EXPIRED_FAILURE = { message: 'The upload has expired. Remove it and add it again.' };
 
 function createItem({ uri, mimeType, fileSize }) {
   const item = { key: createUuid(), asset: { uri, mimeType } };
@@ -13,8 +14,19 @@ function createItem({ uri, mimeType, fileSize }) {
   return item;
 }
 
+function isExpiredItem({ photo }, submitError) {
+  return (
+    submitError?.code === 'photo_unavailable' && submitError.details.photoIds.includes(photo?.id)
+  );
+}
+
 function describePendingWork(items) {
-  if (items.some(({ failure }) => failure)) return 'Retry or remove each photo that didn’t upload.';
+  const failedIndex = items.findIndex(({ failure }) => failure);
+  if (failedIndex !== -1) {
+    return items[failedIndex].failure.canRetry
+      ? `Photo ${failedIndex + 1} didn’t upload. Retry or remove it.`
+      : `Photo ${failedIndex + 1} can’t be used. Remove it.`;
+  }
   return items.every(({ photo }) => photo) ? undefined : 'Your photos are still uploading.';
 }
 
@@ -22,12 +34,21 @@ function describePendingWork(items) {
  * The state of a PhotoUploadGrid: up to `maxCount` photos for `purpose`, uploaded one at a time.
  * Submit `photoIds`, and pass `missing` to SubmitBar: it holds a sentence until every photo is stored.
  * An item is `{ key, asset?, photo?, failure? }` and can be persisted for `initialItems`.
+ * `submitError` is the form's last ApiError; the photos that it reports unavailable become failures.
  */
-export function usePhotoUploads({ purpose, maxCount, initialItems = [] }) {
+export function usePhotoUploads({ purpose, maxCount, initialItems = [], submitError }) {
   const pickPhotos = usePhotoPicker();
   const uploadPhoto = useUploadPhoto();
   const [items, setItems] = useState(initialItems);
   const [progress, setProgress] = useState(0);
+
+  if (items.some((item) => isExpiredItem(item, submitError))) {
+    setItems(
+      items.map((item) =>
+        isExpiredItem(item, submitError) ? { key: item.key, failure: EXPIRED_FAILURE } : item,
+      ),
+    );
+  }
 
   function updateItem(key, changes) {
     setItems((current) =>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/client';
 import { useCurrentUser } from '../../src/api/me';
 import { hostingRoutes } from '../../src/navigation/routes/hosting';
@@ -10,6 +11,7 @@ const Stack = createNativeStackNavigator();
 
 let api;
 let savedDraft;
+let backListeners;
 
 function HostingNavigator() {
   if (!useCurrentUser()) return null;
@@ -33,7 +35,18 @@ async function enterSize(width, length) {
   await advanceTime();
 }
 
+/** Calls the listeners as Android does: newest first, until one handles the press. */
+async function pressBackButton() {
+  act(() => [...backListeners].reverse().some((listener) => listener()));
+  await advanceTime();
+}
+
 beforeEach(async () => {
+  backListeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
   api = installFakeApi();
   savedDraft = { id: 'listing-1', status: 'draft', photos: [] };
   api.setRoute('GET /me/listings', () => ({ items: [], nextCursor: null }));
@@ -83,4 +96,30 @@ test('the suggested items follow a change of type', async () => {
   await pressControl('button', 'Continue');
 
   expect(savedDraft.allowedItems).toEqual(['boxes']);
+});
+
+describe('Android’s back button', () => {
+  test('returns to the previous step', async () => {
+    await pressControl('button', 'Continue');
+
+    await pressBackButton();
+
+    expect(screen.getByRole('radio', { name: 'Garage' })).toBeChecked();
+  });
+
+  test('closes the editor from the first step', async () => {
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Continue new listing' })).toBeOnTheScreen();
+  });
+
+  test('returns to Review from a step that Review opened', async () => {
+    await pressControl('button', 'Step 1 of 7: Type');
+    await pressControl('button', /Review/);
+    await pressControl('button', /Enter the width/);
+
+    await pressBackButton();
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+  });
 });

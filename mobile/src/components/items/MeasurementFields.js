@@ -1,5 +1,6 @@
 import { BOOKING_RULES } from '@stowhood/domain/booking-rules';
 import { findPreset, ITEM_SIDE_KEYS, listPresets } from '@stowhood/domain/item-presets';
+import { formatFeetInput } from '@stowhood/domain/typed-numbers';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -23,7 +24,7 @@ export function MeasurementFields({ form, category }) {
 
   function applyPreset(preset) {
     ITEM_SIDE_KEYS.forEach((key) =>
-      form.setValue(key, String(preset[key]), { shouldDirty: true, shouldValidate: true }),
+      form.setValue(key, formatFeetInput(preset[key]), { shouldDirty: true, shouldValidate: true }),
     );
   }
 

@@ -1,6 +1,6 @@
 import { BOOKING_RULES } from '@stowhood/domain/booking-rules';
 import { estimateAreaSqFt, isSizedByCount, ITEM_SIDE_KEYS } from '@stowhood/domain/item-presets';
-import { parseFeet, validateParsedNumber } from '@stowhood/domain/typed-numbers';
+import { formatFeetInput, parseFeet, validateParsedNumber } from '@stowhood/domain/typed-numbers';
 
 function mapSides(getValue) {
   return Object.fromEntries(ITEM_SIDE_KEYS.map((key) => [key, getValue(key)]));
@@ -15,7 +15,7 @@ export function toItemValues(item) {
   return {
     itemCategory: item?.itemCategory ?? null,
     objectCounts: item?.objectCounts ?? {},
-    ...mapSides((key) => String(item?.[key] ?? '')),
+    ...mapSides((key) => (item?.[key] ? formatFeetInput(item[key]) : '')),
   };
 }
 

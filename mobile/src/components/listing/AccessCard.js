@@ -9,6 +9,7 @@ import { ACCESS_METHOD_ICONS, ACCESS_TYPE_ICONS } from './optionIcons';
 function describeVisitingHours({ accessType, accessHours }) {
   if (accessType === 'anytime') return 'Visit day or night';
   if (accessType === 'by_appointment') return 'Message the host to arrange a visit';
+  if (accessHours.length === 0) return 'Message the host for the hours';
   return formatAccessHours(accessHours)
     .map(({ days, hours }) => `${days}, ${hours}`)
     .join('\n');

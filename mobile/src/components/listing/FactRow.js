@@ -3,8 +3,8 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** One fact about a listing: an `icon`, its `label` and an optional `detail`. */
-export function FactRow({ icon, label, detail, tone = 'accent' }) {
+/** One fact about a listing: an `icon`, its `label` and an optional `detail` or `children`. */
+export function FactRow({ icon, label, detail, tone = 'accent', children }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.row}>
@@ -16,6 +16,7 @@ export function FactRow({ icon, label, detail, tone = 'accent' }) {
             {detail}
           </Text>
         ) : null}
+        {children}
       </View>
     </View>
   );

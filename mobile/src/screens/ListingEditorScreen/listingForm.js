@@ -3,6 +3,7 @@ import { validateText } from '@stowhood/domain/field-rules';
 import { getSuggestedItems } from '@stowhood/domain/item-suggestions';
 import { LISTING_RULES, listPublishBlockers } from '@stowhood/domain/listing-rules';
 import {
+  formatFeetInput,
   formatMoneyInput,
   parseCount,
   parseFeet,
@@ -36,7 +37,7 @@ const BLANK_VALUES = {
   monthlyPriceCents: '',
 };
 
-const FEET_CODEC = { parse: parseFeet, format: String };
+const FEET_CODEC = { parse: parseFeet, format: formatFeetInput };
 const NUMBER_CODECS = {
   widthFt: FEET_CODEC,
   lengthFt: FEET_CODEC,

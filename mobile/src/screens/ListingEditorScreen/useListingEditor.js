@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { deleteLocalDraft, getLocalDraft, saveLocalDraft } from '../../session/listingDraftStore';
-import { findFirstIncompleteStep, REVIEW_STEP } from './editorSteps';
+import { findFirstIncompleteStep } from './editorSteps';
 import {
   buildEditorInput,
   hasUnsavedInput,
   listInputProblems,
   parseEditorInput,
 } from './listingForm';
+import { useEditorSteps } from './useEditorSteps';
 import { useSavedListing } from './useSavedListing';
 
 /**
@@ -25,6 +26,7 @@ export function useListingEditor(listingId) {
     purpose: 'listing',
     maxCount: MAX_LISTING_PHOTOS,
     initialItems: initialInput.photoItems,
+    submitError: publish.error ?? save.error,
   });
   const photoItems = uploads.items;
 
@@ -34,10 +36,12 @@ export function useListingEditor(listingId) {
   const isPublished = listing !== undefined && listing.status !== 'draft';
   const hasUnsavedChanges = hasUnsavedInput({ values, photoItems }, listing);
 
-  const [stepName, setStepName] = useState(
-    initialInput.stepName ?? findFirstIncompleteStep(problems),
-  );
-  const [hasReachedReview, setHasReachedReview] = useState(isPublished || stepName === REVIEW_STEP);
+  const steps = useEditorSteps({
+    initialStepName: initialInput.stepName ?? findFirstIncompleteStep(problems),
+    isPublished,
+    onStepChange: handleStepChange,
+  });
+  const { stepName } = steps;
 
   useEffect(() => {
     if (hasUnsavedChanges) saveLocalDraft(draftKey, { values, photoItems, stepName });
@@ -50,11 +54,10 @@ export function useListingEditor(listingId) {
     if (!isPublished && hasChanges) save.mutate({ ...fields, ...changedFields });
   }
 
-  function openStep(nextStepName) {
+  function handleStepChange() {
+    if (save.isError) save.reset();
     if (publish.isError) publish.reset();
     autosaveDraft();
-    setStepName(nextStepName);
-    if (nextStepName === REVIEW_STEP) setHasReachedReview(true);
   }
 
   function setValues(changes) {
@@ -73,9 +76,7 @@ export function useListingEditor(listingId) {
     listing,
     isPublished,
     hasUnsavedChanges,
-    stepName,
-    hasReachedReview,
-    openStep,
+    ...steps,
     autosaveDraft,
     save,
     publish,

@@ -6,10 +6,13 @@ import { deleteLocalDraft } from '../../session/listingDraftStore';
 import { getDisplayTitle } from './getDisplayTitle';
 import { useRefusalDialog } from './useRefusalDialog';
 
-const MENU_OPTIONS = [
-  { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' },
-  { value: 'delete', label: 'Delete', icon: 'trash-outline', variant: 'danger' },
-];
+const DUPLICATE_OPTION = { value: 'duplicate', label: 'Duplicate', icon: 'copy-outline' };
+const DELETE_OPTION = {
+  value: 'delete',
+  label: 'Delete',
+  icon: 'trash-outline',
+  variant: 'danger',
+};
 const PAUSE_DIALOG = {
   title: 'Pause this listing?',
   message: 'It leaves search until you resume it.',
@@ -70,7 +73,8 @@ export function useOwnListingActions(listing) {
   }
 
   async function openMenu() {
-    const action = await dialog.choose({ title: getDisplayTitle(listing), options: MENU_OPTIONS });
+    const options = listing.takedownReason ? [DELETE_OPTION] : [DUPLICATE_OPTION, DELETE_OPTION];
+    const action = await dialog.choose({ title: getDisplayTitle(listing), options });
     if (action === 'duplicate') duplicateListing();
     if (action === 'delete') await deleteListing();
   }

@@ -8,6 +8,11 @@ const REMEDY_BY_ERROR_CODE = {
     label: 'View rental',
     routeName: 'RentalDetail',
   },
+  listing_taken_down: {
+    title: 'This space was taken down',
+    label: 'Contact support',
+    routeName: 'Support',
+  },
   verification_required: {
     title: 'Verification needed',
     label: 'Get verified',

@@ -9,9 +9,9 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { LONG_PRESS_MS } from './DraggableCell';
 
-/** The stored photo of an upload item, or its local file until then. */
+/** The stored photo of an upload item, or its local file until then. An expired item has neither. */
 export function getPreviewPhoto({ photo, asset }) {
-  return photo ?? { url: asset.uri };
+  return photo ?? { url: asset?.uri };
 }
 
 export function PhotoTile({ item, position, isCover, progress, onPress, onRetry, onRemove }) {

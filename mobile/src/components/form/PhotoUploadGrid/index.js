@@ -18,6 +18,21 @@ function listMoveOptions(index, itemCount) {
   ].filter(Boolean);
 }
 
+/** One line for each distinct failure, such as "Photos 2, 5: That photo is over 10 MB." */
+function describeFailures(items) {
+  const positionsByMessage = new Map();
+  items.forEach(({ failure }, index) => {
+    if (!failure) return;
+    const positions = positionsByMessage.get(failure.message) ?? [];
+    positionsByMessage.set(failure.message, [...positions, index + 1]);
+  });
+  return Array.from(
+    positionsByMessage,
+    ([message, positions]) =>
+      `${positions.length > 1 ? 'Photos' : 'Photo'} ${positions.join(', ')}: ${message}`,
+  ).join('\n');
+}
+
 /**
  * The photos of `uploads` (from `usePhotoUploads`) in a Field, each with its progress, retry and
  * removal. With `hasCover` they are larger, can be reordered, and the first is marked as the cover.
@@ -30,7 +45,6 @@ export function PhotoUploadGrid({ uploads, hasCover = false, error, ...fieldProp
   const columnCount = hasCover ? 2 : 3;
   const cellStyle = [styles.cell, hasCover ? styles.largeCell : styles.smallCell];
   const isReorderable = hasCover && items.length > 1;
-  const failureMessages = new Set(items.flatMap(({ failure }) => failure?.message ?? []));
 
   async function chooseMove(index) {
     const options = listMoveOptions(index, items.length);
@@ -41,7 +55,7 @@ export function PhotoUploadGrid({ uploads, hasCover = false, error, ...fieldProp
   return (
     <Field
       {...fieldProps}
-      error={[...failureMessages].join('\n') || error}
+      error={describeFailures(items) || error}
       counter={items.length > 0 && `${items.length} / ${maxCount}`}
     >
       <View style={styles.grid}>

@@ -1,5 +1,5 @@
 import { PERIOD_DAYS } from '@stowhood/domain/booking-rules';
-import { findCoveringPlan, listCoverageWarnings } from '@stowhood/domain/item-rules';
+import { findRecommendedPlan, listCoverageWarnings } from '@stowhood/domain/item-rules';
 import { formatPrice } from '@stowhood/domain/money';
 import { parseMoney } from '@stowhood/domain/typed-numbers';
 import { useNavigation } from '@react-navigation/native';
@@ -45,10 +45,12 @@ export function PlanChoice({ control, itemValue }) {
 function PlanCards({ plans, planId, itemValueCents, onChange }) {
   const styles = useStyles();
   const planCoverageCents = plans.find(({ id }) => id === planId)?.coverageCents;
-  const coveringPlan = itemValueCents > 0 ? findCoveringPlan(plans, itemValueCents) : undefined;
-  const upgradeAction = coveringPlan && {
-    label: `Switch to ${coveringPlan.name}`,
-    onPress: () => onChange(coveringPlan.id),
+  const recommendedPlan =
+    itemValueCents > 0 ? findRecommendedPlan(plans, itemValueCents) : undefined;
+  const canUpgrade = recommendedPlan?.coverageCents > planCoverageCents;
+  const upgradeAction = canUpgrade && {
+    label: `Switch to ${recommendedPlan.name}`,
+    onPress: () => onChange(recommendedPlan.id),
   };
 
   return (
@@ -63,8 +65,14 @@ function PlanCards({ plans, planId, itemValueCents, onChange }) {
             isSelected={plan.id === planId}
             onPress={() => onChange(plan.id)}
           >
-            {plan === coveringPlan && (
-              <Badge tone="good" label="Covers your estimate" style={styles.badge} />
+            {plan === recommendedPlan && (
+              <Badge
+                tone="good"
+                label={
+                  plan.coverageCents >= itemValueCents ? 'Covers your estimate' : 'Most coverage'
+                }
+                style={styles.badge}
+              />
             )}
           </RadioCard>
         ))}

@@ -1,3 +1,4 @@
+import { TakedownNotice } from '../../../components/listing/TakedownNotice';
 import { Notice } from '../../../components/ui/Notice';
 import { useStartRequest } from '../../../hooks/useStartRequest';
 
@@ -11,6 +12,7 @@ const OWN_LISTING_MESSAGES = {
 export function AvailabilityNotice({ listing, openBooking }) {
   const startRequest = useStartRequest(listing.id);
 
+  if (listing.takedownReason) return <TakedownNotice reason={listing.takedownReason} />;
   if (listing.isOwn) {
     return (
       <Notice

@@ -28,7 +28,9 @@ export function HostCard({ listing }) {
       >
         <Avatar name={host.displayName} photoUrl={host.photoUrl} size={56} />
         <View style={styles.details}>
-          <Text variant="label">Hosted by {host.displayName}</Text>
+          <Text variant="label" numberOfLines={2}>
+            Hosted by {host.displayName}
+          </Text>
           <View style={styles.facts}>
             <Rating rating={host.rating} reviewCount={host.reviewCount} />
             <Text variant="small" tone="quiet">

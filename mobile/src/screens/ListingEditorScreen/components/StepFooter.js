@@ -6,13 +6,13 @@ import { listStepProblems, REVIEW_STEP, STEP_NAMES } from '../editorSteps';
 const DEFERRABLE_FIELDS = ['photoIds', 'photoItems'];
 
 export function StepFooter({ editor }) {
-  const { stepName, problems, hasReachedReview, openStep } = editor;
+  const { stepName, problems, returnsToReview, openStep, openPreviousStep } = editor;
   const stepIndex = STEP_NAMES.indexOf(stepName);
   const missing = listStepProblems(stepName, problems).find(
     ({ field }) => !DEFERRABLE_FIELDS.includes(field),
   )?.message;
 
-  if (hasReachedReview) {
+  if (returnsToReview) {
     return (
       <SubmitBar label="Back to review" missing={missing} onPress={() => openStep(REVIEW_STEP)} />
     );
@@ -23,13 +23,7 @@ export function StepFooter({ editor }) {
       missing={missing}
       onPress={() => openStep(STEP_NAMES[stepIndex + 1])}
       leading={
-        stepIndex > 0 && (
-          <Button
-            label="Previous"
-            variant="secondary"
-            onPress={() => openStep(STEP_NAMES[stepIndex - 1])}
-          />
-        )
+        stepIndex > 0 && <Button label="Previous" variant="secondary" onPress={openPreviousStep} />
       }
     />
   );

@@ -1,3 +1,4 @@
+import { hasRoof } from '@stowhood/domain/listing-options';
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
 import { View } from 'react-native';
 import { Field } from '../../../components/form/Field';
@@ -29,7 +30,11 @@ export function SizeStep({ editor }) {
       <LengthField
         {...bindField('heightFt')}
         isOptional
-        hint="Leave it blank if there’s no roof."
+        hint={
+          hasRoof(editor.values)
+            ? 'From the floor to the lowest beam or pipe.'
+            : 'Leave it blank if there’s no roof.'
+        }
       />
       <Field
         label="Entrance"

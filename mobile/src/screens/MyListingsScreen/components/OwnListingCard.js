@@ -4,6 +4,7 @@ import { LISTING_STATUS_LABELS, listPublishBlockers } from '@stowhood/domain/lis
 import { formatPrice } from '@stowhood/domain/money';
 import { formatDimensions } from '@stowhood/domain/typed-numbers';
 import { View } from 'react-native';
+import { TakedownNotice } from '../../../components/listing/TakedownNotice';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
@@ -83,14 +84,7 @@ export function OwnListingCard({ listing }) {
         </Text>
       )}
       {listing.status === 'active' && <Occupancy listing={listing} />}
-      {isTakenDown && (
-        <Notice
-          tone="bad"
-          title="Stowhood took this listing down"
-          message={listing.takedownReason}
-          action={{ label: 'Contact support', onPress: () => navigation.navigate('Support') }}
-        />
-      )}
+      {isTakenDown && <TakedownNotice reason={listing.takedownReason} />}
       {listing.status === 'paused' && !isTakenDown && (
         <Text variant="small" tone="quiet">
           Hidden from search until you resume it.
