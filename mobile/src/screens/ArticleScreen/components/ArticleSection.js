@@ -1,4 +1,4 @@
-import { openExternalUrl } from '../../../components/account/openExternalUrl';
+import { launchUrl } from '../../../components/account/launchUrl';
 import { Card } from '../../../components/ui/Card';
 import { IconList } from '../../../components/ui/IconList';
 import { ListGroup } from '../../../components/ui/ListGroup';
@@ -35,7 +35,7 @@ export function ArticleSection({ section }) {
               role="link"
               icon="open-outline"
               title={label}
-              onPress={() => openExternalUrl(url)}
+              onPress={() => launchUrl(url)}
             />
           ))}
         </ListGroup>

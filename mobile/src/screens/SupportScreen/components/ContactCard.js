@@ -1,5 +1,5 @@
 import { useCurrentUser } from '../../../api/me';
-import { openExternalUrl } from '../../../components/account/openExternalUrl';
+import { launchUrl } from '../../../components/account/launchUrl';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconList } from '../../../components/ui/IconList';
@@ -25,7 +25,7 @@ export function ContactCard({ supportEmail }) {
       <Button
         label="E-mail support"
         icon="mail-outline"
-        onPress={() => openExternalUrl(buildMailUrl(supportEmail, user))}
+        onPress={() => launchUrl(buildMailUrl(supportEmail, user))}
       />
       <Text selectable variant="small" tone="quiet" align="center">
         {supportEmail}

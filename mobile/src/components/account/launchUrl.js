@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { showToast } from '../overlay/Toast';
 
-export async function openExternalUrl(url) {
+export async function launchUrl(url) {
   try {
     await Linking.openURL(url);
   } catch {

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ARTICLES } from '@stowhood/domain/articles/index';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { nativePlatform } from '../../src/platform/nativePlatform';
+import { ArticleScreen } from '../../src/screens/ArticleScreen';
+import { HttpError } from '../fakeApi/HttpError';
+import { installFakeApi } from '../fakeApi/installFakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+let api;
+
+beforeEach(() => {
+  api = installFakeApi();
+});
+
+async function pressText(text) {
+  fireEvent.press(screen.getAllByText(text).at(-1));
+  await advanceTime(1000);
+}
+
+async function openAccount(overrides) {
+  const user = api.createUser(overrides);
+  await renderApp({ api, user });
+  await pressText('Account');
+  return user;
+}
+
+async function listStorageKeys(user) {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
+}
+
+test('signing out waits for a confirmation', async () => {
+  await openAccount();
+
+  await pressText('Sign out');
+  expect(await nativePlatform.tokenStore.read()).not.toBeNull();
+
+  await pressText('Sign out');
+  expect(await nativePlatform.tokenStore.read()).toBeNull();
+});
+
+test('removing the profile photo saves a null photoId', async () => {
+  await openAccount({ photoUrl: 'https://stowhood.example/photo.jpg' });
+
+  await pressText('Edit profile');
+  await pressText('Remove photo');
+  await pressText('Save');
+
+  expect(api.getRequests('PATCH /me')).toMatchObject([{ body: { photoId: null } }]);
+});
+
+describe('Delete account', () => {
+  async function openDeletion(preview) {
+    api.setRoute('GET /me/deletion-preview', () => ({ blockingRentals: [], ...preview }));
+    const user = await openAccount();
+    await pressText('Delete account');
+    return user;
+  }
+
+  test('warns of money that has no payout account to go to', async () => {
+    await openDeletion({ owedCents: 60_000, hasPayoutAccount: false });
+
+    expect(screen.getByText('We owe you $600 and have nowhere to send it.')).toBeOnTheScreen();
+  });
+
+  test('a 401, as after a lost response, still erases the data on the device', async () => {
+    const user = await openDeletion();
+    api.failNextRequest('DELETE /me', new HttpError(401));
+    await pressText('Delete my account');
+    expect(await listStorageKeys(user)).not.toEqual([]);
+
+    await pressText('Delete for good');
+
+    expect(await listStorageKeys(user)).toEqual([]);
+  });
+});
+
+test.each(ARTICLES)('the $slug article renders to its last section', async ({ slug, sections }) => {
+  await renderApp({ element: <ArticleScreen route={{ params: { slug } }} /> });
+
+  expect(screen.getByText(sections.at(-1).heading)).toBeOnTheScreen();
+});
