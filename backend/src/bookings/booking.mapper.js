@@ -78,9 +78,10 @@ function toDates(booking) {
 }
 
 /** The dates that approving or ending would set today, for the app to state beforehand. */
-function toActionEffects(booking, { status, today, isPastDue }) {
+function toActionEffects(booking, { status, today, isPastDue, isChargePending }) {
   const startDate = fromUtcDate(booking.startDate);
-  const endDate = isPastDue
+  const isUnpaid = isPastDue || isChargePending;
+  const endDate = isUnpaid
     ? computeEndDate(fromUtcDate(booking.paidThroughDate), today)
     : getCurrentPeriodEnd(startDate, today);
   return {

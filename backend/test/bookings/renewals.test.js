@@ -164,3 +164,14 @@ test('a charge that turns out paid after the ending extends the rental', async (
     endDate: '2027-03-11',
   });
 });
+
+test('the move-out date stated during a pending renewal is the one that ending sets', async () => {
+  const { renter, booking } = await createActiveBooking(stack);
+  stack.sandbox.chooseFault = () => 'server_error';
+  await runWorkOnDays(stack, booking, [30]);
+  const { endDateIfEnded } = await fetchBooking(renter, booking);
+
+  const { body } = await postAction(renter, booking, 'end');
+
+  expect(body.endDate).toBe(endDateIfEnded);
+});

@@ -70,7 +70,7 @@ export const BOOKING_ACTIONS = {
 function describeEnding({ role, renter, endDateIfEnded, isChargePending }) {
   const subject = role === 'host' ? `${renter.displayName} has` : 'You have';
   const billing = isChargePending
-    ? `A payment is under way: if it goes through, that adds ${PERIOD_DAYS} paid days.`
+    ? `A payment is under way: if it goes through, the rental runs until those ${PERIOD_DAYS} days are over.`
     : 'There are no more charges, and paid days aren’t refunded.';
   return `${subject} until ${formatCalendarDate(endDateIfEnded)} to move out. ${billing} This can’t be undone.`;
 }
