@@ -1,12 +1,13 @@
 import { SimpleFaker } from '@faker-js/faker';
 import pMap from 'p-map';
+import { disableSynchronousCommit, getDatabaseName } from '../stack/databases.js';
 import { startWorkerProcess } from '../stack/worker-process.js';
 import { createMarket } from './create-market.js';
 import { generateScenarios } from './generate-scenarios.js';
 import { CONTINUOUS_CHECKS, FINAL_CHECKS, findViolations } from './money-invariants.js';
-import { createScenarioActions, ignoreRefusal } from './scenario-actions.js';
+import { createScenarioActions } from './scenario-actions.js';
 
-const PARALLEL_SCENARIO_COUNT = 12;
+const PARALLEL_SCENARIO_COUNT = 20;
 const FAULT_WEIGHTS = [
   { weight: 85, value: undefined },
   { weight: 5, value: 'slow' },
@@ -24,9 +25,11 @@ export function createRandom(seed) {
  * Drives the real services and two worker processes through `dayCount` days, `stepDays` at a time,
  * and resolves to the violations of money-invariants.js. `seed` fixes what members try and the
  * sequence of gateway faults. Members and workers run at once, so their interleaving varies.
+ * Members' calls alternate between the workers, or between two more processes if `hasApiProcesses`.
  */
 export async function runSimulation(stack, options) {
-  const { seed, bookingCount, dayCount, stepDays = 1, onStep } = options;
+  const { seed, bookingCount, dayCount, stepDays = 1, hasApiProcesses, onStep } = options;
+  await disableSynchronousCommit(getDatabaseName(stack.settings.DATABASE_URL));
   const random = createRandom(seed);
   const market = await createMarket(stack, random, {
     listingCount: Math.ceil((bookingCount * 40) / dayCount),
@@ -34,20 +37,23 @@ export async function runSimulation(stack, options) {
     spotCounts: [1, 1, 2, 4],
   });
   const scenarios = generateScenarios(random, market, options);
-  const actions = createScenarioActions(stack, market);
 
   stack.sandbox.slowDelayMs = 20;
   stack.sandbox.chooseFault = () => random.helpers.weightedArrayElement(FAULT_WEIGHTS);
   stack.sandbox.events.isPaused = true;
 
-  const workers = await Promise.all([startWorkerProcess(stack), startWorkerProcess(stack)]);
-  const runWorkers = () => Promise.all(workers.map((worker) => worker.runDueWork()));
+  const workers = await startProcessPair(stack);
+  const apiProcesses = hasApiProcesses ? await startProcessPair(stack) : workers;
+  const actions = createScenarioActions(stack, market, apiProcesses);
+  const runWorkers = () =>
+    Promise.all(workers.map((worker) => worker.sendCommand('runMoneyTasks')));
   try {
     const violations = [];
     for (let day = 0; day < dayCount; day += stepDays) {
       await Promise.all([runWorkers(), runDueSteps(scenarios, actions, day + stepDays)]);
       await deliverEvents(stack.sandbox, random, 0.3);
       violations.push(...(await findViolations(stack, CONTINUOUS_CHECKS)));
+      await discardDeliveryJobs(stack);
       onStep?.(day);
       stack.clock.advanceTime({ days: stepDays });
     }
@@ -59,8 +65,20 @@ export async function runSimulation(stack, options) {
     }
     return [...violations, ...(await findViolations(stack, FINAL_CHECKS))];
   } finally {
-    await Promise.all(workers.map((worker) => worker.kill()));
+    await Promise.all([...workers, ...apiProcesses].map((child) => child.kill()));
   }
+}
+
+function startProcessPair(stack) {
+  return Promise.all([startWorkerProcess(stack), startWorkerProcess(stack)]);
+}
+
+/** Notifications are stored but not mailed, and their jobs would otherwise fill the queue. */
+function discardDeliveryJobs({ prisma }) {
+  return prisma.$executeRaw`
+    SELECT graphile_worker.complete_jobs(ARRAY(
+      SELECT id FROM graphile_worker.jobs WHERE starts_with(task_identifier, 'notifications:')
+    ))`;
 }
 
 async function runDueSteps(scenarios, actions, endDay) {
@@ -68,8 +86,7 @@ async function runDueSteps(scenarios, actions, endDay) {
   await pMap(
     scenarios.filter(hasDueStep),
     async (scenario) => {
-      while (hasDueStep(scenario))
-        await ignoreRefusal(actions[scenario.steps.shift().action](scenario));
+      while (hasDueStep(scenario)) await actions[scenario.steps.shift().action](scenario);
     },
     { concurrency: PARALLEL_SCENARIO_COUNT },
   );

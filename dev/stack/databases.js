@@ -32,6 +32,13 @@ export async function dropDatabase(databaseName) {
   await queryServer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
 }
 
+/** New connections stop waiting for the disk. Only a crash of PostgreSQL can then lose a commit. */
+export async function disableSynchronousCommit(databaseName) {
+  await queryServer(
+    `ALTER DATABASE ${pg.escapeIdentifier(databaseName)} SET synchronous_commit = off`,
+  );
+}
+
 async function queryServer(sql) {
   const client = new pg.Client({
     connectionString: buildDatabaseUrl('postgres'),

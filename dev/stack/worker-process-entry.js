@@ -5,6 +5,7 @@ import { createWorker } from '@stowhood/backend/create-worker';
 import { createIntegrations } from '@stowhood/backend/integrations/create-integrations';
 import { JobRunnerService } from '@stowhood/backend/jobs/job-runner.service';
 import { loadSettings } from '@stowhood/backend/settings/settings';
+import { createSimulationCommands } from '../simulation/simulation-commands.js';
 import { ManualClock } from './clocks.js';
 
 const clock = new ManualClock(0);
@@ -12,8 +13,8 @@ const app = await createWorker({ ...createIntegrations(loadSettings(process.env)
 
 const COMMANDS = {
   startWorker: () => app.get(JobRunnerService).startWorker(),
-  runDueWork: () => app.get(JobRunnerService).runDueWork(),
   measureRenewals,
+  ...createSimulationCommands(app),
 };
 
 /** `peakHeapBytes` is the most that survived any full garbage collection during the sweep. */
@@ -34,9 +35,9 @@ async function measureRenewals() {
   return { durationMs, cpuMs: (user + system) / 1000, peakHeapBytes: Math.max(...heapSizes) };
 }
 
-process.on('message', async ({ commandName, time }) => {
+process.on('message', async ({ commandId, commandName, parameters, time }) => {
   clock.setTime(time);
-  process.send({ result: await COMMANDS[commandName]() });
+  process.send({ commandId, result: await COMMANDS[commandName](...parameters) });
 });
 process.on('disconnect', () => process.exit());
-process.send({ result: 'ready' });
+process.send({ commandId: 'start' });

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once, setMaxListeners } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 const ENTRY_PATH = fileURLToPath(new URL('worker-process-entry.js', import.meta.url));
@@ -17,22 +18,23 @@ export async function startWorkerProcess(stack, environment = {}) {
   });
   const exitController = new AbortController();
   const exit = once(child, 'exit').then(() => exitController.abort('Worker process exited'));
+  setMaxListeners(Infinity, exitController.signal);
+  const replies = new EventEmitter().setMaxListeners(Infinity);
+  child.on('message', ({ commandId, result }) => replies.emit(commandId, result));
 
-  async function readReply() {
-    const [reply] = await once(child, 'message', { signal: exitController.signal });
-    return reply.result;
+  async function readReply(commandId) {
+    const [result] = await once(replies, commandId, { signal: exitController.signal });
+    return result;
   }
 
-  function sendCommand(commandName) {
-    child.send({ commandName, time: stack.clock.now() });
-    return readReply();
-  }
-
-  await readReply();
+  await readReply('start');
   return {
-    startWorker: () => sendCommand('startWorker'),
-    runDueWork: () => sendCommand('runDueWork'),
-    measureRenewals: () => sendCommand('measureRenewals'),
+    /** Runs a command of worker-process-entry.js and resolves to its result. Calls may overlap. */
+    sendCommand(commandName, ...parameters) {
+      const commandId = randomUUID();
+      child.send({ commandId, commandName, parameters, time: stack.clock.now() });
+      return readReply(commandId);
+    },
     async kill() {
       child.kill('SIGKILL');
       await exit;

@@ -23,6 +23,7 @@ export class BookingEventsService {
   async recordEvent(transaction, booking, { event, actor, reason, previousBooking }) {
     await transaction.bookingEvent.create({
       data: { bookingId: booking.id, event, actor, reason, createdAt: this.clock.now() },
+      select: { id: true },
     });
     // "approved" normally lasts a moment, so the conversation shows only its outcome.
     if (booking.status !== previousBooking?.status && booking.status !== 'approved') {

@@ -4,6 +4,7 @@ import { Clock } from '../integrations/clock.js';
 import { NO_DEADLINES } from './booking-deadlines.js';
 import { BookingEventsService } from './booking-events.service.js';
 import { computeBookingState } from './booking-state.js';
+import { LIFECYCLE_SELECT } from './lock-booking.js';
 import { buildTransitionError } from './transition-errors.js';
 
 const CLOSING_STATUSES = ['declined', 'cancelled', 'expired', 'ending'];
@@ -42,6 +43,7 @@ export class TransitionsService {
     const updatedBooking = await transaction.booking.update({
       where: { id: booking.id },
       data: { ...(to !== from && statusChanges), ...changes },
+      select: LIFECYCLE_SELECT,
     });
 
     if (isHoldingSpot(from) !== isHoldingSpot(to)) {

@@ -4,7 +4,7 @@ import { buildQuote } from '@stowhood/domain/pricing';
 import { BlocksService } from '../blocks/blocks.service.js';
 import { buildRequestDeadlines } from '../booking-lifecycle/booking-deadlines.js';
 import { BookingEventsService } from '../booking-lifecycle/booking-events.service.js';
-import { lockParties } from '../booking-lifecycle/lock-booking.js';
+import { LIFECYCLE_SELECT, lockParties } from '../booking-lifecycle/lock-booking.js';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { ThreadsService } from '../conversations/threads.service.js';
 import { lockRow } from '../database/lock-row.js';
@@ -113,6 +113,7 @@ export class BookingRequestsService {
         itemPhotos: { create: itemPhotoIds.map((photoId, position) => ({ photoId, position })) },
         createdAt: now,
       },
+      select: LIFECYCLE_SELECT,
     });
   }
 }

@@ -43,8 +43,8 @@ export class ThreadsService {
    * the conversation's card. The event is unread for everyone but `actorId`.
    */
   async appendBookingEvent(transaction, booking, { actorId = null, detail } = {}) {
-    const { id } = await this.ensureConversation(transaction, booking);
-    await transaction.conversation.update({ where: { id }, data: { bookingId: booking.id } });
+    const id = booking.conversationId;
+    await transaction.conversation.updateMany({ where: { id }, data: { bookingId: booking.id } });
     return this.appendMessage(transaction, id, {
       senderId: actorId,
       bookingStatus: booking.status,

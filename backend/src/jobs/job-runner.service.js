@@ -26,13 +26,14 @@ export class JobRunnerService {
 
   /** Runs jobs as they are enqueued, and sweeps on their schedules, until shutdown. */
   async startWorker() {
-    const cronItems = this.#findSweeps().map(({ name, schedule }) => ({
+    const tasks = this.#findTasks();
+    const cronItems = tasks.filter(isSweep).map(({ name, schedule }) => ({
       task: name,
       match: schedule,
       options: { backfillPeriod: 0, jobKey: name },
     }));
     this.#runner = await run({
-      ...this.#buildRunnerOptions(),
+      ...this.#buildRunnerOptions(tasks),
       parsedCronItems: parseCronItems(cronItems),
       // Only batched results are retried. Unbatched, a lost connection is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
@@ -47,13 +48,14 @@ export class JobRunnerService {
 
   /**
    * Runs every sweep and the jobs that follow, without waiting for a schedule. It repeats because
-   * one job's result can make another sweep's deadline due.
+   * one job's result can make another sweep's deadline due. `namePattern` limits it to some tasks.
    */
-  async runDueWork() {
+  async runDueWork(namePattern = /.*/) {
+    const tasks = this.#findTasks().filter(({ name }) => namePattern.test(name));
     for (let passIndex = 0; passIndex < MAX_DRAIN_PASSES; passIndex += 1) {
       const previousJobCount = this.#completedJobCount;
-      for (const sweep of this.#findSweeps()) await sweep.handler();
-      await this.#drainQueue();
+      for (const sweep of tasks.filter(isSweep)) await sweep.handler();
+      await this.#drainQueue(tasks);
       if (this.#completedJobCount === previousJobCount) return;
     }
   }
@@ -63,27 +65,27 @@ export class JobRunnerService {
     await this.#runner?.stop();
   }
 
-  async #drainQueue() {
-    while (await this.#hasDueJobs()) {
+  async #drainQueue(tasks) {
+    while (await this.#hasDueJobs(tasks)) {
       if (this.#runner) await sleep(DRAIN_POLL_MS);
-      else await runOnce(this.#buildRunnerOptions());
+      else await runOnce(this.#buildRunnerOptions(tasks));
     }
   }
 
   // A job that has been locked for a minute belongs to a killed worker, so it is not waited for.
-  async #hasDueJobs() {
+  async #hasDueJobs(tasks) {
     const { rowCount } = await this.pool.query(
       `SELECT 1 FROM graphile_worker.jobs
        WHERE run_at <= now() AND attempts < max_attempts AND task_identifier = ANY($1)
          AND (locked_at IS NULL OR locked_at > now() - interval '1 minute')
        LIMIT 1`,
-      [this.#findTasks().map(({ name }) => name)],
+      [tasks.map(({ name }) => name)],
     );
     return rowCount > 0;
   }
 
-  #buildRunnerOptions() {
-    const taskEntries = this.#findTasks().map(({ name, handler }) => [
+  #buildRunnerOptions(tasks) {
+    const taskEntries = tasks.map(({ name, handler }) => [
       name,
       async (payload) => {
         await handler(payload);
@@ -102,10 +104,6 @@ export class JobRunnerService {
     };
   }
 
-  #findSweeps() {
-    return this.#findTasks().filter(({ schedule }) => schedule);
-  }
-
   #findTasks() {
     const providers = this.discovery
       .getProviders()
@@ -117,4 +115,8 @@ export class JobRunnerService {
       }),
     );
   }
+}
+
+function isSweep(task) {
+  return Boolean(task.schedule);
 }

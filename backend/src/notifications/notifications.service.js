@@ -22,6 +22,7 @@ export class NotificationsService {
     const now = this.clock.now();
     const { id } = await transaction.notification.create({
       data: { userId, topic, title, body, path, createdAt: now, deliveryDueAt: now },
+      select: { id: true },
     });
     await this.delivery.enqueueDelivery(transaction, id);
     await this.liveEvents.publishEvent(transaction, [userId], {

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { addStarsToRating } from '@stowhood/domain/review-rules';
+import { lockParties } from '../booking-lifecycle/lock-booking.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
@@ -10,9 +11,9 @@ import { NotificationsService } from '../notifications/notifications.service.js'
 const SWEEP_BATCH_SIZE = 200;
 
 /** Locks the rows whose ratings the reviews of `booking` change. */
-export async function lockRatedRows(transaction, { renterId, hostId, listingId }) {
-  for (const userId of [renterId, hostId].sort()) await lockRow(transaction, 'User', userId);
-  await lockRow(transaction, 'Listing', listingId);
+export async function lockRatedRows(transaction, booking) {
+  await lockParties(transaction, booking);
+  await lockRow(transaction, 'Listing', booking.listingId);
 }
 
 /** A review counts toward ratings only once published; an earlier change would reveal its stars. */

@@ -4,9 +4,10 @@ import {
   isReviewWindowOpen,
   REVIEW_WINDOW_DAYS,
 } from '@stowhood/domain/review-rules';
+import { findOwnBooking } from '../bookings/booking-access.js';
 import { findPage } from '../database/find-page.js';
 import { PrismaService } from '../database/prisma.service.js';
-import { ConflictError, NotFoundError } from '../http/api-errors.js';
+import { ConflictError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -47,7 +48,7 @@ export class ReviewsService {
   }
 
   async getBookingReviews(userId, bookingId) {
-    const booking = await this.#getOwnBooking(userId, bookingId);
+    const booking = await findOwnBooking(this.prisma, userId, bookingId);
     const reviews = await this.prisma.review.findMany({
       where: { bookingId },
       include: REVIEW_INCLUDE,
@@ -65,7 +66,7 @@ export class ReviewsService {
   }
 
   async createReview(authorId, bookingId, { stars, text = '' }) {
-    const booking = await this.#getOwnBooking(authorId, bookingId);
+    const booking = await findOwnBooking(this.prisma, authorId, bookingId);
     const isByRenter = authorId === booking.renterId;
     const subjectId = isByRenter ? booking.hostId : booking.renterId;
 
@@ -121,13 +122,5 @@ export class ReviewsService {
       body: `Write your own review of the rental of “${booking.listingTitle}” to read theirs.`,
       path: `rentals/${booking.id}`,
     });
-  }
-
-  async #getOwnBooking(userId, id) {
-    const booking = await this.prisma.booking.findUnique({
-      where: { id, OR: [{ renterId: userId }, { hostId: userId }] },
-    });
-    if (!booking) throw new NotFoundError('rental');
-    return booking;
   }
 }

@@ -90,7 +90,7 @@ describe('a worker killed with SIGKILL', () => {
     );
     const gateway = await startHttpServer(gatewayApp);
     const worker = await startWorkerProcess(crashStack, { GATEWAY_URL: gateway.url });
-    await worker.startWorker();
+    await worker.sendCommand('startWorker');
     await Promise.all(openCalls);
     await worker.kill();
     await gateway.stop();

@@ -1,7 +1,7 @@
 import { NO_DEADLINES } from '@stowhood/backend/booking-lifecycle/booking-deadlines';
-import { NotificationDeliveryService } from '@stowhood/backend/notifications/notification-delivery.service';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
+import { runMoneyTasks } from '@stowhood/dev/simulation/simulation-commands.js';
 import { addCalendarDays, getStartOfDay } from '@stowhood/domain/calendar-dates';
 import { setUpTestStack } from '../support/test-stack.js';
 
@@ -15,7 +15,7 @@ export function setUpBookingStack() {
   const stack = setUpTestStack({ LOG_LEVEL: 'error' });
   // These tests read notifications from the database, so they skip the jobs that mail them.
   beforeAll(() => {
-    jest.spyOn(stack.app.get(NotificationDeliveryService), 'enqueueDelivery').mockResolvedValue();
+    stack.runDueWork = () => runMoneyTasks(stack.app);
   });
   afterEach(async () => {
     stack.clock.setTime('2027-01-11T15:00:00Z');
