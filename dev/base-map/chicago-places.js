@@ -22,6 +22,8 @@ import {
 } from './geometry.js';
 
 const NORTH_AND_WEST_SIDES = { west: -87.76, south: 41.865, east: -87.635, north: 41.96 };
+// Chicago's point in the gazetteer is southeast of most demo listings.
+const DEMO_CITY_CENTER = { lat: 41.88, lng: -87.68 };
 // The map also has many historical names that no host would use.
 const WELL_KNOWN_NEIGHBORHOODS = [
   'Albany Park',
@@ -55,6 +57,17 @@ const WELL_KNOWN_NEIGHBORHOODS = [
   'Wicker Park',
   'Wrigleyville',
 ];
+// People search for these, but the map has no label for them.
+const UNLABELED_NEIGHBORHOODS = [
+  { name: 'Andersonville', lat: 41.98, lng: -87.668 },
+  { name: 'Bucktown', lat: 41.921, lng: -87.679 },
+  { name: 'Lakeview', aliases: ['Lake View'], lat: 41.94, lng: -87.654 },
+  { name: 'O’Hare', lat: 41.977, lng: -87.837 },
+  { name: 'Old Town', lat: 41.911, lng: -87.638 },
+  { name: 'River North', lat: 41.892, lng: -87.634 },
+  { name: 'Roscoe Village', lat: 41.943, lng: -87.681 },
+  { name: 'West Loop', lat: 41.883, lng: -87.65 },
+].map((neighborhood) => ({ ...neighborhood, city: 'Chicago', stateCode: 'IL' }));
 // In map units at Chicago's latitude.
 const METER = 1 / 29_820_000;
 const MIN_STREET_LENGTH = 250 * METER;
@@ -71,9 +84,10 @@ const GRID_STREET_PATTERN = /^[NSEW] /;
  */
 export async function loadChicagoPlaces(stack, addresses = []) {
   const locatePosition = await createLocator(stack);
-  const neighborhoodRows = listNeighborhoods().flatMap(({ name, position }) =>
-    buildNeighborhoodRows({ name, ...locatePosition(position) }),
-  );
+  const neighborhoodRows = listNeighborhoods()
+    .map(({ name, position }) => ({ name, ...locatePosition(position) }))
+    .concat(UNLABELED_NEIGHBORHOODS)
+    .flatMap(buildNeighborhoodRows);
   // The first row of a street is kept, so its longest part gives its point.
   const streetRows = listStreets(['avenueName', 'collectorName', 'streetName'])
     .sort((first, second) => second.length - first.length)
@@ -82,6 +96,7 @@ export async function loadChicagoPlaces(stack, addresses = []) {
   const pool = stack.app.get(DatabasePool);
   await insertPlaces(pool, [...neighborhoodRows, ...streetRows]);
   await saveAddresses(pool, addresses);
+  await stack.prisma.place.updateMany({ where: { label: 'Chicago, IL' }, data: DEMO_CITY_CENTER });
 }
 
 /**

@@ -3,6 +3,7 @@
  * key <= searchKey < key + endCharacter and one of its region keys starts with `regionKey`.
  * A "." in `key` stands for any letter or a space.
  */
+import { expandShorthand } from './expand-shorthand.js';
 import {
   ABBREVIATED_WORDS,
   abbreviateWord,
@@ -19,12 +20,18 @@ const WORD_PREFIX_END = '!';
 const PREFIX_END = '~';
 
 const MIN_TYPO_NAME_LENGTH = 4;
-const MAX_TYPO_NAME_WORDS = 4;
+const MAX_NAME_WORDS = 4;
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{3,16}$/;
 const STATE_WORDS = [...new Set(Object.values(STATE_NAMES).flatMap(splitWords))];
 
 /** Ranges for `words` as typed. The last word may be unfinished. */
 export function buildTypedRanges(words) {
+  const expandedWords = expandShorthand(words);
+  const hasShorthand = expandedWords.join(' ') !== words.join(' ');
+  return (hasShorthand ? [words, expandedWords] : [words]).flatMap(buildPrefixRanges);
+}
+
+function buildPrefixRanges(words) {
   const lastWord = words.at(-1);
   const leadingKeys = words.slice(0, -1).map(abbreviateWord);
   const abbreviations = listAbbreviationsByPrefix(lastWord).filter(
@@ -51,6 +58,33 @@ export function buildTypoRanges(words) {
   return [...ranges, ...stateWords.flatMap((word) => buildTypedRanges(words.with(-1, word)))];
 }
 
+/**
+ * Ranges for whole names among other words: "storage near austin", "texas austin". The words before
+ * a street suffix name a street, so "washington st" has none.
+ */
+export function buildPhraseRanges(words) {
+  const regionKey = findStateKey(words) ?? '';
+  const suffixIndex = words.findIndex((word, index) => index > 0 && isStreetSuffix(word));
+  const ranges = [];
+  for (let end = Math.max(1, suffixIndex + 1); end <= words.length; end += 1) {
+    for (let start = Math.max(0, end - MAX_NAME_WORDS); start < end; start += 1) {
+      const key = joinSearchKey(words.slice(start, end));
+      ranges.push({ key, endCharacter: EXACT_END, regionKey });
+    }
+  }
+  return ranges;
+}
+
+// A state comes last or first. A leading "in" is the preposition, not Indiana.
+function findStateKey(words) {
+  const leadingPhrases = words[0] === 'in' ? [] : [words.slice(0, 2), words.slice(0, 1)];
+  const phrases = [words.slice(-2), words.slice(-1), ...leadingPhrases];
+  return phrases
+    .map((phrase) => findStateCode(phrase.join(' ')))
+    .find(Boolean)
+    ?.toLowerCase();
+}
+
 // "portland or" is the start of a name, or the name "portland" in a region that starts with "or".
 function buildSplitRanges(keys, nameEnd) {
   return keys.map((_key, index) =>
@@ -65,7 +99,7 @@ function buildRange(key, regionKey, nameEnd) {
 
 // A name ends with a street suffix, or else before a state. Without either, any word may end it.
 function listNameWordCounts(words) {
-  const counts = words.slice(0, MAX_TYPO_NAME_WORDS).map((_word, index) => index + 1);
+  const counts = words.slice(0, MAX_NAME_WORDS).map((_word, index) => index + 1);
   const stateIndex = counts.find((index) => findStateCode(words.slice(index).join(' ')));
   const nameCounts = counts.slice(0, stateIndex);
   const streetCounts = nameCounts.filter((count) => count > 1 && isStreetSuffix(words[count - 1]));

@@ -46,7 +46,7 @@ const SCORE_SQL = `log(population + 100.0::float8)
 
 // OFFSET 0 keeps the subquery from being flattened, so that each range is one index probe.
 const FIND_AREAS_SQL = `
-  SELECT label, lat, lng, precision, population, ${SCORE_SQL} AS score
+  SELECT label, locality, lat, lng, precision, population, "isAlias", ${SCORE_SQL} AS score
   FROM ${buildRangesSql(IS_AREA_SQL)}, LATERAL (
     SELECT * FROM "Place"
     WHERE ${IS_AREA_SQL} AND ${IN_RANGE_SQL} AND (NOT "isAlias" OR "searchKey" = start)

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { buildTypedRanges, buildTypoRanges } from './key-ranges.js';
+import { buildPhraseRanges, buildTypedRanges, buildTypoRanges } from './key-ranges.js';
 import { parsePlaceQuery } from './parse-place-query.js';
 import {
   findAreas,
@@ -9,11 +9,14 @@ import {
   MAX_RESULT_COUNT,
 } from './place-queries.js';
 import { PlacesPool } from './places-pool.js';
-import { isStreetSuffix } from './search-keys.js';
+import { isStreetSuffix, splitWords } from './search-keys.js';
 
 // A match on a smaller town may be a typo: "Huston" is in Idaho, but most people mean Houston.
 const MIN_CONFIDENT_POPULATION = 5000;
 const TYPO_PENALTY = 3.5;
+// The score of an exact name with MIN_CONFIDENT_POPULATION, far from the map.
+const MIN_PHRASE_SCORE = 5.2;
+const ZIP_CODE_LENGTH = 5;
 
 @Injectable()
 @Dependencies(PlacesPool)
@@ -46,10 +49,15 @@ export class PlacesService {
       return hasStreet ? [...(await this.matchStreets(query.words, streetFilter)), zip] : [zip];
     }
 
-    const matches = query.houseNumber
-      ? await this.matchStreets(query.words, { center, houseNumber: query.houseNumber })
-      : await this.matchNames(query.words, center);
-    return matches.length > 0 ? matches : this.matchLocality(query.localityCandidates, center);
+    const { houseNumber, words } = query;
+    const strategies = houseNumber
+      ? [() => this.matchLeadingZip(query), () => this.matchStreets(words, { center, houseNumber })]
+      : [() => this.matchNames(words, center), () => this.matchPhrases(words, center)];
+    for (const runStrategy of strategies) {
+      const matches = await runStrategy();
+      if (matches.length > 0) return matches;
+    }
+    return this.matchTownFirst(query, center);
   }
 
   async matchStreets(words, streetFilter) {
@@ -82,13 +90,38 @@ export class PlacesService {
     return matches.sort((first, second) => second.score - first.score);
   }
 
-  async matchLocality(localityCandidates, center) {
-    for (const buildRanges of [buildTypedRanges, buildTypoRanges]) {
-      for (const words of localityCandidates) {
-        const areas = await findAreas(this.pool, buildRanges(words), center);
-        if (areas.length > 0) return areas;
+  /** Finds a name among other words. Without a state, a distant village is a coincidence. */
+  async matchPhrases(words, center) {
+    const ranges = buildPhraseRanges(words);
+    const hasState = ranges.some(({ regionKey }) => regionKey);
+    const areas = await findAreas(this.pool, ranges, center);
+    return areas
+      .filter(({ score }) => hasState || score >= MIN_PHRASE_SCORE)
+      .sort((first, second) => Number(first.isAlias) - Number(second.isAlias));
+  }
+
+  /** Finds the town of an address that did not match as typed, and then the street in that town. */
+  async matchTownFirst({ addressSplits, houseNumber }, center) {
+    const strategies = [
+      (words) => findAreas(this.pool, buildTypedRanges(words), center),
+      (words) => findAreas(this.pool, buildTypoRanges(words), center),
+      (words) => this.matchPhrases(words, center),
+    ];
+    for (const runStrategy of strategies) {
+      for (const { streetWords, townWords } of addressSplits) {
+        const areas = await runStrategy(townWords);
+        if (areas.length === 0) continue;
+        const ranges = buildTypedRanges([...streetWords, ...splitWords(areas[0].locality)]);
+        return [...(await findStreets(this.pool, ranges, { center, houseNumber })), ...areas];
       }
     }
     return [];
+  }
+
+  /** "60647 Chicago" parses as a house number and a street. */
+  async matchLeadingZip({ houseNumber, words }) {
+    if (houseNumber.length !== ZIP_CODE_LENGTH) return [];
+    const zips = await findZips(this.pool, [houseNumber]);
+    return zips.filter(({ locality }) => splitWords(locality).includes(words[0]));
   }
 }

@@ -51,8 +51,23 @@ describe('towns and ZIP codes', () => {
     ['a missing space', 'losangeles', 'Los Angeles, CA'],
     ['a typo in the state', 'Aurora Ilinois', 'Aurora, IL'],
     ['a typo that spells a village', 'Huston', 'Houston, TX'],
+    ['a state code alone', 'TX', 'Houston, TX'],
+    ['a state first', 'Illinois, Springfield', 'Springfield, IL'],
+    ['a newspaper’s state abbreviation', 'Charleston W.Va.', 'Charleston, WV'],
+    ['informal short forms', 'colo spgs', 'Colorado Springs, CO'],
+    ['words before the name', 'garage in evanston', 'Evanston, IL'],
+    ['words after the name', 'chicago area', 'Chicago, IL'],
+    ['a county before the state', 'Aurora, Kane County, IL', 'Aurora, IL'],
+    ['an unknown neighborhood with its town', 'Fishtown, Philadelphia', 'Philadelphia, PA'],
+    ['a post office box', 'PO Box 123, Naperville IL', 'Naperville, IL'],
+    ['a ZIP code first', '60647 chicago', 'Chicago, IL 60647'],
+    ['an unfinished ZIP code after the state', 'Chicago, IL 606', 'Chicago, IL'],
   ])('accepts %s', async (_description, q, expectedLabel) => {
     expect(await findFirstPlace(q)).toMatchObject({ label: expectedLabel });
+  });
+
+  test('does not take a common word in a phrase for a distant village', async () => {
+    expect(await findFirstPlace('upper west side')).toBeUndefined();
   });
 
   test('ranks the larger town first', async () => {
@@ -73,6 +88,12 @@ describe('street addresses', () => {
     '1840 hoyne chicago',
     '1840 N. Hoyne Ave., Apt 2B, Chicago, Illinois',
     '1840 N Hoyen Ave Chicago',
+    '1840 N Hoyne Ave, Chicgo, IL',
+    '1840 N Hoyne Ave, Logan Square',
+    '1840 N Hoyne Ave 2B Chicago',
+    '1840 N Hoyne Ave, 2nd floor',
+    '1840 N Hoyne Ave, Chicago, IL 606',
+    'Jane Doe, 1840 N Hoyne Ave, Chicago',
   ])('finds the loaded address from "%s"', async (q) => {
     expect(await findFirstPlace(q)).toEqual({
       label: HOYNE_ADDRESS,
@@ -89,6 +110,13 @@ describe('street addresses', () => {
   ])('falls back to the %s and says so', async (precision, q, label) => {
     expect(await findFirstPlace(q)).toMatchObject({ label, precision });
   });
+
+  test.each(['12 Washington St', 'Lincoln Street', '12345 Main'])(
+    'does not take the unloaded street "%s" for a town or ZIP code',
+    async (q) => {
+      expect(await findFirstPlace(q)).toBeUndefined();
+    },
+  );
 
   test.each(['1840 N Hoyne Ave, Peoria, IL', '1840 N Hoyne Ave 61602'])(
     'does not answer "%s" with the same address in another town',
