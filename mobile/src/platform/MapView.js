@@ -2,10 +2,13 @@ import { getBoundsCenter, getLongitudeSpan, normalizeBounds } from '@stowhood/do
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker } from 'react-native-maps';
+import { useFrozenWhileHidden } from './useFrozenWhileHidden';
 import { useMountOrder } from './useMountOrder';
 
 const CAMERA_ANIMATION_MS = 450;
 const MARKER_TRACKING_MS = 500;
+// iOS also reports a marker press as a map press, once it has ruled out a double tap.
+const DUPLICATE_PRESS_WINDOW_MS = 600;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toCoordinate({ lat, lng }) {
@@ -51,8 +54,9 @@ export function MapView({
   onPress,
 }) {
   const mapRef = useRef(null);
+  const markerPressTimeRef = useRef(0);
   const [bounds, setBounds] = useState(initialBounds);
-  const orderedMarkers = useMountOrder(markers);
+  const orderedMarkers = useMountOrder(useFrozenWhileHidden(markers));
 
   useImperativeHandle(ref, () => ({
     showBounds(nextBounds) {
@@ -67,8 +71,13 @@ export function MapView({
     onBoundsChange?.(toBounds(region));
   }
 
-  function handlePress({ nativeEvent: { action, coordinate } }) {
-    if (action === 'marker-press') return;
+  function handleMarkerPress(marker) {
+    markerPressTimeRef.current = Date.now();
+    marker.onPress?.();
+  }
+
+  function handlePress({ nativeEvent: { coordinate } }) {
+    if (Date.now() - markerPressTimeRef.current < DUPLICATE_PRESS_WINDOW_MS) return;
     onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   }
 
@@ -101,7 +110,7 @@ export function MapView({
         />
       )}
       {orderedMarkers.map(({ key, ...marker }) => (
-        <ContentMarker key={key} {...marker} />
+        <ContentMarker key={key} {...marker} onPress={() => handleMarkerPress(marker)} />
       ))}
     </NativeMap>
   );

@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import NativeMap from 'react-native-maps';
+import { MapView } from '../../src/platform/MapView';
+import { advanceTime } from '../support/renderApp';
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
+
+const BOUNDS = { west: -88, south: 41, east: -87, north: 42 };
+
+const handleMapPress = jest.fn();
+
+function buildMap(markerLabel) {
+  const marker = { key: markerLabel, label: markerLabel, lat: 41.5, lng: -87.5 };
+  return <MapView initialBounds={BOUNDS} markers={[marker]} onPress={handleMapPress} />;
+}
+
+function pressMap() {
+  const nativeEvent = { coordinate: { latitude: 41.5, longitude: -87.5 } };
+  fireEvent(screen.UNSAFE_getByType(NativeMap), 'press', { nativeEvent });
+}
+
+beforeEach(() => {
+  handleMapPress.mockClear();
+  useIsFocused.mockReturnValue(true);
+  AppState.currentState = 'active';
+  render(buildMap('First'));
+});
+
+test('ignores the map press that iOS reports after a marker press', async () => {
+  fireEvent.press(screen.getByLabelText('First'));
+  await advanceTime(350);
+
+  pressMap();
+
+  expect(handleMapPress).not.toHaveBeenCalled();
+});
+
+test('reports a later map press', async () => {
+  fireEvent.press(screen.getByLabelText('First'));
+  await advanceTime(1000);
+
+  pressMap();
+
+  expect(handleMapPress).toHaveBeenCalledWith({ lat: 41.5, lng: -87.5 });
+});
+
+test.each([
+  ['the screen is covered', () => useIsFocused.mockReturnValue(false)],
+  ['the app is in the background', () => (AppState.currentState = 'background')],
+])('keeps its markers while %s', (_name, hideMap) => {
+  hideMap();
+  screen.rerender(buildMap('First'));
+
+  screen.rerender(buildMap('Second'));
+
+  expect(screen.getByLabelText('First')).toBeOnTheScreen();
+});
+
+test('updates its markers after the screen is uncovered', async () => {
+  useIsFocused.mockReturnValue(false);
+  screen.rerender(buildMap('First'));
+  await advanceTime(1000);
+
+  useIsFocused.mockReturnValue(true);
+  screen.rerender(buildMap('Second'));
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Second')).toBeOnTheScreen();
+});
