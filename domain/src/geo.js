@@ -58,6 +58,11 @@ export function getBoundsCenter(bounds) {
   };
 }
 
+/** The distance from the center of `bounds` to their north edge. */
+export function computeHalfHeightMeters({ south, north }) {
+  return (toRadians(north - south) * EARTH_RADIUS_METERS) / 2;
+}
+
 export function containsPoint({ west, south, east, north }, { lat, lng }) {
   const isInLongitudeRange = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return isInLongitudeRange && lat >= south && lat <= north;

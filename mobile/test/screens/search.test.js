@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { BackHandler } from 'react-native';
 import NativeMap from 'react-native-maps';
 import { HttpError } from '../fakeApi/HttpError';
 import { installFakeApi } from '../fakeApi/installFakeApi';
@@ -24,8 +25,8 @@ function openSearch() {
   return renderApp({ api, user: api.createUser() });
 }
 
-async function panTo(center) {
-  const region = { ...center, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+async function panTo(center, spanDegrees = 0.1) {
+  const region = { ...center, latitudeDelta: spanDegrees, longitudeDelta: spanDegrees };
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'regionChangeComplete', region);
   await advanceTime();
 }
@@ -71,6 +72,27 @@ test('a refused search offers a retry', async () => {
   await advanceTime();
 
   expect(screen.getByLabelText('$90 a month, Dry garage')).toBeOnTheScreen();
+});
+
+test('the place’s name leaves the header when the map is zoomed far out', async () => {
+  await openSearch();
+
+  await panTo(MILWAUKEE, 20);
+
+  expect(screen.getByText('Search for a place')).toBeOnTheScreen();
+});
+
+test('the hardware back button returns from the list to the map', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  api.setRoute('GET /listings', () => ({ items: [], matchCount: 0, isCountCapped: false }));
+  await openSearch();
+  fireEvent.press(screen.getByRole('button', { name: 'Show list' }));
+  await advanceTime();
+
+  const [, pressBack] = addBackListener.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(screen.getByRole('button', { name: 'Show list' })).toBeOnTheScreen();
 });
 
 test('a marker stops tracking view changes once it is drawn', async () => {

@@ -1,4 +1,9 @@
-import { buildBoundsAround, computeDistanceMeters, getBoundsCenter } from '@stowhood/domain/geo';
+import {
+  buildBoundsAround,
+  computeDistanceMeters,
+  computeHalfHeightMeters,
+  getBoundsCenter,
+} from '@stowhood/domain/geo';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
@@ -23,7 +28,7 @@ export function PinPlacementMap({ initialPoint, radiusMeters = 200, onChange, st
   function handleBoundsChange(bounds) {
     const center = getBoundsCenter(bounds);
     const nextRadiusMeters = Math.min(
-      computeDistanceMeters(center, { ...center, lat: bounds.north }),
+      computeHalfHeightMeters(bounds),
       computeDistanceMeters(center, { ...center, lng: bounds.east }),
     );
     const hasMoved =

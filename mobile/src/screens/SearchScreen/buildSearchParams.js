@@ -3,7 +3,7 @@ import { getLongitudeSpan, wrapLongitude } from '@stowhood/domain/geo';
 // About a meter, so that a map that settles again in the same place is not searched twice.
 const COORDINATE_DECIMALS = 5;
 // A pin this close to an edge would be cut off or covered.
-const EDGE_MARGIN_FRACTION = 0.04;
+const EDGE_MARGIN_FRACTION = 0.06;
 
 function roundCoordinate(degrees) {
   return Number(degrees.toFixed(COORDINATE_DECIMALS));

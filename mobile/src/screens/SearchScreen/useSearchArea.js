@@ -1,6 +1,7 @@
 import {
   buildBoundsAround,
   computeDistanceMeters,
+  computeHalfHeightMeters,
   containsPoint,
   getBoundsCenter,
 } from '@stowhood/domain/geo';
@@ -14,41 +15,32 @@ import { buildPlaceBounds, PLACE_KINDS } from './placeKinds';
 const NEARBY_RADIUS_METERS = 2000;
 // A smaller shift, as a fraction of the map's height, comes from layout and not from the user.
 const MIN_PAN_FRACTION = 0.1;
+// On a map this many times the size of a place, its name no longer describes the results.
+const MAX_TITLE_ZOOM_OUT_FACTOR = 8;
 
 function hasPanned(fromBounds, toBounds) {
-  const center = getBoundsCenter(toBounds);
-  const heightMeters = 2 * computeDistanceMeters(center, { ...center, lat: toBounds.north });
-  return (
-    computeDistanceMeters(getBoundsCenter(fromBounds), center) > heightMeters * MIN_PAN_FRACTION
-  );
+  const shiftMeters = computeDistanceMeters(getBoundsCenter(fromBounds), getBoundsCenter(toBounds));
+  return shiftMeters > 2 * computeHalfHeightMeters(toBounds) * MIN_PAN_FRACTION;
 }
 
-/** The area's `title`, and the `origin` that distances are measured from, with its name. */
-function describeArea(bounds, place, devicePoint) {
-  const visiblePlace = place && containsPoint(bounds, place) ? place : null;
-  const title = visiblePlace?.label;
-  if (visiblePlace && PLACE_KINDS[place.precision].isPoint) {
-    return {
-      title,
-      origin: { lat: place.lat, lng: place.lng },
-      originName: 'the address',
-      isOriginFixed: true,
-    };
+function selectTitle(bounds, place, devicePoint) {
+  const isFramed = (point, radiusMeters) =>
+    containsPoint(bounds, point) &&
+    computeHalfHeightMeters(bounds) < radiusMeters * MAX_TITLE_ZOOM_OUT_FACTOR;
+  if (place && isFramed(place, PLACE_KINDS[place.precision].radiusMeters)) return place.label;
+  if (devicePoint && isFramed(devicePoint, NEARBY_RADIUS_METERS)) return 'Near you';
+  return undefined;
+}
+
+/** The `origin` that distances are measured from, with its name. */
+function selectOrigin(bounds, place, devicePoint) {
+  if (place && PLACE_KINDS[place.precision].isPoint && containsPoint(bounds, place)) {
+    return { origin: place, originName: 'the address', isOriginFixed: true };
   }
   if (devicePoint && containsPoint(bounds, devicePoint)) {
-    return {
-      title: title ?? 'Near you',
-      origin: devicePoint,
-      originName: 'you',
-      isOriginFixed: true,
-    };
+    return { origin: devicePoint, originName: 'you', isOriginFixed: true };
   }
-  return {
-    title,
-    origin: getBoundsCenter(bounds),
-    originName: 'map center',
-    isOriginFixed: false,
-  };
+  return { origin: getBoundsCenter(bounds), originName: 'map center', isOriginFixed: false };
 }
 
 /** The area that the map and the list share, and the actions that move it. */
@@ -101,7 +93,8 @@ export function useSearchArea(startArea) {
   }, []);
 
   return {
-    ...describeArea(bounds, place, devicePoint),
+    ...selectOrigin(bounds, place, devicePoint),
+    title: selectTitle(bounds, place, devicePoint),
     mapRef,
     bounds,
     place,

@@ -1,6 +1,7 @@
 import {
   buildBoundsAround,
   computeDistanceMeters,
+  computeHalfHeightMeters,
   formatDistance,
   getBoundsCenter,
 } from '@stowhood/domain/geo';
@@ -19,9 +20,8 @@ export const NO_RESULTS_TITLE = 'No spaces here yet — widen the map';
 const ZOOM_OUT_FACTOR = 3;
 
 function widenBounds(bounds) {
-  const center = getBoundsCenter(bounds);
-  const radiusMeters = computeDistanceMeters(center, { ...center, lat: bounds.north });
-  return buildBoundsAround(center, radiusMeters * ZOOM_OUT_FACTOR);
+  const radiusMeters = computeHalfHeightMeters(bounds) * ZOOM_OUT_FACTOR;
+  return buildBoundsAround(getBoundsCenter(bounds), radiusMeters);
 }
 
 /** The rows that lead out of an empty search: a filter to drop, and the nearest match. */

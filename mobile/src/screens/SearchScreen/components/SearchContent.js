@@ -6,6 +6,7 @@ import { buildSearchParams } from '../buildSearchParams';
 import { useSearchFilters } from '../filters/useSearchFilters';
 import { ResultsMap } from '../map/ResultsMap';
 import { setLastArea } from '../searchStore';
+import { useHardwareBack } from '../useHardwareBack';
 import { useSearchArea } from '../useSearchArea';
 import { ResultsList } from './ResultsList';
 import { SearchHeader } from './SearchHeader';
@@ -18,6 +19,8 @@ export function SearchContent({ startArea }) {
   const params = buildSearchParams(area, filters);
   const search = { params, ...useMapResults(params) };
   const [isListVisible, setIsListVisible] = useState(false);
+  const showMap = () => setIsListVisible(false);
+  useHardwareBack(isListVisible, showMap);
 
   useEffect(() => {
     if (search.isCurrent) setLastArea({ bounds: area.bounds, place: area.place, profileCity });
@@ -34,9 +37,7 @@ export function SearchContent({ startArea }) {
           onShowList={() => setIsListVisible(true)}
         />
       </View>
-      {isListVisible && (
-        <ResultsList area={area} search={search} onShowMap={() => setIsListVisible(false)} />
-      )}
+      {isListVisible && <ResultsList area={area} search={search} onShowMap={showMap} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ export function SearchHeader({ area, search, isOverList }) {
           )}
           <View style={styles.titles}>
             <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {area.title ?? 'Search an address or city'}
+              {area.title ?? 'Search for a place'}
             </Text>
             <Text
               aria-live="polite"

@@ -11,34 +11,36 @@ const PILL_SPACING = 5;
 const DOT_SPACING = -6;
 
 /**
- * Returns `{ card, label, isDot, width, height }` for each card that has room on a map `mapWidth`
- * points wide. Earlier cards take priority: a later one becomes a dot where its pill would overlap,
- * and is left out where its dot would be hidden too.
+ * Returns the pins `{ card, label, isDot, cardCount, width, height }` for a map `mapWidth` points
+ * wide. Earlier cards take priority: a later one becomes a dot where its pill would overlap, and
+ * adds to the `cardCount` of a pill that would hide its dot.
  */
 export function layOutPins(cards, bounds, mapWidth) {
   const pointsPerDegree = mapWidth / getLongitudeSpan(bounds);
+  const pills = [];
 
-  function hasRoom(pin, placedPins, spacing) {
-    return placedPins.every((other) => {
-      const distanceX = Math.abs(wrapLongitude(pin.x - other.x)) * pointsPerDegree;
-      const distanceY = Math.abs(pin.y - other.y) * pointsPerDegree;
+  function findOverlappingPill(pin, spacing) {
+    return pills.find((pill) => {
+      const distanceX = Math.abs(wrapLongitude(pin.x - pill.x)) * pointsPerDegree;
+      const distanceY = Math.abs(pin.y - pill.y) * pointsPerDegree;
       return (
-        distanceX >= (pin.width + other.width) / 2 + spacing ||
-        distanceY >= (pin.height + other.height) / 2 + spacing
+        distanceX < (pin.width + pill.width) / 2 + spacing &&
+        distanceY < (pin.height + pill.height) / 2 + spacing
       );
     });
   }
 
-  const pills = [];
   const candidateDots = [];
   for (const pill of cards.map(buildPill)) {
-    if (hasRoom(pill, pills, PILL_SPACING)) pills.push(pill);
+    if (!findOverlappingPill(pill, PILL_SPACING)) pills.push(pill);
     else candidateDots.push({ ...pill, isDot: true, width: DOT_SIZE, height: DOT_SIZE });
   }
 
   const dots = [];
   for (const dot of candidateDots) {
-    if (hasRoom(dot, [...pills, ...dots], DOT_SPACING)) dots.push(dot);
+    const coveringPill = findOverlappingPill(dot, DOT_SPACING);
+    if (coveringPill) coveringPill.cardCount += 1;
+    else dots.push(dot);
   }
   return [...dots, ...pills];
 }
@@ -50,6 +52,7 @@ function buildPill(card) {
     card,
     label,
     isDot: false,
+    cardCount: 1,
     width: Math.round(label.length * CHARACTER_WIDTH) + PILL_PADDING,
     height: PILL_HEIGHT,
   };

@@ -11,14 +11,15 @@ const TONE_BY_STATE = { unseen: 'default', seen: 'quiet', selected: 'onInverse' 
 
 /** A map marker for a pin from `layOutPins`. `state` is 'unseen', 'seen' or 'selected'. */
 export function buildPinMarker(pin, { state, isSaved, onPress }) {
-  const { card, label, isDot } = pin;
+  const { card, label, isDot, cardCount } = pin;
+  const stackLabel = cardCount > 1 ? `, and ${cardCount - 1} more here` : '';
   return {
-    key: [card.id, label, isDot, state, isSaved].join(':'),
+    key: [card.id, label, isDot, cardCount > 1, state, isSaved].join(':'),
     ...getPublicPoint(card),
     width: pin.width + 2 * MARKER_MARGIN,
     height: pin.height + 2 * MARKER_MARGIN,
-    label: `${label} a month, ${card.title}`,
-    content: <PricePin label={label} isDot={isDot} state={state} isSaved={isSaved} />,
+    label: `${label} a month, ${card.title}${stackLabel}`,
+    content: <PricePin pin={pin} state={state} isSaved={isSaved} />,
     onPress,
   };
 }
@@ -28,25 +29,29 @@ export function buildDeviceMarker(point) {
   return { key: 'device', ...point, ...size, content: <DeviceDot /> };
 }
 
-function PricePin({ label, isDot, state, isSaved }) {
+/** A pill that stands for several cards has a second one showing from behind it. */
+function PricePin({ pin: { label, isDot, cardCount }, state, isSaved }) {
   const styles = useStyles();
   if (isDot) return <View style={[styles.pin, styles[state], styles.dot]} />;
   return (
-    <View style={[styles.pin, styles[state]]}>
-      <Text
-        variant="smallLabel"
-        tone={TONE_BY_STATE[state]}
-        allowFontScaling={false}
-        style={state !== 'seen' && styles.bold}
-      >
-        {label}
-      </Text>
-      {isSaved && (
-        <View style={styles.savedMark}>
-          <Icon name="heart" tone="bad" size={12} />
-        </View>
-      )}
-    </View>
+    <>
+      {cardCount > 1 && <View style={[styles.pin, styles[state], styles.rearPill]} />}
+      <View style={[styles.pin, styles[state]]}>
+        <Text
+          variant="smallLabel"
+          tone={TONE_BY_STATE[state]}
+          allowFontScaling={false}
+          style={state !== 'seen' && styles.bold}
+        >
+          {label}
+        </Text>
+        {isSaved && (
+          <View style={styles.savedMark}>
+            <Icon name="heart" tone="bad" size={12} />
+          </View>
+        )}
+      </View>
+    </>
   );
 }
 
@@ -79,6 +84,7 @@ const useStyles = createStyleHook(({ colors, fonts, isDark, radii }) => ({
     backgroundColor: colors.inverse,
     transform: [{ scale: 1.08 }],
   },
+  rearPill: { position: 'absolute', top: 4, bottom: -4, left: 3, right: 3 },
   bold: { fontFamily: fonts.bold },
   dot: { borderWidth: 1.5, borderColor: colors.quietText },
   savedMark: {

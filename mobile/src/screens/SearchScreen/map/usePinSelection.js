@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { computeDistanceMeters } from '@stowhood/domain/geo';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 import { getPublicPoint } from '../../../components/listing/getPublicPoint';
 import { markListingSeen } from '../searchStore';
+import { useHardwareBack } from '../useHardwareBack';
 
 function listNeighbors(card, cards) {
   const getDistance = (other) => computeDistanceMeters(getPublicPoint(card), getPublicPoint(other));
@@ -20,18 +19,8 @@ function listNeighbors(card, cards) {
 export function usePinSelection(resetKey) {
   const [selection, setSelection] = useState(null);
   if (selection && selection.resetKey !== resetKey) setSelection(null);
-  const hasSelection = selection !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasSelection) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelection(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasSelection]),
-  );
+  const clearSelection = () => setSelection(null);
+  useHardwareBack(selection !== null, clearSelection);
 
   return {
     selection,
@@ -48,6 +37,6 @@ export function usePinSelection(resetKey) {
       setSelection({ ...selection, index });
       markListingSeen(selection.cards[index].id);
     },
-    clearSelection: () => setSelection(null),
+    clearSelection,
   };
 }

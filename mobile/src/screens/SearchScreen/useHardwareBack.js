@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen has focus, Android's back button calls `onBack` instead of leaving. */
+export function useHardwareBack(isEnabled, onBack) {
+  const isActive = useIsFocused() && isEnabled;
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
