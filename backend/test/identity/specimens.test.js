@@ -4,6 +4,8 @@ import { drawLicenseBack } from '@stowhood/dev/specimens/draw-license.js';
 import { drawPassportPage } from '@stowhood/dev/specimens/draw-passport.js';
 import { photographDocument } from '@stowhood/dev/specimens/photograph-document.js';
 import { createHolder } from '@stowhood/dev/specimens/specimens.js';
+import sharp from 'sharp';
+import { estimateTiltDegrees } from '../../src/identity/reading/estimate-tilt.js';
 import { readDocument } from '../../src/identity/reading/read-document.js';
 import { setUpTestStack } from '../support/test-stack.js';
 import { createBlankPhoto, getVerificationStatus } from './support.js';
@@ -30,6 +32,16 @@ describe('the reader', () => {
       fullName: 'ALEX SAMPLE',
       issuer,
     });
+  });
+
+  test.each([-11, 5])('estimates a license’s tilt of %i° to within 2°', async (tiltDegrees) => {
+    const photo = await photographDocument(drawLicenseBack(holder), { tiltDegrees });
+    const { data, info } = await sharp(photo)
+      .grayscale()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+
+    expect(Math.abs(estimateTiltDegrees(data, info) - tiltDegrees)).toBeLessThan(2);
   });
 
   test.each(['license', 'passport'])('finds no %s in a blank photo', async (documentType) => {

@@ -1,6 +1,7 @@
 /**
  * Finds a passport's machine-readable zone at any angle by its shape: two parallel rows of 44
- * evenly spaced characters. A line is `{ start, end }`, the centers of its outer characters.
+ * evenly spaced characters. A line is `{ start, end, glyphSize }`: the centers of its outer
+ * characters, and the mean size of all of them.
  */
 
 // Blur joins some characters and splits others.
@@ -10,20 +11,23 @@ const MAX_GAP_PER_GLYPH_SIZE = 1.5;
 const MAX_GLYPH_SIZE_RATIO = 2;
 const MAX_LINE_SPACING_PER_LENGTH = 0.09;
 
-/** Returns each candidate as `{ nameLine, dataLine }`, once for either way up. */
+/** Returns each candidate as `{ nameLine, dataLine }`, once for either way up, likeliest first. */
 export function locateMrz(glyphs) {
   const lines = groupAdjacentGlyphs(glyphs)
     .filter((row) => row.length >= MIN_ROW_GLYPHS && row.length <= MAX_ROW_GLYPHS)
-    .map(findEndpoints)
-    .flatMap(({ start, end }) => [
-      { start, end },
-      { start: end, end: start },
-    ]);
-  return lines.flatMap((nameLine) =>
+    .map(buildLine)
+    .flatMap((line) => [line, { ...line, start: line.end, end: line.start }]);
+  const candidates = lines.flatMap((nameLine) =>
     lines
       .filter((dataLine) => isDirectlyBelow(dataLine, nameLine))
       .map((dataLine) => ({ nameLine, dataLine })),
   );
+  return candidates.sort((first, second) => scoreCandidate(second) - scoreCandidate(first));
+}
+
+// The name line usually has more fillers (<), which are smaller than letters and digits.
+function scoreCandidate({ nameLine, dataLine }) {
+  return dataLine.glyphSize / nameLine.glyphSize;
 }
 
 function measureDistance(first, second) {
@@ -57,13 +61,14 @@ function groupAdjacentGlyphs(glyphs) {
   return groups;
 }
 
-function findEndpoints(row) {
+function buildLine(row) {
   const findFarthest = (origin) =>
     row.reduce((farthest, glyph) =>
       measureDistance(origin, glyph) > measureDistance(origin, farthest) ? glyph : farthest,
     );
   const start = findFarthest(row[0]);
-  return { start, end: findFarthest(start) };
+  const glyphSize = row.reduce((sum, { size }) => sum + size, 0) / row.length;
+  return { start, end: findFarthest(start), glyphSize };
 }
 
 function isDirectlyBelow(lowerLine, { start, end }) {

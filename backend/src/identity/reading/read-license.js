@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { estimateTiltDegrees } from './estimate-tilt.js';
 import { parseAamva } from './parse-aamva.js';
 
 const READER_OPTIONS = { formats: ['PDF417'], textMode: 'Plain', tryInvert: false };
@@ -19,7 +20,7 @@ export async function readLicense(imageBytes) {
     const { data, info } = await applyFilter(sharp(imageBytes).grayscale())
       .raw()
       .toBuffer({ resolveWithObject: true });
-    for (const angle of ANGLES_DEGREES) {
+    for (const angle of listAngles(estimateTiltDegrees(data, info))) {
       const fields = await scanImage(
         sharp(data, { raw: info }).rotate(angle, { background: 'white' }),
       );
@@ -27,6 +28,14 @@ export async function readLicense(imageBytes) {
     }
   }
   return null;
+}
+
+/** The rotation that undoes `tiltDegrees`, then the fixed angles, nearest first. */
+function listAngles(tiltDegrees) {
+  const measureError = (angle) => Math.abs(angle + tiltDegrees);
+  return [-tiltDegrees, ...ANGLES_DEGREES].sort(
+    (first, second) => measureError(first) - measureError(second),
+  );
 }
 
 async function scanImage(image) {
