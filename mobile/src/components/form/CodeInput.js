@@ -39,6 +39,7 @@ export function CodeInput({
         textContentType="oneTimeCode"
         keyboardAppearance={scheme}
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -61,6 +62,8 @@ export function CodeInput({
 
 const useStyles = createStyleHook(({ colors, fonts, radii, spacing }) => ({
   cells: { gap: spacing.sm },
+  // The cells show the digits. The library only fades the input's own text.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     minHeight: 60,
