@@ -17,7 +17,7 @@ enum DocumentReadingStatus {
   unreadable
   /// Unreadable, and the member chose to send it for review anyway.
   skipped
-  /// Skipped, and staff then typed the fields from the photos.
+  /// Staff typed or corrected the fields from the photos.
   transcribed
 }
 

@@ -6,7 +6,7 @@ export const AUDIT_ACTIONS = {
   reset_authenticator: { label: 'Reset an authenticator', resource: 'team' },
   view_identity_check: { label: 'Viewed an ID check', resource: 'identity-checks' },
   view_identity_image: { label: 'Viewed an ID photo', resource: 'identity-checks' },
-  transcribe_identity_check: { label: 'Typed an ID’s details', resource: 'identity-checks' },
+  transcribe_identity_check: { label: 'Corrected an ID’s details', resource: 'identity-checks' },
   approve_identity_check: { label: 'Approved an ID check', resource: 'identity-checks' },
   reject_identity_check: { label: 'Rejected an ID check', resource: 'identity-checks' },
   ask_claim_question: { label: 'Asked about a claim', resource: 'claims' },

@@ -5,9 +5,10 @@ import { getMemberName, MemberAvatar } from '../components/MemberLink';
 import { RecordView } from '../components/RecordView';
 import { StatusChip } from '../components/StatusChip';
 import { AccountPanels } from './AccountPanels';
-import { DecisionButtons } from './DecisionButtons';
+import { ApproveButton } from './ApproveButton';
 import { DocumentDetails } from './DocumentDetails';
 import { ImageViewer } from './ImageViewer';
+import { RejectButton } from './RejectButton';
 
 const STATUS_CHIPS = {
   in_review: { label: 'In review', tone: 'caution' },
@@ -22,7 +23,14 @@ export function IdentityCase({ record: check, onDone }) {
       title={getMemberName(check.member)}
       subtitle={DOCUMENT_TYPES[check.documentType].label}
       status={STATUS_CHIPS[check.status]}
-      actions={check.status === 'in_review' && <DecisionButtons check={check} onDone={onDone} />}
+      actions={
+        check.status === 'in_review' && (
+          <>
+            <RejectButton check={check} onDone={onDone} />
+            <ApproveButton check={check} onDone={onDone} />
+          </>
+        )
+      }
     >
       {check.flags.length > 0 && (
         <Stack direction="row" gap={1} flexWrap="wrap">

@@ -1,20 +1,8 @@
 import { IDENTITY_RULES, REJECTION_REASONS } from '@stowhood/domain/identity';
 import { BooleanField, CalendarDateField, EnumField, TextField } from '../../http/dto-fields.js';
 
+/** The fields as they are printed on the document. */
 export class ApproveIdentityDto {
-  @BooleanField({ optional: true, description: 'Required when another account uses the document' })
-  acceptDuplicate;
-}
-
-export class RejectIdentityDto {
-  @EnumField(Object.keys(REJECTION_REASONS))
-  reason;
-
-  @TextField(IDENTITY_RULES.rejectionNote, { optional: true, nullable: true })
-  note;
-}
-
-export class TranscribeDocumentDto {
   @TextField(IDENTITY_RULES.fullName)
   fullName;
 
@@ -26,4 +14,21 @@ export class TranscribeDocumentDto {
 
   @CalendarDateField()
   expiryDate;
+
+  @BooleanField({
+    optional: true,
+    description: 'Required when the number or birth date differs from the stored one',
+  })
+  acceptMismatch;
+
+  @BooleanField({ optional: true, description: 'Required when another account uses the document' })
+  acceptDuplicate;
+}
+
+export class RejectIdentityDto {
+  @EnumField(Object.keys(REJECTION_REASONS))
+  reason;
+
+  @TextField(IDENTITY_RULES.rejectionNote, { optional: true, nullable: true })
+  note;
 }

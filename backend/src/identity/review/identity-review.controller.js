@@ -14,7 +14,7 @@ import { IDENTITY_IMAGE_LABELS } from '@stowhood/domain/identity';
 import { PageQueryDto } from '../../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../../http/parameters.js';
 import { CurrentStaff, StaffOnly } from '../../staff/staff.decorators.js';
-import { ApproveIdentityDto, RejectIdentityDto, TranscribeDocumentDto } from '../dto/review.dto.js';
+import { ApproveIdentityDto, RejectIdentityDto } from '../dto/review.dto.js';
 import { IdentityCasesService } from './identity-cases.service.js';
 import { IdentityReviewService } from './identity-review.service.js';
 
@@ -52,17 +52,9 @@ export class IdentityReviewController {
     return new StreamableFile(bytes, { type: 'image/jpeg' });
   }
 
-  @Post(':id/transcribe')
-  @HttpCode(204)
-  @ApiOperation({ summary: 'Type the details of a document that could not be read' })
-  @Bind(CurrentStaff(), IdParam(), ValidBody(TranscribeDocumentDto))
-  transcribeDocument(staff, checkId, body) {
-    return this.review.transcribeDocument(staff, checkId, body);
-  }
-
   @Post(':id/approve')
   @HttpCode(204)
-  @ApiOperation({ summary: 'Approve an ID check, which grants the badge' })
+  @ApiOperation({ summary: 'Confirm or correct the details of an ID check and grant the badge' })
   @Bind(CurrentStaff(), IdParam(), ValidBody(ApproveIdentityDto))
   approveCheck(staff, checkId, body) {
     return this.review.approveCheck(staff, checkId, body);

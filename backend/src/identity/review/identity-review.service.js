@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { REJECTION_REASONS } from '@stowhood/domain/identity';
 import { PrismaService } from '../../database/prisma.service.js';
-import { ConflictError } from '../../http/api-errors.js';
+import { ConflictError, ValidationError } from '../../http/api-errors.js';
 import { AuditLogService } from '../../staff/audit-log.service.js';
 import { DocumentFieldsService } from '../document-fields.service.js';
 import { IdentityDecisionsService } from '../identity-decisions.service.js';
@@ -25,39 +25,37 @@ export class IdentityReviewService {
     this.decisions = decisions;
   }
 
-  approveCheck(staff, checkId, { acceptDuplicate }) {
-    const entry = { action: 'approve_identity_check', details: { acceptDuplicate } };
-    return this.#changeWaitingCheck(staff, checkId, entry, async (transaction, check) => {
+  /**
+   * `fields` are what staff see printed on the document, so that neither a misread passport nor a
+   * forged barcode escapes the checks on age, expiry, bans and reuse. They are committed first: when
+   * the approval is refused, the case shows why.
+   */
+  async approveCheck(staff, checkId, { acceptMismatch, acceptDuplicate, ...fields }) {
+    await this.#changeWaitingCheck(checkId, async (transaction, check) => {
+      const hasChanged = await this.#saveFields(transaction, check, fields, acceptMismatch);
+      if (hasChanged) await this.#logAction(transaction, staff, check, 'transcribe_identity_check');
+    });
+    await this.#changeWaitingCheck(checkId, async (transaction, check) => {
       await this.#assertDocumentEligible(transaction, check);
       if (!acceptDuplicate) await assertDocumentUnused(transaction, check);
       await this.decisions.verifyCheck(transaction, check);
-    });
-  }
-
-  rejectCheck(staff, checkId, { reason, note }) {
-    const entry = { action: 'reject_identity_check', reason: REJECTION_REASONS[reason].label };
-    const rejection = { rejectionReason: reason, rejectionNote: note };
-    return this.#changeWaitingCheck(staff, checkId, entry, (transaction, check) =>
-      this.decisions.rejectCheck(transaction, check, rejection),
-    );
-  }
-
-  /** Without this, an unreadable photo would bypass the checks on age, expiry, bans and reuse. */
-  transcribeDocument(staff, checkId, fields) {
-    const entry = { action: 'transcribe_identity_check' };
-    return this.#changeWaitingCheck(staff, checkId, entry, async (transaction, check) => {
-      if (check.readingStatus === 'read') {
-        throw new ConflictError('already_read', 'These details were read from the ID itself.');
-      }
-      const columns = this.documentFields.encodeFields(check.documentType, fields);
-      await transaction.identityCheck.update({
-        where: { id: checkId },
-        data: { ...columns, readingStatus: 'transcribed' },
+      await this.#logAction(transaction, staff, check, 'approve_identity_check', {
+        details: { acceptMismatch, acceptDuplicate },
       });
     });
   }
 
-  async #changeWaitingCheck(staff, checkId, auditEntry, applyChange) {
+  rejectCheck(staff, checkId, { reason, note }) {
+    return this.#changeWaitingCheck(checkId, async (transaction, check) => {
+      const rejection = { rejectionReason: reason, rejectionNote: note };
+      await this.decisions.rejectCheck(transaction, check, rejection);
+      await this.#logAction(transaction, staff, check, 'reject_identity_check', {
+        reason: REJECTION_REASONS[reason].label,
+      });
+    });
+  }
+
+  async #changeWaitingCheck(checkId, applyChange) {
     const { id, userId } = await this.cases.findCheck(checkId);
     await this.prisma.$transaction(async (transaction) => {
       const check = await lockCheck(transaction, { id, userId });
@@ -65,19 +63,43 @@ export class IdentityReviewService {
         throw new ConflictError('already_decided', 'This ID check has already been decided.');
       }
       await applyChange(transaction, check);
-      await this.auditLog.recordEntry(transaction, {
-        ...auditEntry,
-        staffId: staff.id,
-        targetId: id,
-        userId,
-      });
     });
   }
 
-  async #assertDocumentEligible(transaction, check) {
-    if (!check.documentHash) {
-      throw new ConflictError('details_required', 'Type the details from the ID first.');
+  /** Returns whether `fields` differ from the stored ones. */
+  async #saveFields(transaction, check, fields, acceptMismatch) {
+    const storedFields = this.documentFields.decodeFields(check);
+    const columns = this.documentFields.encodeFields(check.documentType, {
+      ...storedFields,
+      ...fields,
+    });
+    const isSameDocument = columns.documentHash === check.documentHash;
+    // Without this, a typo would replace the hash of a correct reading.
+    if (storedFields && !isSameDocument && !acceptMismatch) {
+      throw new ValidationError(
+        { documentNumber: 'The number or birth date differs from what was read. Check both.' },
+        'document_mismatch',
+      );
     }
+    const isUnchanged =
+      isSameDocument &&
+      fields.fullName === storedFields.fullName &&
+      fields.expiryDate === storedFields.expiryDate;
+    if (isUnchanged) return false;
+
+    await transaction.identityCheck.update({
+      where: { id: check.id },
+      data: { ...columns, readingStatus: 'transcribed' },
+    });
+    return true;
+  }
+
+  #logAction(transaction, staff, { id, userId }, action, { reason, details } = {}) {
+    const entry = { staffId: staff.id, action, targetId: id, userId, reason, details };
+    return this.auditLog.recordEntry(transaction, entry);
+  }
+
+  async #assertDocumentEligible(transaction, check) {
     const reason = await this.documentFields.findRejectionReason(transaction, check);
     if (reason) {
       throw new ConflictError(
@@ -94,7 +116,7 @@ async function assertDocumentUnused(transaction, { documentHash, userId }) {
   if ((await transaction.identityCheck.count({ where })) > 0) {
     throw new ConflictError(
       'duplicate_document',
-      'Another account uses this ID. Reload the case and check that account first.',
+      'Another account uses this ID. Go back to the case and look at that account first.',
     );
   }
 }
