@@ -148,7 +148,6 @@ export const ALLOWED_CALLERS = {
   'GET /staff/identity-checks': STAFF,
   'GET /staff/identity-checks/{id}': STAFF,
   'GET /staff/identity-checks/{id}/images/{kind}': STAFF,
-  'POST /staff/identity-checks/{id}/transcribe': STAFF,
   'POST /staff/identity-checks/{id}/approve': STAFF,
   'POST /staff/identity-checks/{id}/reject': STAFF,
   'GET /staff/reports': STAFF,

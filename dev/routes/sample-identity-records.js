@@ -38,14 +38,9 @@ export async function createIdentityRecords(stack, { agent }) {
     return findLatestCheck(stack, flow.applicant);
   }
 
-  const identityCheck = await submitUnreadableCheck();
-  await requireSuccess(
-    agent.api.post(`/staff/identity-checks/${identityCheck.id}/transcribe`, DOCUMENT_FIELDS),
-  );
   return {
     imageBytes,
-    identityCheck,
-    unreadableCheck: await submitUnreadableCheck(),
+    identityCheck: await submitUnreadableCheck(),
     unconsentedFlow: await openIdentityFlow(await createApplicant()),
     identityFlow: await startFlow(),
     unreadableFlow: await uploadUnreadableDocument(),
