@@ -100,9 +100,12 @@ model Listing {
   takedownLat        Float?
   takedownLng        Float?
 
-  rating      Float?
-  reviewCount Int      @default(0)
-  createdAt   DateTime @db.Timestamptz(3)
+  /// Copied by a trigger from the photo at position 0, so that a search card needs no join.
+  coverPhotoId  String?  @db.Uuid
+  coverBlurhash String?
+  rating        Float?
+  reviewCount   Int      @default(0)
+  createdAt     DateTime @db.Timestamptz(3)
 
   host   User           @relation(fields: [hostId], references: [id])
   photos ListingPhoto[]

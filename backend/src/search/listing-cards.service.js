@@ -6,13 +6,11 @@ import { SearchPool } from './search-pool.js';
 const FIND_CARD_ROWS = {
   name: 'find-listing-card-rows',
   text: `
-    SELECT l.id, l.title, l."spaceType", l."widthFt", l."lengthFt", l."areaSqFt",
-           l."monthlyPriceCents", l."approxLat", l."approxLng", l.locality, l."accessType",
-           l."climateControlled", l.rating, l."reviewCount", p.id AS "photoId", p.blurhash
-    FROM "Listing" l
-    LEFT JOIN "ListingPhoto" cover ON cover."listingId" = l.id AND cover.position = 0
-    LEFT JOIN "Photo" p ON p.id = cover."photoId"
-    WHERE l.id = ANY($1)`,
+    SELECT id, title, "spaceType", "widthFt", "lengthFt", "areaSqFt", "monthlyPriceCents",
+           "approxLat", "approxLng", locality, "accessType", "climateControlled", rating,
+           "reviewCount", "coverPhotoId", "coverBlurhash"
+    FROM "Listing"
+    WHERE id = ANY($1)`,
 };
 
 @Injectable()
@@ -47,9 +45,9 @@ export class ListingCardsService {
       climateControlled: row.climateControlled,
       rating: row.rating,
       reviewCount: row.reviewCount,
-      photo: row.photoId && {
-        thumbnailUrl: this.photoMapper.buildPublicUrl(row.photoId, 'thumbnail'),
-        blurhash: row.blurhash,
+      photo: row.coverPhotoId && {
+        thumbnailUrl: this.photoMapper.buildPublicUrl(row.coverPhotoId, 'thumbnail'),
+        blurhash: row.coverBlurhash,
       },
     };
   }

@@ -1,66 +1,20 @@
--- CreateTable
-CREATE TABLE "SearchableListing" (
-    "listingId" UUID NOT NULL,
-    "x" DOUBLE PRECISION NOT NULL,
-    "y" DOUBLE PRECISION NOT NULL,
-    "location" point NOT NULL,
-    "monthlyPriceCents" INTEGER NOT NULL,
-    "spaceType" "SpaceType" NOT NULL,
-    "accessType" "AccessType" NOT NULL,
-    "featureMask" SMALLINT NOT NULL,
-    "itemMask" SMALLINT NOT NULL,
-    "areaSqFt" DOUBLE PRECISION NOT NULL,
-    "sizeClass" SMALLINT NOT NULL,
-    "widthFt" DOUBLE PRECISION NOT NULL,
-    "lengthFt" DOUBLE PRECISION NOT NULL,
-    "heightFt" DOUBLE PRECISION,
-    "entranceWidthFt" DOUBLE PRECISION,
-    "entranceHeightFt" DOUBLE PRECISION,
-    "climateControlled" BOOLEAN NOT NULL,
+-- Prisma's schema cannot express INCLUDE, so these indexes are rebuilt with it.
+DROP INDEX "SearchableListing_position_idx";
+DROP INDEX "SearchableListing_price_idx";
+DROP INDEX "SearchableListing_attributes_idx";
 
-    CONSTRAINT "SearchableListing_pkey" PRIMARY KEY ("listingId")
-);
-
--- CreateTable
-CREATE TABLE "SavedSpace" (
-    "id" UUID NOT NULL,
-    "userId" UUID NOT NULL,
-    "listingId" UUID NOT NULL,
-    "createdAt" TIMESTAMPTZ(3) NOT NULL,
-
-    CONSTRAINT "SavedSpace_pkey" PRIMARY KEY ("id")
-);
-
--- CreateIndex
-CREATE INDEX "SearchableListing_location_idx" ON "SearchableListing" USING GIST ("location")
-  INCLUDE ("listingId", "monthlyPriceCents", "spaceType", "accessType", "featureMask", "itemMask", "areaSqFt", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled");
-
--- CreateIndex
 CREATE INDEX "SearchableListing_position_idx" ON "SearchableListing"("sizeClass" DESC, "x", "y", "monthlyPriceCents", "areaSqFt")
   INCLUDE ("listingId", "spaceType", "accessType", "featureMask", "itemMask", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled");
 
--- CreateIndex
 CREATE INDEX "SearchableListing_price_idx" ON "SearchableListing"("sizeClass" DESC, "spaceType", "monthlyPriceCents", "listingId", "x", "y", "areaSqFt")
   INCLUDE ("accessType", "featureMask", "itemMask", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled");
 
--- CreateIndex
 CREATE INDEX "SearchableListing_attributes_idx" ON "SearchableListing"("spaceType", "accessType", "climateControlled", "featureMask", "x", "y", "monthlyPriceCents", "areaSqFt")
   INCLUDE ("listingId", "itemMask", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt");
 
--- CreateIndex
-CREATE INDEX "SavedSpace_userId_createdAt_id_idx" ON "SavedSpace"("userId", "createdAt", "id");
-
--- CreateIndex
-CREATE UNIQUE INDEX "SavedSpace_listingId_userId_key" ON "SavedSpace"("listingId", "userId");
-
--- AddForeignKey
-ALTER TABLE "SearchableListing" ADD CONSTRAINT "SearchableListing_listingId_fkey" FOREIGN KEY ("listingId") REFERENCES "Listing"("id") ON DELETE CASCADE ON UPDATE CASCADE;
-
--- AddForeignKey
-ALTER TABLE "SavedSpace" ADD CONSTRAINT "SavedSpace_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE RESTRICT ON UPDATE CASCADE;
-
--- AddForeignKey
-ALTER TABLE "SavedSpace" ADD CONSTRAINT "SavedSpace_listingId_fkey" FOREIGN KEY ("listingId") REFERENCES "Listing"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+-- An expression index, because Prisma cannot describe a GiST index with INCLUDE columns and would drop it.
+CREATE INDEX "SearchableListing_point_idx" ON "SearchableListing" USING GIST (point(x, y))
+  INCLUDE ("listingId", "x", "y", "monthlyPriceCents", "spaceType", "accessType", "featureMask", "itemMask", "areaSqFt", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled");
 
 -- Index-only scans skip the table only for pages that vacuum has marked all-visible.
 ALTER TABLE "SearchableListing" SET (
@@ -79,18 +33,17 @@ CREATE FUNCTION refresh_searchable_listings(listing_ids uuid[]) RETURNS void LAN
   DELETE FROM "SearchableListing" WHERE "listingId" = ANY(listing_ids);
 
   INSERT INTO "SearchableListing" (
-    "listingId", x, y, location, "monthlyPriceCents", "spaceType", "accessType",
+    "listingId", x, y, "monthlyPriceCents", "spaceType", "accessType",
     "climateControlled", "featureMask", "itemMask", "areaSqFt", "sizeClass",
     "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt"
   )
-  SELECT l.id, mercator.x, mercator.y, point(mercator.x, mercator.y), l."monthlyPriceCents",
+  SELECT l.id, l."approxLng", degrees(asinh(tand(l."approxLat"))), l."monthlyPriceCents",
          l."spaceType", l."accessType", l."climateControlled",
          to_bit_mask(l.features), to_bit_mask(l."allowedItems"),
          l."areaSqFt", least(floor(l."areaSqFt" / 50), 12),
          l."widthFt", l."lengthFt", l."heightFt", l."entranceWidthFt", l."entranceHeightFt"
   FROM "Listing" l
-  JOIN "User" host ON host.id = l."hostId",
-  LATERAL (SELECT l."approxLng" AS x, degrees(asinh(tand(l."approxLat"))) AS y) mercator
+  JOIN "User" host ON host.id = l."hostId"
   WHERE l.id = ANY(listing_ids)
     AND l.status = 'active' AND l."takenSpotCount" < l."spotCount" AND host.status = 'active';
 $$;
@@ -122,3 +75,24 @@ $$;
 
 CREATE TRIGGER "User_status_refreshes_search" AFTER UPDATE OF status ON "User"
 FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION refresh_host_listings();
+
+CREATE FUNCTION copy_listing_covers() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE "Listing" l SET "coverPhotoId" = photo.id, "coverBlurhash" = photo.blurhash
+  FROM changed_photos changed
+  LEFT JOIN "ListingPhoto" cover ON cover."listingId" = changed."listingId" AND cover.position = 0
+  LEFT JOIN "Photo" photo ON photo.id = cover."photoId"
+  WHERE changed.position = 0 AND l.id = changed."listingId"
+    AND l."coverPhotoId" IS DISTINCT FROM photo.id;
+  RETURN NULL;
+END
+$$;
+
+-- A listing's photos are replaced as a whole and never updated.
+CREATE TRIGGER "ListingPhoto_insert_copies_cover" AFTER INSERT ON "ListingPhoto"
+REFERENCING NEW TABLE AS changed_photos
+FOR EACH STATEMENT EXECUTE FUNCTION copy_listing_covers();
+
+CREATE TRIGGER "ListingPhoto_delete_copies_cover" AFTER DELETE ON "ListingPhoto"
+REFERENCING OLD TABLE AS changed_photos
+FOR EACH STATEMENT EXECUTE FUNCTION copy_listing_covers();
