@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './browser/ignoreNativeOnlyLogs.js';
+import './browser/isolateFrameHistory.js';
 import './browser/page.css';
 import { App } from '@stowhood/mobile/src/App';
 import { showToast } from '@stowhood/mobile/src/components/overlay/Toast';

@@ -33,7 +33,7 @@ export function renderIdentityPanel({ identityChecks, pendingPath, specimens }) 
   const waitingCount = identityChecks?.waitingCount ?? 0;
   return html`
     <h2>Specimen IDs</h2>
-    <p>Download a set and upload it in the app’s ID check.</p>
+    <p>Download a set, upload it in the app’s ID check, then close the pop-up.</p>
     <ul>
       ${specimens?.items.map(renderSpecimen)}
     </ul>
