@@ -2,7 +2,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { requireSuccess } from '../../fixtures/api-client.js';
 import { buildBookingRequest, performBookingAction } from '../../fixtures/bookings.js';
 import { fileClaim } from '../../fixtures/claims.js';
-import { openConversation, putReaction, sendMessage } from '../../fixtures/conversations.js';
+import {
+  markRead,
+  openConversation,
+  putReaction,
+  sendMessage,
+} from '../../fixtures/conversations.js';
 import { uploadPhoto } from '../../fixtures/photos.js';
 import { createRandom } from '../../scenes/engine/random.js';
 import { renderItemPhoto } from '../../scenes/render-item-photo.js';
@@ -79,6 +84,7 @@ export class RentalScript {
       this.conversation ??= await openConversation(this.renter, this.listing);
       const photoId = hasPhoto ? await this.#uploadPhoto(role, 'message') : undefined;
       this.lastMessage = await sendMessage(this[role], this.conversation, body, { photoId });
+      await markRead(this[role], this.conversation, this.lastMessage.sequence);
       if (reaction) {
         await requireSuccess(putReaction(this[OTHER_ROLES[role]], this.lastMessage, reaction));
       }
