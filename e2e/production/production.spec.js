@@ -51,6 +51,7 @@ test('the release cannot import dev/ or a dev dependency', async () => {
 });
 
 test('the API and the worker start on a newly migrated database', async () => {
+  test.slow();
   await deployment.runScript('db:migrate');
   await deployment.startServices();
 

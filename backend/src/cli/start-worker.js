@@ -9,10 +9,8 @@ await runCommand(async () => {
   const settings = loadSettings(process.env);
   const app = await createWorker(createIntegrations(settings));
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
-  const jobRunner = app.get(JobRunnerService);
-  await jobRunner.startWorker();
+  await app.get(JobRunnerService).startWorker();
   if (settings.WORKER_METRICS_PORT) {
     await app.get(MetricsServerService).startServer(settings.WORKER_METRICS_PORT);
   }
-  await jobRunner.waitForShutdown();
 });

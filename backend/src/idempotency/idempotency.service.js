@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
+import { isDatabaseUnavailable } from '../database/is-database-unavailable.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError, PaymentDeclinedError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
@@ -52,6 +53,8 @@ export class IdempotencyService {
     try {
       outcome = { body: await handleRequest() };
     } catch (error) {
+      // The write may have committed before the connection was lost, so the key stays claimed.
+      if (isDatabaseUnavailable(error)) throw error;
       // A declined payment is the one error that changes state, so only it is replayed.
       if (!(error instanceof PaymentDeclinedError)) {
         await this.prisma.idempotentRequest.deleteMany({ where: { scopeHash } });

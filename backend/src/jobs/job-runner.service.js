@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { DiscoveryService, MetadataScanner } from '@nestjs/core';
-import { Logger as WorkerLogger, parseCronItems, run, runOnce } from 'graphile-worker';
+import { Logger as WorkerLogger, parseCronItems, runOnce } from 'graphile-worker';
 import { DatabasePool } from '../database/database-pool.js';
 import { SETTINGS } from '../settings/settings.js';
 import { TASK_METADATA } from './job.decorators.js';
+import { RestartingRunner } from './restarting-runner.js';
 
 const MAX_DRAIN_PASSES = 30;
 const DRAIN_POLL_MS = 25;
@@ -14,7 +15,6 @@ const DRAIN_POLL_MS = 25;
 export class JobRunnerService {
   #logger = new Logger(JobRunnerService.name);
   #runner;
-  #isShuttingDown = false;
   #completedJobCount = 0;
 
   constructor(settings, pool, discovery, metadataScanner) {
@@ -32,18 +32,11 @@ export class JobRunnerService {
       match: schedule,
       options: { backfillPeriod: 0, jobKey: name },
     }));
-    this.#runner = await run({
+    this.#runner = new RestartingRunner({
       ...this.#buildRunnerOptions(tasks),
       parsedCronItems: parseCronItems(cronItems),
-      // Only batched results are retried. Unbatched, a lost connection is an unhandled rejection.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-  }
-
-  /** Rejects if the runner gives up by itself, as it does after a long database outage. */
-  async waitForShutdown() {
-    await this.#runner.promise;
-    if (!this.#isShuttingDown) throw new Error('The job runner stopped without a shutdown signal');
+    await this.#runner.start();
   }
 
   /**
@@ -61,7 +54,6 @@ export class JobRunnerService {
   }
 
   async beforeApplicationShutdown() {
-    this.#isShuttingDown = true;
     await this.#runner?.stop();
   }
 

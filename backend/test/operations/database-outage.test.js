@@ -1,7 +1,13 @@
+import { EventEmitter, once } from 'node:events';
 import { createApiClient } from '@stowhood/dev/fixtures/api-client.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { findFreeAddress } from '@stowhood/dev/stack/servers.js';
 import { startTcpProxy } from '@stowhood/dev/stack/tcp-proxy.js';
+import { Logger } from 'graphile-worker';
+import pWaitFor from 'p-wait-for';
+import { DatabasePool } from '../../src/database/database-pool.js';
+import { enqueueJob } from '../../src/jobs/enqueue-job.js';
+import { RestartingRunner } from '../../src/jobs/restarting-runner.js';
 import { MetricsService } from '../../src/metrics/metrics.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
 import { startSecondApi } from './second-api.js';
@@ -70,6 +76,38 @@ describe('while the database is down', () => {
 
     expect([responseDuringOutage.status, (await api.get('/me')).status]).toEqual([503, 200]);
   });
+});
+
+test('a write whose outcome is unknown is not repeated under its Idempotency-Key', async () => {
+  const createDraft = () => api.post('/listings', {}, { 'Idempotency-Key': 'first-key' });
+  await interruptRequest(stack, 'Listing', createDraft, terminateBlockedBackends);
+
+  expect((await createDraft()).body.code).toBe('request_in_progress');
+});
+
+test('the job runner resumes after an outage keeps it from storing a result', async () => {
+  const recordRun = jest.fn();
+  const pgPool = server.app.get(DatabasePool);
+  const events = new EventEmitter();
+  const taskList = { 'cut-connections': () => proxy.setMode('reset'), 'record-run': recordRun };
+  const logger = new Logger(() => () => {});
+  const runner = new RestartingRunner({
+    pgPool,
+    events,
+    taskList,
+    logger,
+    noHandleSignals: true,
+    parsedCronItems: [],
+  });
+  await runner.start();
+  await Promise.all([once(events, 'stop'), enqueueJob(stack.prisma, 'cut-connections', {})]);
+
+  proxy.setMode('relay');
+  await enqueueJob(stack.prisma, 'record-run', {});
+  await pWaitFor(() => recordRun.mock.calls.length > 0);
+  await runner.stop();
+
+  expect(recordRun).toHaveBeenCalledTimes(1);
 });
 
 test('a refused connection gets a 503', async () => {
