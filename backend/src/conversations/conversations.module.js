@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BlocksModule } from '../blocks/blocks.module.js';
+import { DeadlinesModule } from '../jobs/deadlines.module.js';
 import { PhotosModule } from '../photos/photos.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ConversationMapper } from './conversation.mapper.js';
@@ -14,7 +15,7 @@ import { ThreadsModule } from './threads.module.js';
 import { UnreadMailService } from './unread-mail.service.js';
 
 @Module({
-  imports: [BlocksModule, PhotosModule, ThreadsModule, UsersModule],
+  imports: [BlocksModule, DeadlinesModule, PhotosModule, ThreadsModule, UsersModule],
   controllers: [ConversationsController, MessagesController],
   providers: [
     ConversationMapper,

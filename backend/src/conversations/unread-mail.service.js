@@ -3,40 +3,34 @@ import { formatMessagePreview } from '@stowhood/domain/messages';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
-import { enqueueJob } from '../jobs/enqueue-job.js';
-import { JobHandler, Sweep } from '../jobs/job.decorators.js';
-import { getRetryTime, SWEEP_BATCH_SIZE } from '../notifications/delivery-schedule.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
+import { Sweep } from '../jobs/job.decorators.js';
+import { getRetryTime } from '../notifications/delivery-schedule.js';
 import { NoticeSenderService } from '../notifications/notice-sender.service.js';
 import { getCounterpart } from './conversation-access.js';
 import { getUnreadMailTime } from './threads.service.js';
 
-const SEND_JOB = 'conversations:send-unread-mail';
 const MAX_QUOTE_COUNT = 5;
 
 /** Mails each unread message once. `mailDueAt` follows notifications/delivery-schedule.js. */
 @Injectable()
-@Dependencies(PrismaService, Clock, NoticeSenderService)
+@Dependencies(PrismaService, Clock, DeadlinesService, NoticeSenderService)
 export class UnreadMailService {
-  constructor(prisma, clock, noticeSender) {
+  constructor(prisma, clock, deadlines, noticeSender) {
     this.prisma = prisma;
     this.clock = clock;
+    this.deadlines = deadlines;
     this.noticeSender = noticeSender;
   }
 
-  @Sweep('conversations:enqueue-unread-mail')
-  async enqueueDueMail() {
-    const participants = await this.prisma.conversationParticipant.findMany({
-      where: { mailDueAt: { lte: this.clock.now() } },
-      orderBy: { mailDueAt: 'asc' },
-      select: { id: true },
-      take: SWEEP_BATCH_SIZE,
-    });
-    for (const { id } of participants)
-      await enqueueJob(this.prisma, SEND_JOB, { participantId: id });
+  @Sweep('conversations:send-unread-mail')
+  sendDueMail() {
+    return this.deadlines.processDueRows(this.prisma.conversationParticipant, 'mailDueAt', (id) =>
+      this.#sendUnreadMail(id),
+    );
   }
 
-  @JobHandler(SEND_JOB)
-  async sendUnreadMail({ participantId }) {
+  async #sendUnreadMail(participantId) {
     const now = this.clock.now();
     const [participant] = await this.prisma.conversationParticipant.updateManyAndReturn({
       where: { id: participantId, mailDueAt: { lte: now } },

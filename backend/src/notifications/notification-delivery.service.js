@@ -1,20 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { JobHandler, Sweep } from '../jobs/job.decorators.js';
-import { getRetryTime, SWEEP_BATCH_SIZE } from './delivery-schedule.js';
+import { getRetryTime } from './delivery-schedule.js';
 import { NoticeSenderService } from './notice-sender.service.js';
 
 const DELIVER_JOB = 'notifications:deliver-notification';
 
 /** Sends each notification's e-mail or SMS. `deliveryDueAt` follows delivery-schedule.js. */
 @Injectable()
-@Dependencies(PrismaService, Clock, NoticeSenderService)
+@Dependencies(PrismaService, Clock, DeadlinesService, NoticeSenderService)
 export class NotificationDeliveryService {
-  constructor(prisma, clock, noticeSender) {
+  constructor(prisma, clock, deadlines, noticeSender) {
     this.prisma = prisma;
     this.clock = clock;
+    this.deadlines = deadlines;
     this.noticeSender = noticeSender;
   }
 
@@ -22,15 +24,11 @@ export class NotificationDeliveryService {
     return enqueueJob(transaction, DELIVER_JOB, { notificationId });
   }
 
-  @Sweep('notifications:enqueue-due-deliveries')
-  async enqueueDueDeliveries() {
-    const notifications = await this.prisma.notification.findMany({
-      where: { deliveryDueAt: { lte: this.clock.now() } },
-      orderBy: { deliveryDueAt: 'asc' },
-      select: { id: true },
-      take: SWEEP_BATCH_SIZE,
-    });
-    for (const { id } of notifications) await this.enqueueDelivery(this.prisma, id);
+  @Sweep('notifications:deliver-due-notifications')
+  deliverDueNotifications() {
+    return this.deadlines.processDueRows(this.prisma.notification, 'deliveryDueAt', (id) =>
+      this.deliverNotification({ notificationId: id }),
+    );
   }
 
   @JobHandler(DELIVER_JOB)

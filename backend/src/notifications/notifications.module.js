@@ -1,4 +1,5 @@
 import { Global, Module } from '@nestjs/common';
+import { DeadlinesModule } from '../jobs/deadlines.module.js';
 import { AppLinkController } from './app-link.controller.js';
 import { NoticeSenderService } from './notice-sender.service.js';
 import { NotificationDeliveryService } from './notification-delivery.service.js';
@@ -9,6 +10,7 @@ import { PreferencesService } from './preferences.service.js';
 
 @Global()
 @Module({
+  imports: [DeadlinesModule],
   controllers: [AppLinkController, NotificationsController],
   providers: [
     NoticeSenderService,

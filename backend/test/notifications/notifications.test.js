@@ -33,6 +33,10 @@ async function listDelivered(destination) {
   return stack.inbox.listMessages(destination);
 }
 
+function listQueuedJobs() {
+  return stack.prisma.$queryRaw`SELECT payload FROM graphile_worker._private_jobs`;
+}
+
 describe('the list', () => {
   test('holds each notice with its link path', async () => {
     await notifyUser(member);
@@ -155,9 +159,15 @@ test('a job’s payload holds only the notification’s id', async () => {
   await notifyUser(member);
   const [{ id }] = await listNotifications(member);
 
-  const jobs = await stack.prisma.$queryRaw`SELECT payload FROM graphile_worker._private_jobs`;
+  expect(await listQueuedJobs()).toEqual([{ payload: { notificationId: id } }]);
+});
 
-  expect(jobs).toEqual([{ payload: { notificationId: id } }]);
+test('the sweep adds no job for a notice whose job is still queued', async () => {
+  await notifyUser(member);
+
+  await stack.app.get(NotificationDeliveryService).deliverDueNotifications();
+
+  expect(await listQueuedJobs()).toHaveLength(1);
 });
 
 test.each(['//example.com', 'https://example.com', 'inbox"><b>'])(
