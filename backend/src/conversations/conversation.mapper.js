@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { isListingFull } from '@stowhood/domain/listing-rules';
 import { formatMessagePreview } from '@stowhood/domain/messages';
 import { computeBookingState } from '../booking-lifecycle/booking-state.js';
 import { Clock } from '../integrations/clock.js';
@@ -18,6 +19,8 @@ export const CONVERSATION_INCLUDE = {
       title: true,
       status: true,
       monthlyPriceCents: true,
+      spotCount: true,
+      takenSpotCount: true,
       photos: { where: { position: 0 }, select: { photo: true } },
     },
   },
@@ -34,7 +37,7 @@ export class ConversationMapper {
 
   toConversation(conversation, viewerId) {
     const { booking, lastMessage, participants } = conversation;
-    const viewerSide = participants.find(({ userId }) => userId === viewerId);
+    const viewerParticipant = participants.find(({ userId }) => userId === viewerId);
     return {
       id: conversation.id,
       listingId: conversation.listingId,
@@ -50,12 +53,13 @@ export class ConversationMapper {
         preview: formatMessagePreview(lastMessage),
       },
       lastMessageAt: conversation.lastMessageAt,
-      unreadCount: viewerSide.unreadCount,
+      unreadCount: viewerParticipant.unreadCount,
     };
   }
 
-  #toListing({ id, title, status, monthlyPriceCents, photos }) {
+  #toListing(listing) {
+    const { id, title, status, monthlyPriceCents, photos } = listing;
     const coverPhoto = photos.length > 0 ? this.photoMapper.toPhoto(photos[0].photo) : null;
-    return { id, title, status, monthlyPriceCents, coverPhoto };
+    return { id, title, status, monthlyPriceCents, isFull: isListingFull(listing), coverPhoto };
   }
 }

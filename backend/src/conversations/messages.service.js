@@ -21,9 +21,17 @@ export class MessagesService {
     this.messageMapper = messageMapper;
   }
 
-  /** Newest first. Sequences have no gaps, so a page is a range of them. */
+  /**
+   * Newest first. Sequences have no gaps, so a page is a range of them. `readSequence` is the last
+   * message that `userId` has read.
+   */
   async listMessages(userId, conversationId, cursor = Infinity) {
-    const { lastSequence } = await findOwnConversation(this.prisma, userId, conversationId);
+    const { lastSequence, participants } = await findOwnConversation(
+      this.prisma,
+      userId,
+      conversationId,
+      { participants: { where: { userId } } },
+    );
     const newestSequence = Math.min(cursor, lastSequence);
     const nextSequence = newestSequence - PAGE_SIZE;
 
@@ -35,6 +43,7 @@ export class MessagesService {
     return {
       items: rows.map((row) => this.messageMapper.toMessage(row)),
       nextCursor: nextSequence > 0 ? String(nextSequence) : null,
+      readSequence: participants[0].readSequence,
     };
   }
 

@@ -1,4 +1,4 @@
-import { createDeclinedBooking } from '@stowhood/dev/fixtures/bookings.js';
+import { createActiveBooking, createDeclinedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import {
   createChat,
   listMessages,
@@ -109,6 +109,24 @@ test('the unread count stays exact under parallel sends and read marks', async (
   const unreadMessages = (await listMessages(host, conversation)).filter(({ readAt }) => !readAt);
 
   expect(await countUnread(host)).toBe(unreadMessages.length);
+});
+
+test('each side has its own readSequence', async () => {
+  await sendMessage(renter, conversation, 'Hello');
+  const path = `/conversations/${conversation.id}/messages`;
+
+  await markRead(host, conversation);
+
+  expect((await host.api.get(path)).body.readSequence).toBe(1);
+  expect((await renter.api.get(path)).body.readSequence).toBe(0);
+});
+
+test('a conversation tells when its listing is full', async () => {
+  await createActiveBooking(stack, { host, listing });
+
+  const { body } = await renter.api.get(`/conversations/${conversation.id}`);
+
+  expect(body.listing.isFull).toBe(true);
 });
 
 test('a request and its answer appear in the existing conversation', async () => {

@@ -5,7 +5,7 @@ import { showToast } from '../components/overlay/Toast';
 import { useCurrentUserId } from '../session/sessionStore';
 import { sendRequest } from './client';
 import { invalidateResources } from './queryClient';
-import { buildThreadKey, cacheReaction, dropOlderPages } from './threadCache';
+import { buildThreadKey, cacheReaction, cacheReadSequence, dropOlderPages } from './threadCache';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -35,7 +35,10 @@ export function useMarkRead(conversationId) {
   const url = `/conversations/${conversationId}/read`;
   return useMutation({
     mutationFn: (sequence) => sendRequest({ method: 'POST', url, data: { sequence } }),
-    onSuccess: () => invalidateResources(queryClient, ['conversations']),
+    onSuccess(_response, sequence) {
+      cacheReadSequence(queryClient, conversationId, sequence);
+      invalidateResources(queryClient, ['conversations']);
+    },
   });
 }
 

@@ -57,6 +57,13 @@ export function cacheReadMark(queryClient, { conversationId, userId, sequence, r
   });
 }
 
+/** Records that the signed-in user has read the messages up to `sequence`. */
+export function cacheReadSequence(queryClient, conversationId, sequence) {
+  return updateThread(queryClient, conversationId, (pages) =>
+    pages.map((page) => ({ ...page, readSequence: Math.max(page.readSequence, sequence) })),
+  );
+}
+
 /** Keeps the next opening of a long thread to one request. */
 export function dropOlderPages(queryClient, conversationId) {
   queryClient.setQueryData(

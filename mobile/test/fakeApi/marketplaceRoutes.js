@@ -32,10 +32,12 @@ export const marketplaceRoutes = {
     Object.assign(getRow(api.tables.bookings, params.id), { status: 'active' }),
 
   'GET /conversations': ({ api, user }) => buildPage(filterByParty(api.tables.conversations, user)),
-  'GET /conversations/:id/messages': ({ api, params }) =>
-    buildPage(
+  'GET /conversations/:id/messages': ({ api, params }) => ({
+    ...buildPage(
       api.tables.messages.filter(({ conversationId }) => conversationId === params.id).reverse(),
     ),
+    readSequence: 0,
+  }),
   'POST /conversations/:id/messages': ({ api, user, params, body }) =>
     api.tables.messages.find(({ clientId }) => clientId === body.clientId) ??
     api.insertRow('messages', {

@@ -16,6 +16,10 @@ function receiveMessage(message) {
   return chat.sockets.at(-1).receiveEvent({ type: 'message_created', message });
 }
 
+function listMarkedSequences() {
+  return chat.api.getRequests('POST /conversations/:id/read').map(({ body }) => body.sequence);
+}
+
 describe('in a conversation', () => {
   beforeEach(() => launchApp(chat));
 
@@ -81,8 +85,16 @@ describe('in a conversation', () => {
     await receiveMessage(chat.storeMessage({ body: 'Live' }));
     await advanceTime();
 
-    const readMarks = chat.api.getRequests('POST /conversations/:id/read');
-    expect(readMarks.map(({ body }) => body.sequence)).toEqual([1, 2]);
+    expect(listMarkedSequences()).toEqual([1, 2]);
+  });
+
+  test('a booking event that the other side read first is marked as read', async () => {
+    const event = { senderId: null, bookingStatus: 'active', body: '', readAt: new Date() };
+
+    await receiveMessage(chat.storeMessage(event));
+    await advanceTime();
+
+    expect(listMarkedSequences()).toEqual([1, 2]);
   });
 
   test('the other side’s read mark shows under the user’s message', async () => {

@@ -17,8 +17,9 @@ export function useReadMarks(conversationId, { data, isFetchedAfterMount }) {
   const { mutate: markRead } = useMarkRead(conversationId);
   const [firstUnreadId, setFirstUnreadId] = useState();
 
-  const unreadMessages =
-    data?.items.filter(({ senderId, readAt }) => senderId !== userId && !readAt) ?? [];
+  // Not `readAt`: a booking event without a sender has two recipients, and the first one sets it.
+  const isUnread = ({ senderId, sequence }) => senderId !== userId && sequence > data.readSequence;
+  const unreadMessages = data?.items.filter(isUnread) ?? [];
   if (firstUnreadId === undefined && isFetchedAfterMount) {
     setFirstUnreadId(unreadMessages.at(-1)?.id ?? null);
   }

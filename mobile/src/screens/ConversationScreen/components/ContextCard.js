@@ -37,6 +37,12 @@ function CardSummary({ listing, hint, onPress, children }) {
   );
 }
 
+function describeOffer({ status, isFull, monthlyPriceCents }) {
+  if (status === 'deleted') return 'No longer listed';
+  if (isFull) return 'This space is full';
+  return status === 'active' ? `${formatPrice(monthlyPriceCents)} / month` : 'Not taking requests';
+}
+
 function ListingSummary({ listing }) {
   const navigation = useNavigation();
   const isDeleted = listing.status === 'deleted';
@@ -48,7 +54,7 @@ function ListingSummary({ listing }) {
       onPress={isDeleted ? undefined : openListing}
     >
       <Text variant="small" tone="quiet">
-        {isDeleted ? 'No longer listed' : `${formatPrice(listing.monthlyPriceCents)} / month`}
+        {describeOffer(listing)}
       </Text>
     </CardSummary>
   );
@@ -92,7 +98,8 @@ function BookingSummary({ conversation, isCompact }) {
 
 function canRequestBooking({ role, listing, booking, restriction }) {
   const hasOpenBooking = booking && !BOOKING_STATUS_GROUPS.past.includes(booking.status);
-  return role === 'renter' && listing.status === 'active' && !hasOpenBooking && !restriction;
+  const isAvailable = listing.status === 'active' && !listing.isFull;
+  return role === 'renter' && isAvailable && !hasOpenBooking && !restriction;
 }
 
 /** What the conversation is about: its latest booking, or the listing until there is one. */
