@@ -1,5 +1,15 @@
-import { createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
-import { createChat, listMessages, sendMessage } from '@stowhood/dev/fixtures/conversations.js';
+import {
+  createActiveBooking,
+  createParties,
+  createRequestedBooking,
+} from '@stowhood/dev/fixtures/bookings.js';
+import {
+  createChat,
+  listMessages,
+  markRead,
+  openConversation,
+  sendMessage,
+} from '@stowhood/dev/fixtures/conversations.js';
 import { createPlainImage, uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import {
@@ -9,6 +19,8 @@ import {
   openMessageActions,
   submitMessage,
 } from './support/chat.js';
+import { pressButton } from './support/rental-steps.js';
+import { chooseOption, fillRequest } from './support/request-steps.js';
 import { expect, test } from './support/test.js';
 import { WEB_BUILD_URLS } from './support/web-build.js';
 
@@ -26,6 +38,10 @@ async function openChat({ stack, openApp }) {
 
 async function listStoredBodies({ host, conversation }) {
   return (await listMessages(host, conversation)).map(({ body }) => body);
+}
+
+async function fetchUnreadCount(member, resource) {
+  return (await member.api.get(`/${resource}/unread-count`)).body.count;
 }
 
 function waitUntilPersisted(page, text) {
@@ -103,6 +119,21 @@ test('Copy puts a message on the clipboard', async ({ stack, openApp }) => {
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(GREETING);
 });
 
+test('Report files the pressed message', async ({ stack, openApp }) => {
+  const { host, renter, conversation } = await createChat(stack);
+  const message = await sendMessage(renter, conversation, GREETING);
+  const page = await openApp(host, { path: `/conversations/${conversation.id}` });
+
+  await pressButton(await openMessageActions(page, GREETING), 'Report');
+  await chooseOption(page, 'Scam or spam');
+  await pressButton(page, 'Send report');
+  await page.getByText('Thanks for telling us').waitFor();
+
+  expect(await stack.prisma.report.findMany({ where: { reporterId: host.id } })).toMatchObject([
+    { targetType: 'message', targetId: message.id },
+  ]);
+});
+
 test('a photo opens full screen and zooms on a double tap', async ({ stack, openApp }) => {
   const { host, renter, conversation } = await createChat(stack);
   const photo = await uploadPhoto(renter, 'message');
@@ -151,4 +182,32 @@ test('approving from the booking card updates the renter’s conversation live',
 
   await expect(renterCard).toContainText('Active');
   await expect(getThread(renterPage).getByText('Booking confirmed')).toBeVisible();
+});
+
+test('a request made from a conversation returns to it with nothing unread', async ({
+  stack,
+  openApp,
+}) => {
+  const { renter, listing } = await createParties(stack);
+  const conversation = await openConversation(renter, listing);
+  const page = await openApp(renter, { path: `/conversations/${conversation.id}` });
+
+  await fillRequest(page);
+  await pressButton(page, 'Send request');
+
+  await expect(page.getByRole('region', { name: 'Booking' })).toContainText('Requested');
+  await expect.poll(() => fetchUnreadCount(renter, 'notifications')).toBe(0);
+});
+
+test('opening a booking event that the other side has read clears the unread count', async ({
+  stack,
+  openApp,
+}) => {
+  const { host, renter, booking } = await createActiveBooking(stack);
+  await markRead(host, { id: booking.conversationId });
+  expect(await fetchUnreadCount(renter, 'conversations')).toBe(1);
+
+  await openApp(renter, { path: `/conversations/${booking.conversationId}` });
+
+  await expect.poll(() => fetchUnreadCount(renter, 'conversations')).toBe(0);
 });

@@ -69,7 +69,6 @@ export class UnreadMailService {
       title: `${sender.displayName} sent you ${amount}`,
       body: `About “${conversation.listing.title}”`,
       quotes: latestMessages.toReversed().map(formatMessagePreview),
-      actionLabel: 'Reply in Stowhood',
       path: `conversations/${conversation.id}`,
     };
   }

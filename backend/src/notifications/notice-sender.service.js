@@ -8,7 +8,16 @@ import { SETTINGS } from '../settings/settings.js';
 import { buildAppLinkUrl } from './app-link.js';
 import { PreferencesService } from './preferences.service.js';
 
-/** Takes a notice to a member outside the app, on the channel that they have and allow. */
+const ACTION_LABEL_BY_TOPIC = {
+  messages: 'Reply in Stowhood',
+  bookings: 'View booking',
+  payments: 'View details',
+  reviews: 'View rental',
+  claims: 'View claim',
+  account: 'Open Stowhood',
+};
+
+/** Sends a notice by e-mail or SMS, as the member's contact details and preferences allow. */
 @Injectable()
 @Dependencies(PrismaService, SETTINGS, MailClient, SmsClient, PreferencesService)
 export class NoticeSenderService {
@@ -23,7 +32,7 @@ export class NoticeSenderService {
   }
 
   /**
-   * `notice` is `{ topic, title, body, path, quotes?, actionLabel? }`. Returns false when the send
+   * `notice` is `{ topic, title, body, path, quotes? }`. Returns false when the send
    * must be tried again, and true when it is done or not possible.
    */
   async sendNotice(userId, notice) {
@@ -44,12 +53,12 @@ export class NoticeSenderService {
     }
   }
 
-  #sendMail(to, { topic, title, body, path, quotes, actionLabel = 'Open in Stowhood' }) {
+  #sendMail(to, { topic, title, body, path, quotes }) {
     const mail = renderMail({
       subject: title,
       paragraphs: [body],
       quotes,
-      action: { label: actionLabel, url: buildAppLinkUrl(this.settings, path) },
+      action: { label: ACTION_LABEL_BY_TOPIC[topic], url: buildAppLinkUrl(this.settings, path) },
       preferencesUrl:
         OPTIONAL_TOPICS.includes(topic) && buildAppLinkUrl(this.settings, 'notification-settings'),
     });

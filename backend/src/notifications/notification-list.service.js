@@ -33,18 +33,14 @@ export class NotificationListService {
   async markRead(userId, id) {
     const notification = await this.prisma.notification.findFirst({ where: { id, userId } });
     if (!notification) throw new NotFoundError('notification');
-    await this.#markMatchingRead({ userId, id });
+    await this.markAllRead(userId, { id });
   }
 
-  markAllRead(userId) {
-    return this.#markMatchingRead({ userId });
-  }
-
-  async #markMatchingRead(where) {
-    await this.prisma.notification.updateMany({
-      where: { ...where, readAt: null },
+  async markAllRead(userId, filter) {
+    const { count } = await this.prisma.notification.updateMany({
+      where: { ...filter, userId, readAt: null },
       data: { readAt: this.clock.now() },
     });
-    await this.liveEvents.publishChange(this.prisma, [where.userId], ['notifications']);
+    if (count > 0) await this.liveEvents.publishChange(this.prisma, [userId], ['notifications']);
   }
 }

@@ -3,7 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
-import { UpdatePreferenceDto } from './dto/notification.dto.js';
+import { MarkNotificationsReadDto, UpdatePreferenceDto } from './dto/notification.dto.js';
 import { NotificationListService } from './notification-list.service.js';
 import { PreferencesService } from './preferences.service.js';
 
@@ -31,10 +31,10 @@ export class NotificationsController {
 
   @Post('read')
   @HttpCode(204)
-  @ApiOperation({ summary: 'Mark all my notifications as read' })
-  @Bind(CurrentUser())
-  markAllRead(user) {
-    return this.notificationList.markAllRead(user.id);
+  @ApiOperation({ summary: 'Mark my notifications as read' })
+  @Bind(CurrentUser(), ValidBody(MarkNotificationsReadDto))
+  markAllRead(user, { path }) {
+    return this.notificationList.markAllRead(user.id, { path });
   }
 
   @Post(':id/read')

@@ -52,6 +52,16 @@ describe('the list', () => {
     expect((await member.api.get('/notifications/unread-count')).body).toEqual({ count: 1 });
   });
 
+  test('marks as read only the notices that link to a given path', async () => {
+    await notifyUser(member);
+    await notifyUser(member, { path: 'earnings' });
+
+    await member.api.post('/notifications/read', { path: NOTICE.path });
+
+    const unreadNotices = (await listNotifications(member)).filter(({ readAt }) => !readAt);
+    expect(unreadNotices).toMatchObject([{ path: 'earnings' }]);
+  });
+
   test('lets only its owner mark a notice as read', async () => {
     await notifyUser(member);
     const [{ id }] = await listNotifications(member);

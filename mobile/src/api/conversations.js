@@ -32,10 +32,6 @@ export function useConversation(conversationId) {
   });
 }
 
-export function getCachedConversation(queryClient, conversationId) {
-  return queryClient.getQueryData(buildConversationQuery(conversationId).queryKey);
-}
-
 export function loadConversation(queryClient, conversationId) {
   return queryClient.ensureQueryData(buildConversationQuery(conversationId));
 }

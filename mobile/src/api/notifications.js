@@ -31,11 +31,11 @@ export function useMarkNotificationRead() {
   });
 }
 
-export function useMarkAllNotificationsRead() {
+/** Variables: `{ path }` for the notifications that link to it, or `{}` for all. */
+export function useMarkNotificationsRead() {
   return useApiMutation({
-    buildRequest: () => ({ method: 'POST', url: '/notifications/read' }),
+    buildRequest: (data) => ({ method: 'POST', url: '/notifications/read', data }),
     invalidates: ['notifications'],
-    onError: (error) => showToast(error.message, { tone: 'bad' }),
   });
 }
 

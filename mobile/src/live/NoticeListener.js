@@ -1,25 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { hideBanner, showBanner } from '../components/notifications/Banner';
 import { usePlatform } from '../platform/usePlatform';
 import { refreshResources } from './applyLiveEvent';
-import { isNoticeOnScreen } from './isNoticeOnScreen';
 import { subscribeToNotices } from './notices';
 import { useOpenNotice } from './useOpenNotice';
+import { isPathVisible } from './visiblePaths';
+
+// A live notice arrives before the response or refetch that puts its subject on screen.
+export const BANNER_DELAY_MS = 500;
 
 /** Shows a banner for each live notice, and registers the PushService if the entry passed one. */
 export function NoticeListener() {
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const openNotice = useOpenNotice();
   const { pushService } = usePlatform();
 
   const presentNotice = useEffectEvent((notice) => {
-    const currentRoute = navigation.getState().routes.at(-1);
-    if (!isNoticeOnScreen(notice, currentRoute, queryClient)) {
-      showBanner({ notice, onPress: () => openNotice(notice) });
-    }
+    if (!isPathVisible(notice.path)) showBanner({ notice, onPress: () => openNotice(notice) });
   });
 
   const handlePushMessage = useEffectEvent(({ resources = [], isOpened, ...notice }) => {
@@ -29,9 +27,14 @@ export function NoticeListener() {
   });
 
   useEffect(() => {
-    const unsubscribe = subscribeToNotices((notice) => presentNotice(notice));
+    let timer;
+    const unsubscribe = subscribeToNotices((notice) => {
+      clearTimeout(timer);
+      timer = setTimeout(() => presentNotice(notice), BANNER_DELAY_MS);
+    });
     return () => {
       unsubscribe();
+      clearTimeout(timer);
       hideBanner();
     };
   }, []);

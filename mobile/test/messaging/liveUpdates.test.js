@@ -1,6 +1,7 @@
 import { InProcessPushService } from '@stowhood/dev/app/InProcessPushService.js';
 import { act, screen } from '@testing-library/react-native';
 import { SILENCE_TIMEOUT_MS } from '../../src/live/liveConnection';
+import { BANNER_DELAY_MS } from '../../src/live/NoticeListener';
 import { advanceTime } from '../support/renderApp';
 import { createFakeChat, launchApp, listBubbleTexts, pressButton, THREAD_ROUTE } from './fakeChat';
 
@@ -113,6 +114,7 @@ describe('in a conversation', () => {
 
   test('its own messages raise no banner', async () => {
     await receiveMessage(chat.storeMessage({ body: 'Live' }));
+    await advanceTime(BANNER_DELAY_MS);
 
     expect(screen.queryByLabelText('New notification')).toBeNull();
   });
@@ -138,6 +140,7 @@ describe('on another screen', () => {
 
   test('a message raises a banner that opens its conversation', async () => {
     await receiveMessage(chat.storeMessage({ body: 'Are you there?' }));
+    await advanceTime(BANNER_DELAY_MS);
 
     await pressButton(/Are you there/);
 
@@ -148,6 +151,7 @@ describe('on another screen', () => {
     chat.preference.banner = false;
 
     await receiveMessage(chat.storeMessage({ body: 'Are you there?' }));
+    await advanceTime(BANNER_DELAY_MS);
 
     expect(screen.queryByLabelText('New notification')).toBeNull();
   });

@@ -1,3 +1,4 @@
+import { InProcessPushService } from '@stowhood/dev/app/InProcessPushService.js';
 import { createPushService } from '@stowhood/dev/app/phone/createPushService.js';
 import { QueryClient } from '@tanstack/react-query';
 import { isRunningInExpoGo } from 'expo';
@@ -24,6 +25,17 @@ test('in Expo Go, the phone entry’s PushService registers without Notifee', as
   await pushService.register();
 
   expect(pushService.isRegistered).toBe(true);
+});
+
+test('a message that arrives before registration is delivered after it', async () => {
+  const pushService = new InProcessPushService();
+  const handleMessage = jest.fn();
+  pushService.deliverMessage(NOTIFICATION);
+
+  pushService.onMessage(handleMessage);
+  await pushService.register();
+
+  expect(handleMessage.mock.calls).toEqual([[NOTIFICATION]]);
 });
 
 test('in a development build, pressing a Notifee notification delivers its notice', async () => {

@@ -22,6 +22,11 @@ export class UpdatePreferenceDto {
   sms;
 }
 
+export class MarkNotificationsReadDto {
+  @TextField(APP_PATH_RULE, { optional: true, description: 'Only those that link to this path.' })
+  path;
+}
+
 export class AppLinkQueryDto {
   @TextField(APP_PATH_RULE, { description: 'A link path of the app, such as rentals/<id>.' })
   path;

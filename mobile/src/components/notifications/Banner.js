@@ -24,6 +24,10 @@ export function hideBanner() {
   useBannerStore.setState({ banner: null });
 }
 
+export function hideBannerForPath(path) {
+  if (useBannerStore.getState().banner?.notice.path === path) hideBanner();
+}
+
 export function Banner() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

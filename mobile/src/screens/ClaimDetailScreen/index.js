@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { PhotoStrip } from '../../components/ui/PhotoStrip';
 import { Text } from '../../components/ui/Text';
 import { Timeline } from '../../components/ui/Timeline';
+import { useAcknowledgeNotices } from '../../live/useAcknowledgeNotices';
 import { buildClaimSteps } from './buildClaimSteps';
 import { ClaimHeader } from './components/ClaimHeader';
 import { ClaimMessages } from './components/ClaimMessages';
@@ -18,6 +19,7 @@ export function ClaimDetailScreen({ navigation, route }) {
   const { claimId } = route.params;
   const query = useClaim(claimId);
   const claim = query.data;
+  useAcknowledgeNotices(`claims/${claimId}`);
 
   const answerButton = claim && !claim.decidedAt && (
     <Button

@@ -2,6 +2,7 @@ import { useConversation } from '../../api/conversations';
 import { useMessages } from '../../api/messages';
 import { QueryState } from '../../components/layout/QueryState';
 import { Screen } from '../../components/layout/Screen';
+import { useSuppressBanners } from '../../live/visiblePaths';
 import { Composer } from './components/Composer';
 import { ContextCard } from './components/ContextCard';
 import { ConversationMenuButton, CounterpartTitle } from './components/ConversationHeader';
@@ -14,6 +15,7 @@ function Conversation({ conversationId }) {
   const conversationQuery = useConversation(conversationId);
   const messagesQuery = useMessages(conversationId);
   const conversation = conversationQuery.data;
+  useSuppressBanners(`conversations/${conversationId}`);
 
   return (
     <Screen

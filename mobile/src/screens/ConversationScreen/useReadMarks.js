@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useIsOffline } from '../../api/connectivity';
+import { useEffect, useState } from 'react';
 import { useMarkRead } from '../../api/messages';
+import { useCanMarkRead } from '../../live/useCanMarkRead';
 import { useCurrentUserId } from '../../session/sessionStore';
 
 /**
@@ -11,9 +9,7 @@ import { useCurrentUserId } from '../../session/sessionStore';
  */
 export function useReadMarks(conversationId, { data, isFetchedAfterMount }) {
   const userId = useCurrentUserId();
-  const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isOffline = useIsOffline();
+  const canMarkRead = useCanMarkRead() && isFetchedAfterMount;
   const { mutate: markRead } = useMarkRead(conversationId);
   const [firstUnreadId, setFirstUnreadId] = useState();
 
@@ -25,7 +21,6 @@ export function useReadMarks(conversationId, { data, isFetchedAfterMount }) {
   }
 
   const newestSequence = unreadMessages[0]?.sequence;
-  const canMarkRead = isFetchedAfterMount && isScreenFocused && isAppFocused && !isOffline;
   useEffect(() => {
     if (canMarkRead && newestSequence) markRead(newestSequence);
   }, [canMarkRead, newestSequence, markRead]);

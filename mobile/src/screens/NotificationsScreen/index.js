@@ -1,10 +1,11 @@
 import {
-  useMarkAllNotificationsRead,
+  useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
 } from '../../api/notifications';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { showToast } from '../../components/overlay/Toast';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
@@ -12,11 +13,16 @@ import { useOpenNotice } from '../../live/useOpenNotice';
 import { NotificationRow } from './components/NotificationRow';
 
 function UnreadSummary({ unreadCount }) {
-  const markAllRead = useMarkAllNotificationsRead();
+  const { mutate: markRead } = useMarkNotificationsRead();
+
+  function markAllRead() {
+    markRead({}, { onError: (error) => showToast(error.message, { tone: 'bad' }) });
+  }
+
   return (
     <Section
       title={`${unreadCount} new`}
-      action={{ label: 'Mark all as read', onPress: () => markAllRead.mutate() }}
+      action={{ label: 'Mark all as read', onPress: markAllRead }}
     />
   );
 }

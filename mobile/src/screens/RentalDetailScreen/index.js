@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Timeline } from '../../components/ui/Timeline';
 import { useBookingActions } from '../../hooks/useBookingActions';
+import { useAcknowledgeNotices } from '../../live/useAcknowledgeNotices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { HandoverRecords } from './components/HandoverRecords';
@@ -30,6 +31,7 @@ export function RentalDetailScreen({ route }) {
   const { actions, actionSheet } = useBookingActions(query.data);
   const footerActions = actions.filter(({ event }) => FOOTER_EVENTS.includes(event)).reverse();
   const closingActions = actions.filter(({ event }) => !FOOTER_EVENTS.includes(event));
+  useAcknowledgeNotices(`rentals/${route.params.bookingId}`);
 
   const footerButtons = footerActions.map(({ event, buttonProps }) => (
     <Button key={event} {...buttonProps} style={styles.footerButton} />

@@ -14,6 +14,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useBookingActions } from '../../../hooks/useBookingActions';
 import { useStartRequest } from '../../../hooks/useStartRequest';
+import { useAcknowledgeNotices } from '../../../live/useAcknowledgeNotices';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { BookingTerms, BookingTiming } from './BookingFacts';
 
@@ -67,6 +68,7 @@ function BookingSummary({ conversation, isCompact }) {
   const { data: booking, dataUpdatedAt } = useBooking(bookingId);
   const { actions, actionSheet } = useBookingActions(booking);
   const cardActions = actions.filter(({ event }) => CARD_EVENTS.includes(event));
+  useAcknowledgeNotices(`rentals/${bookingId}`);
 
   return (
     <>
