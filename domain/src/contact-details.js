@@ -14,17 +14,21 @@ const DIGIT_WORDS = [
 ];
 const DIGIT_WORD_PATTERN = new RegExp(`\\b(${DIGIT_WORDS.join('|')})\\b`, 'g');
 
+// A number with a unit, as in "500-1000 sq ft", is never the end of a phone number.
+const MEASUREMENT_PATTERN = /\d+ ?(sq|sqft|square|ft|feet|lbs?|pounds|dollars)\b/g;
+
 const CONTACT_PATTERNS = [
   // North American numbers: (312) 555-0142, 312.555.0142, 1 312 555 0142, 3125550142.
   /(^|[^\w$#])(1[ .-]?)?\(?[2-9]\d{2}\)?[ ./-]{0,3}[2-9]\d{2}[ ./-]{0,3}\d{4}(?!\d)/,
   // The same, one digit at a time.
   /\b[2-9]([ ,.-]{1,3}\d\b){9}/,
   // Seven digits could be a price range, so they count only after a word such as "call".
-  /\b(call|text|phone|cell|whatsapp)\b[^\d$]{0,15}[2-9]\d{2}[ .-]\d{4}\b/,
-  // International numbers.
-  /\+[1-9]([ .()-]{0,2}\d){9,14}/,
-  // name@example.com, name (at) example (dot) com, name at example dot com, name at gmail.
-  /\w ?@ ?[a-z\d-]+\.[a-z]{2,}/,
+  /\b(call|text|phone|cell|my number|whatsapp)\b[^\d$]{0,15}[2-9]\d{2}[ .-]\d{4}\b/,
+  // International numbers, but not an amount such as +100.00.
+  /\+(?!\d+\.\d\d )[1-9]([ .()-]{0,2}\d){9,14}/,
+  // name@example.com, name @ example . com, name (at) example dot com, name at gmail.
+  /\S@[a-z\d-]+\.[a-z]{2,}/,
+  /\w ?@ ?[a-z\d-]+(\.| \. )(com|net|org|edu)\b/,
   /\w ?[([]at[)\]] ?[a-z\d-]+(\.| ?[([]?dot\b)/,
   /\w (at|@) [a-z\d-]+ dot (com|net|org|edu|io|me|co)\b/,
   /\w( at | ?@ ?)(gmail|yahoo|hotmail|icloud|protonmail|(outlook|aol)\.com)\b/,
@@ -36,7 +40,8 @@ export function hasContactDetails(text) {
     .toLowerCase()
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/\s+/g, ' ')
-    .replace(DIGIT_WORD_PATTERN, (word) => DIGIT_WORDS.indexOf(word));
+    .replace(DIGIT_WORD_PATTERN, (word) => DIGIT_WORDS.indexOf(word))
+    .replace(MEASUREMENT_PATTERN, '$1');
   return CONTACT_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 

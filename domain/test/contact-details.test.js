@@ -17,6 +17,9 @@ test.each([
   'maya (at) example (dot) com',
   'maya at example dot com',
   'mayaortiz at gmail',
+  'josé@example.com',
+  'maya @ example . com',
+  'my number is 555-0142',
 ])('detects a contact detail in "%s"', (text) => {
   expect(hasContactDetails(text)).toBe(true);
 });
@@ -37,6 +40,11 @@ test.each([
   '60614 60647',
   '2140 N Damen Ave, unit 301',
   'see you @ 5.30',
+  'meet @ 5.pm',
+  'I’m @ home.Thanks',
+  'text me, is it 500-1000 sq ft',
+  'they weigh 250 300 1000 lbs',
+  '+100.00 2027-01-08',
   'I’ll be at home. Come by',
   'look at the blue dot on the map',
   'VIN 1HGCM82633A004352',
