@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../../api/me';
 import { useMapResults } from '../../../api/search';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { buildSearchParams } from '../buildSearchParams';
 import { useSearchFilters } from '../filters/useSearchFilters';
 import { ResultsMap } from '../map/ResultsMap';
 import { setLastArea } from '../searchStore';
-import { useHardwareBack } from '../useHardwareBack';
 import { useSearchArea } from '../useSearchArea';
 import { ResultsList } from './ResultsList';
 import { SearchHeader } from './SearchHeader';
@@ -20,7 +20,7 @@ export function SearchContent({ startArea }) {
   const search = { params, ...useMapResults(params) };
   const [isListVisible, setIsListVisible] = useState(false);
   const showMap = () => setIsListVisible(false);
-  useHardwareBack(isListVisible, showMap);
+  useBackButton(isListVisible, showMap);
 
   useEffect(() => {
     if (search.isCurrent) setLastArea({ bounds: area.bounds, place: area.place, profileCity });

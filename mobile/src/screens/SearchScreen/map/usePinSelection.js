@@ -1,8 +1,8 @@
 import { computeDistanceMeters } from '@stowhood/domain/geo';
 import { useState } from 'react';
 import { getPublicPoint } from '../../../components/listing/getPublicPoint';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { markListingSeen } from '../searchStore';
-import { useHardwareBack } from '../useHardwareBack';
 
 function listNeighbors(card, cards) {
   const getDistance = (other) => computeDistanceMeters(getPublicPoint(card), getPublicPoint(other));
@@ -20,7 +20,7 @@ export function usePinSelection(resetKey) {
   const [selection, setSelection] = useState(null);
   if (selection && selection.resetKey !== resetKey) setSelection(null);
   const clearSelection = () => setSelection(null);
-  useHardwareBack(selection !== null, clearSelection);
+  useBackButton(selection !== null, clearSelection);
 
   return {
     selection,
