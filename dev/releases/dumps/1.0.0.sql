@@ -1,4 +1,4 @@
-\restrict wdQH09rgeN5rE8KkQsBLcUIZQXoaFGSxn0jatwOJf5JBjPbekLcE0JX9Wal9EiM
+\restrict Urm1UKJTFrWJD1QMkUMdJ2guAI3scmqHL6yyJtALIETdw199vXvOBRHDfTLadTG
 
 -- Dumped from database version 15.18 (Debian 15.18-0+deb12u1)
 -- Dumped by pg_dump version 15.18 (Debian 15.18-0+deb12u1)
@@ -609,6 +609,21 @@ BEGIN
 END $$;
 
 
+CREATE FUNCTION public.copy_listing_covers() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+BEGIN
+  UPDATE "Listing" l SET "coverPhotoId" = photo.id, "coverBlurhash" = photo.blurhash
+  FROM changed_photos changed
+  LEFT JOIN "ListingPhoto" cover ON cover."listingId" = changed."listingId" AND cover.position = 0
+  LEFT JOIN "Photo" photo ON photo.id = cover."photoId"
+  WHERE changed.position = 0 AND l.id = changed."listingId"
+    AND l."coverPhotoId" IS DISTINCT FROM photo.id;
+  RETURN NULL;
+END
+$$;
+
+
 CREATE FUNCTION public.copy_pending_ledger_lines() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -811,19 +826,33 @@ CREATE TABLE public."Booking" (
     "listingId" uuid NOT NULL,
     "renterId" uuid NOT NULL,
     "hostId" uuid NOT NULL,
+    "conversationId" uuid NOT NULL,
     status public."BookingStatus" NOT NULL,
     "startDate" date NOT NULL,
     "endDate" date,
+    "paidThroughDate" date,
+    "paymentFailureReason" text,
+    "closeEvent" text,
+    "closedBy" public."BookingActor",
+    "closeReason" text,
+    "completedAt" timestamp(3) with time zone,
+    "createdAt" timestamp(3) with time zone NOT NULL,
     "itemCategory" public."ItemCategory" NOT NULL,
     "itemDescription" text NOT NULL,
     "itemValueCents" integer NOT NULL,
-    "planId" uuid,
+    "itemLengthFt" double precision,
+    "itemWidthFt" double precision,
+    "itemHeightFt" double precision,
+    "itemAreaSqFt" double precision,
+    "remindAt" timestamp(3) with time zone,
+    "expiresAt" timestamp(3) with time zone,
+    "renewalNoticeAt" timestamp(3) with time zone,
     "nextChargeAt" timestamp(3) with time zone,
-    "completedAt" timestamp(3) with time zone,
-    "createdAt" timestamp(3) with time zone NOT NULL,
+    "completesAt" timestamp(3) with time zone,
     "listingTitle" text NOT NULL,
     "monthlyPriceCents" integer NOT NULL,
     "renterFeeCents" integer NOT NULL,
+    "planId" uuid,
     "planName" text,
     "planCostCents" integer DEFAULT 0 NOT NULL,
     "planCoverageCents" integer DEFAULT 0 NOT NULL,
@@ -833,22 +862,8 @@ CREATE TABLE public."Booking" (
     "timeZone" text NOT NULL,
     "vehicleConditions" public."VehicleCondition"[] DEFAULT ARRAY[]::public."VehicleCondition"[],
     "houseRules" text DEFAULT ''::text NOT NULL,
-    access jsonb DEFAULT '{}'::jsonb NOT NULL,
-    "closeEvent" text,
-    "closeReason" text,
-    "closedBy" public."BookingActor",
-    "completesAt" timestamp(3) with time zone,
-    "conversationId" uuid NOT NULL,
-    "expiresAt" timestamp(3) with time zone,
-    "itemAreaSqFt" double precision,
-    "itemHeightFt" double precision,
-    "itemLengthFt" double precision,
-    "itemWidthFt" double precision,
-    "paidThroughDate" date,
-    "paymentFailureReason" text,
-    "remindAt" timestamp(3) with time zone,
-    "renewalNoticeAt" timestamp(3) with time zone,
-    space jsonb DEFAULT '{}'::jsonb NOT NULL
+    space jsonb DEFAULT '{}'::jsonb NOT NULL,
+    access jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 
 
@@ -889,11 +904,11 @@ CREATE TABLE public."Claim" (
     description text NOT NULL,
     "amountCents" integer NOT NULL,
     status public."ClaimStatus" DEFAULT 'open'::public."ClaimStatus" NOT NULL,
-    "createdAt" timestamp(3) with time zone NOT NULL,
-    "approvedCents" integer,
-    "decidedAt" timestamp(3) with time zone,
-    "decisionReason" text,
     "isAwaitingAnswer" boolean DEFAULT false NOT NULL,
+    "approvedCents" integer,
+    "decisionReason" text,
+    "decidedAt" timestamp(3) with time zone,
+    "createdAt" timestamp(3) with time zone NOT NULL,
     CONSTRAINT "Claim_approved_has_amount" CHECK (((status = 'approved'::public."ClaimStatus") = ("approvedCents" IS NOT NULL))),
     CONSTRAINT "Claim_approved_within_amount" CHECK ((("approvedCents" >= 1) AND ("approvedCents" <= "amountCents"))),
     CONSTRAINT "Claim_decided_has_time" CHECK (((status = ANY (ARRAY['approved'::public."ClaimStatus", 'denied'::public."ClaimStatus"])) = ("decidedAt" IS NOT NULL)))
@@ -946,9 +961,9 @@ CREATE TABLE public."Conversation" (
     "listingId" uuid NOT NULL,
     "renterId" uuid NOT NULL,
     "hostId" uuid NOT NULL,
-    "lastMessageAt" timestamp(3) with time zone,
     "bookingId" uuid,
     "lastMessageId" uuid,
+    "lastMessageAt" timestamp(3) with time zone,
     "lastSequence" integer DEFAULT 0 NOT NULL
 );
 
@@ -1099,12 +1114,14 @@ CREATE TABLE public."Listing" (
     "houseRules" text DEFAULT ''::text NOT NULL,
     features public."SpaceFeature"[] DEFAULT ARRAY[]::public."SpaceFeature"[],
     "climateControlled" boolean DEFAULT false NOT NULL,
+    "takedownReason" text,
+    "takedownLat" double precision,
+    "takedownLng" double precision,
+    "coverPhotoId" uuid,
+    "coverBlurhash" text,
     rating double precision,
     "reviewCount" integer DEFAULT 0 NOT NULL,
     "createdAt" timestamp(3) with time zone NOT NULL,
-    "takedownLat" double precision,
-    "takedownLng" double precision,
-    "takedownReason" text,
     CONSTRAINT "Listing_taken_down_is_not_active" CHECK ((("takedownReason" IS NULL) OR (status <> 'active'::public."ListingStatus")))
 );
 
@@ -1120,14 +1137,14 @@ CREATE TABLE public."ListingPhoto" (
 CREATE TABLE public."Message" (
     id uuid NOT NULL,
     "conversationId" uuid NOT NULL,
+    sequence integer NOT NULL,
     "senderId" uuid,
     "clientId" text,
+    "bookingStatus" public."BookingStatus",
     body text NOT NULL,
     "photoId" uuid,
     "sentAt" timestamp(3) with time zone NOT NULL,
     "readAt" timestamp(3) with time zone,
-    "bookingStatus" public."BookingStatus",
-    sequence integer NOT NULL,
     CONSTRAINT "Message_author_check" CHECK ((("bookingStatus" IS NOT NULL) OR (("senderId" IS NOT NULL) AND ("clientId" IS NOT NULL))))
 );
 
@@ -1170,14 +1187,14 @@ CREATE TABLE public."Payment" (
     status public."PaymentStatus" NOT NULL,
     "providerRef" text,
     attempt integer NOT NULL,
-    "createdAt" timestamp(3) with time zone NOT NULL,
+    "cardRef" text,
     "cardBrand" text,
     "cardLast4" text,
-    "cardRef" text,
-    "chargedBackAt" timestamp(3) with time zone,
     "failureReason" text,
     "nextCallAt" timestamp(3) with time zone,
     "settledAt" timestamp(3) with time zone,
+    "chargedBackAt" timestamp(3) with time zone,
+    "createdAt" timestamp(3) with time zone NOT NULL,
     CONSTRAINT "Payment_amount_positive" CHECK (("amountCents" > 0)),
     CONSTRAINT "Payment_pending_has_next_call" CHECK (((status = 'pending'::public."PaymentStatus") = ("nextCallAt" IS NOT NULL)))
 );
@@ -1200,20 +1217,20 @@ CREATE TABLE public."Payout" (
     id uuid NOT NULL,
     "hostId" uuid NOT NULL,
     "bookingId" uuid NOT NULL,
+    "paymentId" uuid,
+    "claimId" uuid,
     "amountCents" integer NOT NULL,
     status public."PayoutStatus" NOT NULL,
     "providerRef" text,
-    "createdAt" timestamp(3) with time zone NOT NULL,
-    "accountRef" text,
     attempt integer DEFAULT 1 NOT NULL,
-    "claimId" uuid,
+    "accountRef" text,
     "failureReason" text,
-    "nextCallAt" timestamp(3) with time zone,
-    "paidAt" timestamp(3) with time zone,
-    "paidDate" date,
-    "paymentId" uuid,
     "periodStart" date,
     "scheduledDate" date NOT NULL,
+    "paidDate" date,
+    "nextCallAt" timestamp(3) with time zone,
+    "paidAt" timestamp(3) with time zone,
+    "createdAt" timestamp(3) with time zone NOT NULL,
     CONSTRAINT "Payout_amount_positive" CHECK (("amountCents" > 0)),
     CONSTRAINT "Payout_has_one_source" CHECK ((num_nonnulls("paymentId", "claimId") = 1)),
     CONSTRAINT "Payout_unpaid_has_next_call" CHECK (((status = ANY (ARRAY['scheduled'::public."PayoutStatus", 'failed'::public."PayoutStatus"])) = ("nextCallAt" IS NOT NULL)))
@@ -1224,9 +1241,9 @@ CREATE TABLE public."PayoutAccount" (
     "userId" uuid NOT NULL,
     status public."PayoutAccountStatus" NOT NULL,
     "providerRef" text,
-    "createdAt" timestamp(3) with time zone NOT NULL,
     "bankName" text,
-    last4 text
+    last4 text,
+    "createdAt" timestamp(3) with time zone NOT NULL
 );
 
 
@@ -1339,14 +1356,14 @@ CREATE TABLE public."Report" (
     "reporterId" uuid NOT NULL,
     "targetType" public."ReportTargetType" NOT NULL,
     "targetId" uuid NOT NULL,
+    "subjectId" uuid NOT NULL,
     reason text NOT NULL,
+    details text DEFAULT ''::text NOT NULL,
     status public."ReportStatus" DEFAULT 'open'::public."ReportStatus" NOT NULL,
-    "createdAt" timestamp(3) with time zone NOT NULL,
+    outcome public."ReportOutcome",
     "closeReason" text,
     "closedAt" timestamp(3) with time zone,
-    details text DEFAULT ''::text NOT NULL,
-    outcome public."ReportOutcome",
-    "subjectId" uuid NOT NULL
+    "createdAt" timestamp(3) with time zone NOT NULL
 );
 
 
@@ -1359,8 +1376,8 @@ CREATE TABLE public."Review" (
     stars integer NOT NULL,
     text text NOT NULL,
     "createdAt" timestamp(3) with time zone NOT NULL,
-    "publishedAt" timestamp(3) with time zone,
-    "publishDueAt" timestamp(3) with time zone
+    "publishDueAt" timestamp(3) with time zone,
+    "publishedAt" timestamp(3) with time zone
 );
 
 
@@ -1399,9 +1416,9 @@ CREATE TABLE public."Session" (
     "deviceName" text,
     "createdAt" timestamp(3) with time zone NOT NULL,
     "lastUsedAt" timestamp(3) with time zone NOT NULL,
-    "pendingEmail" text,
+    "steppedUpAt" timestamp(3) with time zone,
     "pendingPhone" text,
-    "steppedUpAt" timestamp(3) with time zone
+    "pendingEmail" text
 );
 
 
@@ -1451,8 +1468,8 @@ CREATE TABLE public."User" (
     "termsVersion" integer,
     status public."UserStatus" DEFAULT 'active'::public."UserStatus" NOT NULL,
     "suspensionReason" text,
-    "createdAt" timestamp(3) with time zone NOT NULL,
-    "retentionCheckAt" timestamp(3) with time zone
+    "retentionCheckAt" timestamp(3) with time zone,
+    "createdAt" timestamp(3) with time zone NOT NULL
 );
 
 
@@ -1491,14 +1508,13 @@ COPY graphile_worker._private_job_queues (id, queue_name, locked_at, locked_by) 
 
 
 COPY graphile_worker._private_jobs (id, job_queue_id, task_id, payload, priority, run_at, attempts, max_attempts, last_error, created_at, updated_at, key, locked_at, locked_by, revision, flags) FROM stdin;
-45	\N	1	{"notificationId":"01a2f4fe-2c9d-72ce-ae7b-86a655e15339"}	0	2027-01-08 11:10:27.487231+00	0	25	\N	2027-01-08 11:10:27.487231+00	2027-01-08 11:10:27.487231+00	\N	\N	\N	0	\N
-46	\N	1	{"notificationId":"01a2f4fe-2cb5-7080-aa67-6e9aa4d41360"}	0	2027-01-08 11:10:27.487231+00	0	25	\N	2027-01-08 11:10:27.487231+00	2027-01-08 11:10:27.487231+00	\N	\N	\N	0	\N
-47	\N	1	{"notificationId":"01a2f4fe-332d-773a-aa8a-60299714871e"}	0	2027-01-08 11:10:29.536128+00	0	25	\N	2027-01-08 11:10:29.536128+00	2027-01-08 11:10:29.536128+00	\N	\N	\N	0	\N
-48	\N	1	{"notificationId":"01a2f4fe-3751-7475-b455-df4116a9c431"}	0	2027-01-08 11:10:30.609208+00	0	25	\N	2027-01-08 11:10:30.609208+00	2027-01-08 11:10:30.609208+00	\N	\N	\N	0	\N
-49	\N	1	{"notificationId":"01a2f4fe-389a-71eb-9fe5-362aaffb864d"}	0	2027-01-08 11:10:30.904598+00	0	25	\N	2027-01-08 11:10:30.904598+00	2027-01-08 11:10:30.904598+00	\N	\N	\N	0	\N
-50	\N	48	{"imageId":"80c7fdeb-6bb6-45d0-b570-cbca5424f2f0"}	0	2027-01-08 11:10:32.170903+00	0	25	\N	2027-01-08 11:10:32.170903+00	2027-01-08 11:10:32.170903+00	\N	\N	\N	0	\N
-51	\N	48	{"imageId":"89d0650f-2d9e-45f6-a088-d95b27e49a64"}	0	2027-01-08 11:10:33.692664+00	0	25	\N	2027-01-08 11:10:33.692664+00	2027-01-08 11:10:33.692664+00	\N	\N	\N	0	\N
-52	\N	48	{"imageId":"1010842e-7ee9-4d4f-b59d-b12a84c24253"}	0	2027-01-08 11:10:35.774913+00	0	25	\N	2027-01-08 11:10:35.774913+00	2027-01-08 11:10:35.774913+00	\N	\N	\N	0	\N
+45	\N	1	{"notificationId":"01a2f511-b8df-72a5-aa0f-d326da84764c"}	0	2027-01-08 11:31:48.887997+00	0	25	\N	2027-01-08 11:31:48.887997+00	2027-01-08 11:31:48.887997+00	\N	\N	\N	0	\N
+46	\N	1	{"notificationId":"01a2f511-b904-750f-8dcc-377d10add034"}	0	2027-01-08 11:31:48.887997+00	0	25	\N	2027-01-08 11:31:48.887997+00	2027-01-08 11:31:48.887997+00	\N	\N	\N	0	\N
+47	\N	1	{"notificationId":"01a2f511-bdda-71ff-b5bc-88120c2fbe6e"}	0	2027-01-08 11:31:50.252503+00	0	25	\N	2027-01-08 11:31:50.252503+00	2027-01-08 11:31:50.252503+00	\N	\N	\N	0	\N
+48	\N	1	{"notificationId":"01a2f511-c18c-7680-8ab9-2b014bd8320d"}	0	2027-01-08 11:31:51.229299+00	0	25	\N	2027-01-08 11:31:51.229299+00	2027-01-08 11:31:51.229299+00	\N	\N	\N	0	\N
+49	\N	1	{"notificationId":"01a2f511-c215-7011-9af0-fb00d90f447e"}	0	2027-01-08 11:31:51.352773+00	0	25	\N	2027-01-08 11:31:51.352773+00	2027-01-08 11:31:51.352773+00	\N	\N	\N	0	\N
+50	\N	48	{"imageId":"92bc22ec-eeb1-4623-86e4-b3d8917774f2"}	0	2027-01-08 11:31:52.500235+00	0	25	\N	2027-01-08 11:31:52.500235+00	2027-01-08 11:31:52.500235+00	\N	\N	\N	0	\N
+51	\N	48	{"imageId":"afde5f2e-2889-453a-b1f1-474992fa462d"}	0	2027-01-08 11:31:53.88912+00	0	25	\N	2027-01-08 11:31:53.88912+00	2027-01-08 11:31:53.88912+00	\N	\N	\N	0	\N
 \.
 
 
@@ -1542,25 +1558,25 @@ COPY graphile_worker._private_tasks (id, identifier) FROM stdin;
 
 
 COPY graphile_worker.migrations (id, ts, breaking) FROM stdin;
-1	2027-01-08 11:09:32.303026+00	t
-2	2027-01-08 11:09:32.402064+00	f
-3	2027-01-08 11:09:32.461895+00	t
-4	2027-01-08 11:09:32.49816+00	f
-5	2027-01-08 11:09:32.517814+00	f
-6	2027-01-08 11:09:32.555817+00	f
-7	2027-01-08 11:09:32.655925+00	f
-8	2027-01-08 11:09:32.695402+00	f
-9	2027-01-08 11:09:32.754662+00	f
-10	2027-01-08 11:09:32.921078+00	f
-11	2027-01-08 11:09:32.935815+00	t
-12	2027-01-08 11:09:33.028423+00	f
-13	2027-01-08 11:09:33.032622+00	t
-14	2027-01-08 11:09:33.043295+00	t
-15	2027-01-08 11:09:33.047624+00	f
-16	2027-01-08 11:09:33.053417+00	t
-17	2027-01-08 11:09:33.064618+00	f
-18	2027-01-08 11:09:33.075496+00	f
-19	2027-01-08 11:09:33.092602+00	t
+1	2027-01-08 11:31:20.757768+00	t
+2	2027-01-08 11:31:20.821551+00	f
+3	2027-01-08 11:31:20.842286+00	t
+4	2027-01-08 11:31:20.855758+00	f
+5	2027-01-08 11:31:20.861973+00	f
+6	2027-01-08 11:31:20.871507+00	f
+7	2027-01-08 11:31:20.905728+00	f
+8	2027-01-08 11:31:20.916762+00	f
+9	2027-01-08 11:31:20.942543+00	f
+10	2027-01-08 11:31:20.948327+00	f
+11	2027-01-08 11:31:20.95721+00	t
+12	2027-01-08 11:31:21.044567+00	f
+13	2027-01-08 11:31:21.049658+00	t
+14	2027-01-08 11:31:21.052651+00	t
+15	2027-01-08 11:31:21.061005+00	f
+16	2027-01-08 11:31:21.065374+00	t
+17	2027-01-08 11:31:21.073149+00	f
+18	2027-01-08 11:31:21.090269+00	f
+19	2027-01-08 11:31:21.111207+00	t
 \.
 
 
@@ -1569,12 +1585,11 @@ COPY public."Address" ("streetLabel", "houseNumber", "zipCode", lat, lng) FROM s
 
 
 COPY public."AuditEntry" (id, "staffId", action, "targetId", "userId", reason, details, "createdAt") FROM stdin;
-01a2f4fe-3624-750e-9195-ce6739fedbdf	\N	add_staff	01a2f4fe-3607-7563-a9d7-17400690d30a	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
-01a2f4fe-373c-716a-a8b8-09a1798d16f8	01a2f4fe-3607-7563-a9d7-17400690d30a	suspend_member	01a2f4fe-3657-77b3-aa94-8768163e15a8	01a2f4fe-3657-77b3-aa94-8768163e15a8	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
-01a2f4fe-3887-7105-927a-40647001da01	01a2f4fe-3607-7563-a9d7-17400690d30a	take_down_listing	01a2f4fd-e72d-726f-a249-748d90edaf6f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	A duplicate.	{}	2027-02-11 06:00:00+00
-01a2f4fe-393f-755e-ad20-b8979c63b021	01a2f4fe-3607-7563-a9d7-17400690d30a	add_note	01a2f4fd-c11a-725c-a77a-8024b1238f2a	01a2f4fd-c11a-725c-a77a-8024b1238f2a	\N	{}	2027-02-11 06:00:00+00
-01a2f4fe-3956-736b-b6a3-cc417951f859	\N	add_staff	01a2f4fe-3953-7733-bded-87997c025c7a	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
-01a2f4fe-4056-7518-8219-b78177e3ba62	01a2f4fe-3607-7563-a9d7-17400690d30a	transcribe_identity_check	01a2f4fe-3ac5-70ed-ac1c-ed97901b7c86	01a2f4fe-39fd-72ab-8bd0-ff0cdb12ab1a	\N	{}	2027-02-11 06:00:00+00
+01a2f511-c0dc-7641-9d76-1af447d08c00	\N	add_staff	01a2f511-c0d6-754d-aa31-25f24764d872	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
+01a2f511-c17c-7374-beb1-604193a9de57	01a2f511-c0d6-754d-aa31-25f24764d872	suspend_member	01a2f511-c0fc-77bd-a88f-1b90aadfc318	01a2f511-c0fc-77bd-a88f-1b90aadfc318	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
+01a2f511-c20c-721a-8e61-f8bf251b2bc1	01a2f511-c0d6-754d-aa31-25f24764d872	take_down_listing	01a2f511-9420-7042-a430-89fcc8109b86	01a2f511-7bea-7704-91d4-9eb657875e05	A duplicate.	{}	2027-02-11 06:00:00+00
+01a2f511-c2b4-70bc-b4f4-8d2d758e14d2	01a2f511-c0d6-754d-aa31-25f24764d872	add_note	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-7bea-7704-91d4-9eb657875e05	\N	{}	2027-02-11 06:00:00+00
+01a2f511-c2fc-7238-898f-1749ea703f6b	\N	add_staff	01a2f511-c2e8-75e9-8c64-32fabd61e597	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
 \.
 
 
@@ -1586,29 +1601,29 @@ COPY public."Block" (id, "blockerId", "blockedId", "createdAt") FROM stdin;
 \.
 
 
-COPY public."Booking" (id, "listingId", "renterId", "hostId", status, "startDate", "endDate", "itemCategory", "itemDescription", "itemValueCents", "planId", "nextChargeAt", "completedAt", "createdAt", "listingTitle", "monthlyPriceCents", "renterFeeCents", "planName", "planCostCents", "planCoverageCents", address, lat, lng, "timeZone", "vehicleConditions", "houseRules", access, "closeEvent", "closeReason", "closedBy", "completesAt", "conversationId", "expiresAt", "itemAreaSqFt", "itemHeightFt", "itemLengthFt", "itemWidthFt", "paidThroughDate", "paymentFailureReason", "remindAt", "renewalNoticeAt", space) FROM stdin;
-01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	01a2f4fd-dcb7-7008-8e8f-2d2a268ba92f	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	completed	2027-01-11	2027-02-09	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	Dry garage in Bucktown	10000	1000	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}	end	\N	renter	\N	01a2f4fd-eba2-715b-8d9a-84aa342710b4	\N	\N	\N	\N	\N	2027-02-09	\N	\N	\N	{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}
-01a2f4fe-2b70-7088-8c0d-4827daf6194b	01a2f4fd-d79d-751e-ada1-dc9d7696d0da	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	requested	2027-02-11	\N	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	2027-02-11 06:00:00+00	Dry garage in Bucktown	10000	1000	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}	\N	\N	\N	\N	01a2f4fe-2b43-726b-ab2f-8a54527285cf	2027-02-13 06:00:00+00	\N	\N	\N	\N	\N	\N	2027-02-12 06:00:00+00	\N	{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}
-01a2f4fe-1dd3-703e-8040-cf427f3722cc	01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	active	2027-02-10	\N	boxes	Twelve moving boxes of books and winter clothes.	150000	f4dec01f-0267-4289-802a-4d29bd3f565f	2027-03-12 06:00:00+00	\N	2027-02-10 06:00:00+00	Dry garage in Bucktown	10000	1000	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}	\N	\N	\N	\N	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	\N	\N	\N	\N	\N	2027-03-11	\N	\N	2027-03-09 06:00:00+00	{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}
-01a2f4fd-fa51-7634-9026-3d6aadadabbc	01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	active	2027-01-11	\N	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	2027-02-13 06:00:00+00	\N	2027-01-11 15:00:00+00	Dry garage in Bucktown	10000	1000	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}	\N	\N	\N	\N	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	\N	\N	\N	\N	\N	2027-02-09	The card was declined by the bank.	\N	\N	{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}
+COPY public."Booking" (id, "listingId", "renterId", "hostId", "conversationId", status, "startDate", "endDate", "paidThroughDate", "paymentFailureReason", "closeEvent", "closedBy", "closeReason", "completedAt", "createdAt", "itemCategory", "itemDescription", "itemValueCents", "itemLengthFt", "itemWidthFt", "itemHeightFt", "itemAreaSqFt", "remindAt", "expiresAt", "renewalNoticeAt", "nextChargeAt", "completesAt", "listingTitle", "monthlyPriceCents", "renterFeeCents", "planId", "planName", "planCostCents", "planCoverageCents", address, lat, lng, "timeZone", "vehicleConditions", "houseRules", space, access) FROM stdin;
+01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9591-73cb-b5af-24c59588e7c8	completed	2027-01-11	2027-02-09	2027-02-09	\N	end	renter	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e36-7012-9cf0-7ed866a3d747	active	2027-02-10	\N	2027-03-11	\N	\N	\N	\N	\N	2027-02-10 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	2027-03-09 06:00:00+00	2027-03-12 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	47e3ff0d-45b9-4ba4-a106-7c32637b9bd1	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f511-9e50-75db-8e38-fb73df03ab56	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e36-7012-9cf0-7ed866a3d747	active	2027-01-11	\N	2027-02-09	The card was declined by the bank.	\N	\N	\N	\N	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	2027-02-13 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f511-b892-7559-ac6f-4f50ca167b7d	01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-b877-734c-bdd4-c5e3276bef3d	requested	2027-02-11	\N	\N	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	2027-02-12 06:00:00+00	2027-02-13 06:00:00+00	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
 \.
 
 
 COPY public."BookingEvent" (id, "bookingId", event, actor, reason, "createdAt") FROM stdin;
-1	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	request	renter	\N	2027-01-11 15:00:00+00
-2	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	approve	host	\N	2027-01-11 15:00:00+00
-3	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	activate	system	\N	2027-01-11 15:00:00+00
-4	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	end	renter	\N	2027-01-11 15:00:00+00
-5	01a2f4fd-fa51-7634-9026-3d6aadadabbc	request	renter	\N	2027-01-11 15:00:00+00
-6	01a2f4fd-fa51-7634-9026-3d6aadadabbc	approve	host	\N	2027-01-11 15:00:00+00
-7	01a2f4fd-fa51-7634-9026-3d6aadadabbc	activate	system	\N	2027-01-11 15:00:00+00
-8	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	complete	system	\N	2027-02-10 06:00:00+00
-9	01a2f4fd-fa51-7634-9026-3d6aadadabbc	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
-10	01a2f4fe-1dd3-703e-8040-cf427f3722cc	request	renter	\N	2027-02-10 06:00:00+00
-11	01a2f4fe-1dd3-703e-8040-cf427f3722cc	approve	host	\N	2027-02-10 06:00:00+00
-12	01a2f4fe-1dd3-703e-8040-cf427f3722cc	activate	system	\N	2027-02-10 06:00:00+00
-13	01a2f4fd-fa51-7634-9026-3d6aadadabbc	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
-14	01a2f4fe-2b70-7088-8c0d-4827daf6194b	request	renter	\N	2027-02-11 06:00:00+00
+1	01a2f511-9636-7239-bf32-c9502f6584a0	request	renter	\N	2027-01-11 15:00:00+00
+2	01a2f511-9636-7239-bf32-c9502f6584a0	approve	host	\N	2027-01-11 15:00:00+00
+3	01a2f511-9636-7239-bf32-c9502f6584a0	activate	system	\N	2027-01-11 15:00:00+00
+4	01a2f511-9636-7239-bf32-c9502f6584a0	end	renter	\N	2027-01-11 15:00:00+00
+5	01a2f511-9e50-75db-8e38-fb73df03ab56	request	renter	\N	2027-01-11 15:00:00+00
+6	01a2f511-9e50-75db-8e38-fb73df03ab56	approve	host	\N	2027-01-11 15:00:00+00
+7	01a2f511-9e50-75db-8e38-fb73df03ab56	activate	system	\N	2027-01-11 15:00:00+00
+8	01a2f511-9636-7239-bf32-c9502f6584a0	complete	system	\N	2027-02-10 06:00:00+00
+9	01a2f511-9e50-75db-8e38-fb73df03ab56	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
+10	01a2f511-afd8-710c-95a0-739f4c7ea230	request	renter	\N	2027-02-10 06:00:00+00
+11	01a2f511-afd8-710c-95a0-739f4c7ea230	approve	host	\N	2027-02-10 06:00:00+00
+12	01a2f511-afd8-710c-95a0-739f4c7ea230	activate	system	\N	2027-02-10 06:00:00+00
+13	01a2f511-9e50-75db-8e38-fb73df03ab56	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
+14	01a2f511-b892-7559-ac6f-4f50ca167b7d	request	renter	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1616,9 +1631,9 @@ COPY public."BookingItemPhoto" ("bookingId", "photoId", "position") FROM stdin;
 \.
 
 
-COPY public."Claim" (id, "bookingId", "filerId", kind, description, "amountCents", status, "createdAt", "approvedCents", "decidedAt", "decisionReason", "isAwaitingAnswer") FROM stdin;
-01a2f4fe-3417-70da-a353-65fcbaf0f87f	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	2027-02-11 06:00:00+00	\N	\N	\N	f
-01a2f4fe-3555-7139-ae4e-493f1b6d8a5a	01a2f4fe-1dd3-703e-8040-cf427f3722cc	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	2027-02-11 06:00:00+00	\N	\N	\N	f
+COPY public."Claim" (id, "bookingId", "filerId", kind, description, "amountCents", status, "isAwaitingAnswer", "approvedCents", "decisionReason", "decidedAt", "createdAt") FROM stdin;
+01a2f511-bee0-7092-9d05-91041f5dbaba	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-7bea-7704-91d4-9eb657875e05	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f511-c06a-72ba-a71f-0131e178ad7b	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-7f04-7749-ad21-aba3f40c37ea	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1630,20 +1645,20 @@ COPY public."ClaimPhoto" (id, "claimId", "messageId", "photoId") FROM stdin;
 \.
 
 
-COPY public."Conversation" (id, "listingId", "renterId", "hostId", "lastMessageAt", "bookingId", "lastMessageId", "lastSequence") FROM stdin;
-01a2f4fd-eba2-715b-8d9a-84aa342710b4	01a2f4fd-dcb7-7008-8e8f-2d2a268ba92f	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-10 06:00:00+00	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	01a2f4fd-fed4-777a-955b-d0f3009d5d72	4
-01a2f4fe-2b43-726b-ab2f-8a54527285cf	01a2f4fd-d79d-751e-ada1-dc9d7696d0da	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-11 06:00:00+00	01a2f4fe-2b70-7088-8c0d-4827daf6194b	01a2f4fe-2c71-75aa-8d5d-df1c05a5b592	1
-01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-11 06:00:00+00	01a2f4fe-1dd3-703e-8040-cf427f3722cc	01a2f4fe-2fda-7407-9563-656773a111e5	5
+COPY public."Conversation" (id, "listingId", "renterId", "hostId", "bookingId", "lastMessageId", "lastMessageAt", "lastSequence") FROM stdin;
+01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-a163-731d-9da5-d2d3b12914d2	2027-02-10 06:00:00+00	4
+01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-b892-7559-ac6f-4f50ca167b7d	01a2f511-b8bf-74ba-a262-ebdf349b02ed	2027-02-11 06:00:00+00	1
+01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-bb12-704f-b910-56667ea9f03d	2027-02-11 06:00:00+00	5
 \.
 
 
 COPY public."ConversationParticipant" (id, "conversationId", "userId", "lastMessageAt", "readSequence", "unreadCount", "mailedSequence", "mailDueAt") FROM stdin;
-01a2f4fd-ebb4-7797-9b47-ddd83b3df9c0	01a2f4fd-eba2-715b-8d9a-84aa342710b4	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	2027-02-10 06:00:00+00	0	2	0	\N
-01a2f4fd-ebc9-768c-aee9-e44b06c55117	01a2f4fd-eba2-715b-8d9a-84aa342710b4	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-10 06:00:00+00	0	4	0	\N
-01a2f4fe-2b56-712f-be1d-5d493b48b84b	01a2f4fe-2b43-726b-ab2f-8a54527285cf	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	2027-02-11 06:00:00+00	0	0	0	\N
-01a2f4fe-2b56-712f-be1d-6374704bcf21	01a2f4fe-2b43-726b-ab2f-8a54527285cf	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-11 06:00:00+00	0	1	0	\N
-01a2f4fd-fa48-744b-ae92-c3a8e937d535	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	2027-02-11 06:00:00+00	0	2	0	\N
-01a2f4fd-fa48-744b-ae92-c633b744c760	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-c11a-725c-a77a-8024b1238f2a	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
+01a2f511-95a6-70f8-80f3-77bdb4fb34f3	01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-10 06:00:00+00	0	2	0	\N
+01a2f511-95a6-70f8-80f3-7892b1266fb7	01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-10 06:00:00+00	0	4	0	\N
+01a2f511-b885-737a-96ba-4351ae6fedc0	01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-11 06:00:00+00	0	0	0	\N
+01a2f511-b885-737a-96ba-471adccaf1e8	01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-11 06:00:00+00	0	1	0	\N
+01a2f511-9e44-7273-92d1-ada884e49cd3	01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-11 06:00:00+00	0	2	0	\N
+01a2f511-9e44-7273-92d1-b248b8844f36	01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
 \.
 
 
@@ -1652,7 +1667,7 @@ COPY public."GatewaySetup" (id, "userId", kind, "providerRef", "createdAt") FROM
 
 
 COPY public."Handover" (id, "bookingId", "authorId", kind, note, "createdAt", "confirmedAt") FROM stdin;
-01a2f4fe-3312-7338-928b-63e39fc2e6f3	01a2f4fe-1dd3-703e-8040-cf427f3722cc	01a2f4fd-c11a-725c-a77a-8024b1238f2a	move_in	Swept.	2027-02-11 06:00:00+00	\N
+01a2f511-bdce-72df-8597-424bc6dd190d	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-7bea-7704-91d4-9eb657875e05	move_in	Swept.	2027-02-11 06:00:00+00	\N
 \.
 
 
@@ -1665,20 +1680,17 @@ COPY public."IdempotentRequest" ("scopeHash", "userId", outcome, "createdAt") FR
 
 
 COPY public."IdentityCheck" (id, "userId", status, "linkTokenHash", "browserTokenHash", "expiresAt", "consentedAt", "documentType", "readingStatus", "readingAttemptCount", "readingRetryAt", "encryptedFields", "documentHash", "rejectionReason", "rejectionNote", "createdAt", "submittedAt", "decidedAt", "deleteImagesAt") FROM stdin;
-01a2f4fe-3ac5-70ed-ac1c-ed97901b7c86	01a2f4fe-39fd-72ab-8bd0-ff0cdb12ab1a	in_review	y-JUOcg6ManyO5IWG73FwvAfkht4HL5Rvrc-rjcqCvI	_f5XsWPLDV24KL2_zEr-ilf8NOhYxCGhxBYEv5BymQ8	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	transcribed	1	\N	\\xcc74c4118fac6bc9b171c773aec3becc4422bcb90d48309a89dbc87f043ac6e789599c94259f3b47c609fee8d870ec796ab218be0d0f69a530aca12124c5415010a586c4e0360c633bb68a4a598eb880d4fecfef5a051b9e197cdf0c1f3aa9d7932d52e3ea06aee0	NxxNKxDi1FbudGpZ7GWTa0syybGd-U04Yln28Vm8Ko4	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-01a2f4fe-4109-75ee-98ea-2a3d10519d94	01a2f4fe-406b-70f8-b025-7624021e1a1a	in_review	dYGPNkKiQm_aVltu9UHMEGSZyfJtP6f3PC0U-75iELw	xssAjuvAyXnNLCkHEYvk9KtuGVqj_NHfECFisseLTOw	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-01a2f4fe-463f-7237-b0df-9971fe8d6ddd	01a2f4fe-458b-745f-9aee-6aa2ca539fed	in_progress	71KiBQyT0ejVirCXlYkO7nawIxjKQsjCjJLTReT-q_0	ukKgADrOPTBh5ZH2NSYQ2Akjg0rT4CsZ0ddUUeLw2T8	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f4fe-4716-743d-a440-ef1a6272cbe5	01a2f4fe-468b-7542-a2cd-1814ceecffb3	in_progress	t3uE1Xb8mZnERDekdBtTykRl_RJfLpSKIjrtumCaY3A	dRN1iIVsFbpjspygYhfC17aGbItxnDuWYeKAM6WhNXU	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f4fe-48ff-733e-b252-b4cc6864bfc4	01a2f4fe-48b4-75fe-9fde-74a8be6f71c1	in_progress	AxhC5C2B-30Ms76gwGeKXs5ZGDQkEZ7C_RcoTLoxq1Q	yfnUD_qtTOlGYZNJoSmVXFs0oaeBMzPMF4l6EstrsFQ	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f511-c479-705d-9e1b-7a2b58f4dc69	01a2f511-c3ef-77ec-b123-6d77ab441700	in_review	p0Sq0u0VZ-qD2fQrnzWCNzFfbPD1ZArVfXsaKgWcz7c	aywpDEDM-kAa5Q8YKsOcQ7vhaaGapNaq49JTxYiQoxA	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+01a2f511-c801-74ca-a4b6-26898f882417	01a2f511-c79b-74d7-9b85-e5b99c65bec0	in_progress	cpuRBddh6B7L-Sw24WOZkpfuxZKfo5VsCquPTnAXbKA	EW6w1EYyaJeAPNf0YRsAxSBOrwKFCjZ0Lr367f6pdXI	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f511-c8fe-748a-9109-aa6402d4d422	01a2f511-c867-7307-aab4-0a44072c2b25	in_progress	F7wYcQJHJdviVHetBCwVX1c_LHMYtUlKxUqW6kD2QI0	h8FkZ_49eaKl1BS7kO_NjoKqYlmcixDwqkJ3DSdzbk4	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f511-ca73-728d-906f-b51af62a8fce	01a2f511-ca04-7548-a557-dd0f00aa3584	in_progress	we3jTL5NQ1ZQUMUJ1dWkWaYrHVu9c57n8RyauBSbZHA	WyV3g82BDdH2vImJTbmDd6XP-Bf98zg1LU0R_q_tbYY	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
 \.
 
 
 COPY public."IdentityImage" (id, "checkId", kind) FROM stdin;
-80c7fdeb-6bb6-45d0-b570-cbca5424f2f0	01a2f4fe-3ac5-70ed-ac1c-ed97901b7c86	photo_page
-464a26a6-0c97-4883-8360-07a957fd9cee	01a2f4fe-3ac5-70ed-ac1c-ed97901b7c86	selfie
-89d0650f-2d9e-45f6-a088-d95b27e49a64	01a2f4fe-4109-75ee-98ea-2a3d10519d94	photo_page
-1eace3ab-9265-4d1b-9473-2caf87d2df43	01a2f4fe-4109-75ee-98ea-2a3d10519d94	selfie
-1010842e-7ee9-4d4f-b59d-b12a84c24253	01a2f4fe-48ff-733e-b252-b4cc6864bfc4	photo_page
+92bc22ec-eeb1-4623-86e4-b3d8917774f2	01a2f511-c479-705d-9e1b-7a2b58f4dc69	photo_page
+06fb4545-8af4-44fb-a490-c39cefe5513f	01a2f511-c479-705d-9e1b-7a2b58f4dc69	selfie
+afde5f2e-2889-453a-b1f1-474992fa462d	01a2f511-ca73-728d-906f-b51af62a8fce	photo_page
 \.
 
 
@@ -1696,11 +1708,11 @@ COPY public."LedgerDailyTotal" (date, kind, account, "amountCents") FROM stdin;
 
 
 COPY public."LedgerEntry" (id, kind, "sourceId", "createdAt") FROM stdin;
-1	charge	01a2f4fd-f26c-757c-8b61-9d7bd94c6a78	2027-01-11 15:00:00+00
-2	charge	01a2f4fd-fbf6-760b-b69e-61028e21588f	2027-01-11 15:00:00+00
-3	transfer	01a2f4fd-f378-7773-809e-d18ed9fb6161	2027-02-10 06:00:00+00
-4	transfer	01a2f4fd-fca9-701c-a926-db03bce5a5d4	2027-02-10 06:00:00+00
-5	charge	01a2f4fe-1f77-774d-af63-74df20c84d22	2027-02-10 06:00:00+00
+1	charge	01a2f511-9b34-71ed-a1e2-f0b415363d14	2027-01-11 15:00:00+00
+2	charge	01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	2027-01-11 15:00:00+00
+3	transfer	01a2f511-9ba7-752e-b374-db46241288af	2027-02-10 06:00:00+00
+4	transfer	01a2f511-9f28-71d9-8345-8363c88680d3	2027-02-10 06:00:00+00
+5	charge	01a2f511-b0d5-75d3-91cd-68a362ae4cb1	2027-02-10 06:00:00+00
 \.
 
 
@@ -1722,66 +1734,66 @@ COPY public."LedgerLine" ("entryId", account, "amountCents") FROM stdin;
 \.
 
 
-COPY public."Listing" (id, "hostId", status, title, description, "spaceType", "widthFt", "lengthFt", "heightFt", "areaSqFt", "entranceWidthFt", "entranceHeightFt", "spotCount", "takenSpotCount", "monthlyPriceCents", currency, address, lat, lng, "approxLat", "approxLng", locality, "timeZone", "accessType", "accessMethod", "accessHours", "accessNotes", "accessInstructions", "allowedItems", "vehicleConditions", "houseRules", features, "climateControlled", rating, "reviewCount", "createdAt", "takedownLat", "takedownLng", "takedownReason") FROM stdin;
-01a2f4fd-d79d-751e-ada1-dc9d7696d0da	01a2f4fd-c11a-725c-a77a-8024b1238f2a	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.92079209830937	-87.67340881576882	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	0	2027-01-11 15:00:00+00	\N	\N	\N
-01a2f4fd-e254-76b9-8784-54f11815d0ab	01a2f4fd-c11a-725c-a77a-8024b1238f2a	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.92185154840941	-87.67165673309711	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	0	2027-01-11 15:00:00+00	\N	\N	\N
-01a2f4fd-dcb7-7008-8e8f-2d2a268ba92f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.92406313458414	-87.67309432382831	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	0	2027-01-11 15:00:00+00	\N	\N	\N
-01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	01a2f4fd-c11a-725c-a77a-8024b1238f2a	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.918214879171	-87.66807754617705	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	0	2027-01-11 15:00:00+00	\N	\N	\N
-01a2f4fd-e72d-726f-a249-748d90edaf6f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.922981200665845	-87.67505821110566	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	\N	0	2027-01-11 15:00:00+00	41.922981200665845	-87.67505821110566	A duplicate.
+COPY public."Listing" (id, "hostId", status, title, description, "spaceType", "widthFt", "lengthFt", "heightFt", "areaSqFt", "entranceWidthFt", "entranceHeightFt", "spotCount", "takenSpotCount", "monthlyPriceCents", currency, address, lat, lng, "approxLat", "approxLng", locality, "timeZone", "accessType", "accessMethod", "accessHours", "accessNotes", "accessInstructions", "allowedItems", "vehicleConditions", "houseRules", features, "climateControlled", "takedownReason", "takedownLat", "takedownLng", "coverPhotoId", "coverBlurhash", rating, "reviewCount", "createdAt") FROM stdin;
+01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.91942686715898	-87.66691141069775	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	f27880f7-537f-40b2-ab83-3a70e3f8cd60	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f511-9420-7042-a430-89fcc8109b86	01a2f511-7bea-7704-91d4-9eb657875e05	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.92323097215074	-87.67515196512359	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	A duplicate.	41.92323097215074	-87.67515196512359	f150fe70-39d3-4f85-ac54-bebd732b513a	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.924042357404794	-87.67074373984161	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	3abc38f6-41be-4f59-96f7-fc42f0a96e62	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f511-92e5-7008-9c59-0fd4bd237a8d	01a2f511-7bea-7704-91d4-9eb657875e05	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.92542780417557	-87.66946002005912	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	d4e59155-b3a9-4c9a-9e50-0cb4df733a27	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.92183051828249	-87.673568440636	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	434995f0-cde1-4ad4-99b8-610ca3e05d26	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
 \.
 
 
 COPY public."ListingPhoto" (id, "listingId", "photoId", "position") FROM stdin;
-01a2f4fd-ced2-760b-a727-62e0fd45d01c	01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	528f5e6c-a2d5-49a6-9c4f-db1d83f50858	0
-01a2f4fd-d7dc-7471-be56-531a04850f7a	01a2f4fd-d79d-751e-ada1-dc9d7696d0da	e51319f1-4228-4ae2-bd24-e6ff8e73d320	0
-01a2f4fd-dd2a-7397-a1e3-01335c3d07aa	01a2f4fd-dcb7-7008-8e8f-2d2a268ba92f	442f2173-0f16-43b3-94d8-244e37960cf5	0
-01a2f4fd-e285-77ec-878a-4c2ad0069708	01a2f4fd-e254-76b9-8784-54f11815d0ab	0288e355-ef69-42f7-940a-d6e8ec99215f	0
-01a2f4fd-e78c-7467-81d4-deaa96006e3e	01a2f4fd-e72d-726f-a249-748d90edaf6f	f7e3e0fd-6e1f-4a66-a3d3-386a9e618950	0
+01a2f511-8a64-701c-89b5-6ec0e1cd9165	01a2f511-8975-754f-8453-9ceb06418d41	f27880f7-537f-40b2-ab83-3a70e3f8cd60	0
+01a2f511-8fa2-761d-b70e-2cad0a7bcb0f	01a2f511-8f74-763c-a8be-d61729e15e09	3abc38f6-41be-4f59-96f7-fc42f0a96e62	0
+01a2f511-9189-7024-9749-a8e19df446c0	01a2f511-9163-75dc-a626-bbf162c3bd89	434995f0-cde1-4ad4-99b8-610ca3e05d26	0
+01a2f511-92f9-7560-98c7-bec1ed6e63bd	01a2f511-92e5-7008-9c59-0fd4bd237a8d	d4e59155-b3a9-4c9a-9e50-0cb4df733a27	0
+01a2f511-9437-70bd-876e-6fbcd4097224	01a2f511-9420-7042-a430-89fcc8109b86	f150fe70-39d3-4f85-ac54-bebd732b513a	0
 \.
 
 
-COPY public."Message" (id, "conversationId", "senderId", "clientId", body, "photoId", "sentAt", "readAt", "bookingStatus", sequence) FROM stdin;
-01a2f4fd-ecee-7318-93fa-166f1174cbc3	01a2f4fd-eba2-715b-8d9a-84aa342710b4	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N		\N	2027-01-11 15:00:00+00	\N	requested	1
-01a2f4fd-f3e1-759e-acad-8e8bc5b093e6	01a2f4fd-eba2-715b-8d9a-84aa342710b4	\N	\N		\N	2027-01-11 15:00:00+00	\N	active	2
-01a2f4fd-f68a-7549-a27e-063804866107	01a2f4fd-eba2-715b-8d9a-84aa342710b4	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N		\N	2027-01-11 15:00:00+00	\N	ending	3
-01a2f4fd-fac6-7392-9874-a4813585e766	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N		\N	2027-01-11 15:00:00+00	\N	requested	1
-01a2f4fd-fcea-7197-a3ec-e2bb1f07fb0b	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	\N	\N		\N	2027-01-11 15:00:00+00	\N	active	2
-01a2f4fd-fed4-777a-955b-d0f3009d5d72	01a2f4fd-eba2-715b-8d9a-84aa342710b4	\N	\N		\N	2027-02-10 06:00:00+00	\N	completed	4
-01a2f4fe-1e0b-773b-8483-e482981d2199	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N		\N	2027-02-10 06:00:00+00	\N	requested	3
-01a2f4fe-20d6-764f-adf5-8a8e3e45c30a	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	\N	\N		\N	2027-02-10 06:00:00+00	\N	active	4
-01a2f4fe-2c71-75aa-8d5d-df1c05a5b592	01a2f4fe-2b43-726b-ab2f-8a54527285cf	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N		\N	2027-02-11 06:00:00+00	\N	requested	1
-01a2f4fe-2fda-7407-9563-656773a111e5	01a2f4fd-fa1d-7211-85ec-88b31d9fb268	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	59d9f7e7-78ec-4eda-8b49-d4a5f1d91b93	All moved in.	084fd566-9326-4b25-8e67-90ca6ad40acd	2027-02-11 06:00:00+00	\N	\N	5
+COPY public."Message" (id, "conversationId", sequence, "senderId", "clientId", "bookingStatus", body, "photoId", "sentAt", "readAt") FROM stdin;
+01a2f511-96df-72de-8c1b-cd01c7f82510	01a2f511-9591-73cb-b5af-24c59588e7c8	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f511-9bf2-76e4-9249-4613eefc8044	01a2f511-9591-73cb-b5af-24c59588e7c8	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f511-9d7d-710e-a24d-faa3db083704	01a2f511-9591-73cb-b5af-24c59588e7c8	3	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	ending		\N	2027-01-11 15:00:00+00	\N
+01a2f511-9e60-705f-8501-0824af0e5725	01a2f511-9e36-7012-9cf0-7ed866a3d747	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f511-9f4d-724c-89ee-6be8ec09f652	01a2f511-9e36-7012-9cf0-7ed866a3d747	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f511-a163-731d-9da5-d2d3b12914d2	01a2f511-9591-73cb-b5af-24c59588e7c8	4	\N	\N	completed		\N	2027-02-10 06:00:00+00	\N
+01a2f511-affb-70ef-a90d-e1c3a944fdfd	01a2f511-9e36-7012-9cf0-7ed866a3d747	3	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-02-10 06:00:00+00	\N
+01a2f511-b139-753b-8feb-b665b40a735b	01a2f511-9e36-7012-9cf0-7ed866a3d747	4	\N	\N	active		\N	2027-02-10 06:00:00+00	\N
+01a2f511-b8bf-74ba-a262-ebdf349b02ed	01a2f511-b877-734c-bdd4-c5e3276bef3d	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-02-11 06:00:00+00	\N
+01a2f511-bb12-704f-b910-56667ea9f03d	01a2f511-9e36-7012-9cf0-7ed866a3d747	5	01a2f511-7f04-7749-ad21-aba3f40c37ea	ad8397fc-b654-4fed-8849-3259312cf626	\N	All moved in.	1a12e50c-3fc0-4e85-8089-61378850e67a	2027-02-11 06:00:00+00	\N
 \.
 
 
 COPY public."Notification" (id, "userId", topic, title, body, path, "createdAt", "readAt", "deliveryDueAt") FROM stdin;
-01a2f4fd-edb6-72f4-b800-1a12c52ad2b3	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fe-007e-716d-9806-39b16ca26f0e	01a2f4fd-c11a-725c-a77a-8024b1238f2a	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f4fd-f410-7638-8dfa-687215591e11	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-f6ac-774c-b025-9b480f08f717	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-f42a-734d-bd7b-d0bb24578f59	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-fb10-705d-a577-937a3db7ee1d	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-f6f4-7159-8c25-e7971fdf8101	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-faf5-73b4-b775-59872b00a3a7	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-fd0a-77de-937e-f2df5e6b666e	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-fd1b-74d6-af73-a5da2b2802ce	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-ee2b-77a8-825e-813c68144f01	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-01-11 15:00:00+00	\N	\N
-01a2f4fd-ffe0-700e-9d58-07855e8982cf	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fd-fefb-715f-be91-989a3c294cb4	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-02-10 06:00:00+00	\N	\N
-01a2f4fd-ffee-7447-91b7-3e524a021781	01a2f4fd-c11a-725c-a77a-8024b1238f2a	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-013b-7457-ac2c-7ac45cfdfd4d	01a2f4fd-c11a-725c-a77a-8024b1238f2a	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f4fd-fee2-714c-9e21-129ae2d46f34	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-1e36-772f-8fb0-89bc3eb169e5	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f4fe-1dd3-703e-8040-cf427f3722cc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-2346-729e-aaf4-f679be9dfa6a	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f4fd-fa51-7634-9026-3d6aadadabbc	2027-02-11 06:00:00+00	\N	\N
-01a2f4fe-2434-732d-9f35-023f9696b591	01a2f4fd-c11a-725c-a77a-8024b1238f2a	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
-01a2f4fe-1e63-72ef-92f0-abba034d2176	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f4fe-1dd3-703e-8040-cf427f3722cc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-211b-7058-92df-11cbe86ed87e	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f4fe-1dd3-703e-8040-cf427f3722cc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-2129-7499-a916-2b9f4256ac1f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f4fe-1dd3-703e-8040-cf427f3722cc	2027-02-10 06:00:00+00	\N	\N
-01a2f4fe-2c9d-72ce-ae7b-86a655e15339	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f4fe-2b70-7088-8c0d-4827daf6194b	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f4fe-2cb5-7080-aa67-6e9aa4d41360	01a2f4fd-c11a-725c-a77a-8024b1238f2a	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f4fe-2b70-7088-8c0d-4827daf6194b	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f4fe-332d-773a-aa8a-60299714871e	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f4fe-1dd3-703e-8040-cf427f3722cc	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f4fe-3751-7475-b455-df4116a9c431	01a2f4fe-3657-77b3-aa94-8768163e15a8	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f4fe-389a-71eb-9fe5-362aaffb864d	01a2f4fd-c11a-725c-a77a-8024b1238f2a	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f511-974c-75ad-a9ba-7cd133c8796d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-a38b-71da-9a65-75d9173af5b6	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f511-97dd-75ab-bfff-0564070497eb	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9c1e-7598-97a2-b03e2572a9e5	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9c4a-73be-b8bb-870bf1d61dd3	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9e7e-7088-a6cb-d87602539cdd	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9f6f-758a-90d5-46a3ff37638e	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9e71-766f-8e31-3588f7b3c864	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
+01a2f511-9da1-768c-9760-39ca7d2a77d5	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-a298-773d-b2c4-3e742c7b7807	01a2f511-7f04-7749-ad21-aba3f40c37ea	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-10 06:00:00+00	\N	\N
+01a2f511-a2a6-775d-a3f5-ffb08f3868e6	01a2f511-7bea-7704-91d4-9eb657875e05	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-10 06:00:00+00	\N	\N
+01a2f511-b03e-713f-b911-9ca6a031f59f	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
+01a2f511-b013-709f-ad75-321182a5c6a0	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
+01a2f511-b259-772b-96bd-323a009fe078	01a2f511-7f04-7749-ad21-aba3f40c37ea	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-11 06:00:00+00	\N	\N
+01a2f511-b150-73bf-823b-6aa57323731d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
+01a2f511-b2d7-712b-baa6-bcda348124a4	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
+01a2f511-b15f-7549-a711-184af949dbba	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
+01a2f511-9dad-72f7-8fb1-5cbb9deb70ca	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
+01a2f511-a3f9-77cf-80b2-d0db964a2b90	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f511-a1ae-742b-bf43-ebdaf1874108	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-02-10 06:00:00+00	\N	\N
+01a2f511-9f8d-738c-a7be-27433ff3ce67	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
+01a2f511-a1a8-75fc-a991-70cf0728ce9d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-02-10 06:00:00+00	\N	\N
+01a2f511-b8df-72a5-aa0f-d326da84764c	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-b892-7559-ac6f-4f50ca167b7d	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f511-b904-750f-8dcc-377d10add034	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f511-b892-7559-ac6f-4f50ca167b7d	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f511-bdda-71ff-b5bc-88120c2fbe6e	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f511-c18c-7680-8ab9-2b014bd8320d	01a2f511-c0fc-77bd-a88f-1b90aadfc318	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f511-c215-7011-9af0-fb00d90f447e	01a2f511-7bea-7704-91d4-9eb657875e05	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1793,34 +1805,34 @@ COPY public."OneTimeCode" ("scopeHash", "codeHash", "attemptCount", "expiresAt")
 \.
 
 
-COPY public."Payment" (id, "bookingId", "amountCents", "periodStart", status, "providerRef", attempt, "createdAt", "cardBrand", "cardLast4", "cardRef", "chargedBackAt", "failureReason", "nextCallAt", "settledAt") FROM stdin;
-01a2f4fd-f26c-757c-8b61-9d7bd94c6a78	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	11000	2027-01-11	succeeded	000b3b29-5073-44d7-bec2-a7bc91544d5c	1	2027-01-11 15:00:00+00	visa	4242	6fff5b81-6613-45d2-b55f-90fb85e2a186	\N	\N	\N	2027-01-11 15:00:00+00
-01a2f4fd-fbf6-760b-b69e-61028e21588f	01a2f4fd-fa51-7634-9026-3d6aadadabbc	11000	2027-01-11	succeeded	8ad7e002-0832-4163-a99d-52294f25ffba	1	2027-01-11 15:00:00+00	visa	4242	6fff5b81-6613-45d2-b55f-90fb85e2a186	\N	\N	\N	2027-01-11 15:00:00+00
-01a2f4fd-ff60-74d9-bb10-bfd144472dd4	01a2f4fd-fa51-7634-9026-3d6aadadabbc	11000	2027-02-10	failed	\N	1	2027-02-10 06:00:00+00	visa	0002	27d9d57f-c6bf-474b-92c6-6689993eadaf	\N	The card was declined by the bank.	\N	2027-02-10 06:00:00+00
-01a2f4fe-1f77-774d-af63-74df20c84d22	01a2f4fe-1dd3-703e-8040-cf427f3722cc	11900	2027-02-10	succeeded	d8ad4827-8012-41f2-996d-ce7e249bbdce	1	2027-02-10 06:00:00+00	visa	4242	537736ef-ad0f-4b8c-8ca8-4bcdcc362903	\N	\N	\N	2027-02-10 06:00:00+00
-01a2f4fe-22e5-7123-b2e2-aa23877de218	01a2f4fd-fa51-7634-9026-3d6aadadabbc	11000	2027-02-10	failed	\N	2	2027-02-11 06:00:00+00	visa	0002	4d798312-3a3b-45a4-98b2-a59457604ee8	\N	The card was declined by the bank.	\N	2027-02-11 06:00:00+00
+COPY public."Payment" (id, "bookingId", "amountCents", "periodStart", status, "providerRef", attempt, "cardRef", "cardBrand", "cardLast4", "failureReason", "nextCallAt", "settledAt", "chargedBackAt", "createdAt") FROM stdin;
+01a2f511-9b34-71ed-a1e2-f0b415363d14	01a2f511-9636-7239-bf32-c9502f6584a0	11000	2027-01-11	succeeded	f4a18106-959b-437d-ab55-4b0d000d27e2	1	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-01-11	succeeded	ff1cbd50-b553-42e6-bcb9-c5c35c1e673a	1	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f511-a21a-701d-a434-fb4fa5534ccc	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-02-10	failed	\N	1	49871f18-a487-46e7-aaf0-7e93e21d4f8b	visa	0002	The card was declined by the bank.	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f511-b0d5-75d3-91cd-68a362ae4cb1	01a2f511-afd8-710c-95a0-739f4c7ea230	11900	2027-02-10	succeeded	ee63d89f-2211-4818-909b-9a279047b8b5	1	b99153f7-0865-4e6b-b548-c3dec59af2fa	visa	4242	\N	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f511-b22a-7389-9379-29088d4023b7	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-02-10	failed	\N	2	c8c9748e-2be9-49b1-a0b8-43d548b4a09f	visa	0002	The card was declined by the bank.	\N	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."PaymentMethod" (id, "userId", "providerRef", brand, last4, "expiryMonth", "expiryYear", "isDefault", "createdAt") FROM stdin;
-01a2f4fd-c4c5-7323-b4e9-671d5758f444	01a2f4fd-c463-76b9-ae09-90e371ed9d8e	d5fd291e-b6bf-44f6-b3e2-3ac58231e406	visa	4242	12	2030	t	2027-01-11 15:00:00+00
-01a2f4fd-c43c-76f9-bdd4-059dd302fd47	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	6fff5b81-6613-45d2-b55f-90fb85e2a186	visa	4242	12	2030	f	2027-01-11 15:00:00+00
-01a2f4fd-fd9a-70b8-8777-0f71e97c2f61	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	27d9d57f-c6bf-474b-92c6-6689993eadaf	visa	0002	12	2030	f	2027-01-11 15:00:00+00
-01a2f4fe-1c7b-7615-932e-9a8f9dfe9a5e	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	537736ef-ad0f-4b8c-8ca8-4bcdcc362903	visa	4242	12	2030	f	2027-02-10 06:00:00+00
-01a2f4fe-21d7-771c-a6b9-c40779c21d58	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	4d798312-3a3b-45a4-98b2-a59457604ee8	visa	0002	12	2030	f	2027-02-11 06:00:00+00
-01a2f4fe-29fe-760f-945e-5b2216deda52	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	db5f4a64-b796-4178-ae6b-2d6217c7d335	visa	4242	12	2030	t	2027-02-11 06:00:00+00
+01a2f511-809a-7393-88c4-a4c0a378d153	01a2f511-8045-768c-a745-2fa806053dbe	ed12c000-7a99-4362-af15-5c9736776f7e	visa	4242	12	2030	t	2027-01-11 15:00:00+00
+01a2f511-7fc4-77fc-9163-9b6d3595d714	01a2f511-7f04-7749-ad21-aba3f40c37ea	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	12	2030	f	2027-01-11 15:00:00+00
+01a2f511-a03a-76d3-8a38-b52da0901d79	01a2f511-7f04-7749-ad21-aba3f40c37ea	49871f18-a487-46e7-aaf0-7e93e21d4f8b	visa	0002	12	2030	f	2027-01-11 15:00:00+00
+01a2f511-af0e-7238-a77a-ffd6dddd5f39	01a2f511-7f04-7749-ad21-aba3f40c37ea	b99153f7-0865-4e6b-b548-c3dec59af2fa	visa	4242	12	2030	f	2027-02-10 06:00:00+00
+01a2f511-b1fb-76ea-bc6f-45f4e5904138	01a2f511-7f04-7749-ad21-aba3f40c37ea	c8c9748e-2be9-49b1-a0b8-43d548b4a09f	visa	0002	12	2030	f	2027-02-11 06:00:00+00
+01a2f511-b7c2-71c7-9b75-44647429a7d4	01a2f511-7f04-7749-ad21-aba3f40c37ea	77de2150-90aa-40b8-a6aa-3b124732b910	visa	4242	12	2030	t	2027-02-11 06:00:00+00
 \.
 
 
-COPY public."Payout" (id, "hostId", "bookingId", "amountCents", status, "providerRef", "createdAt", "accountRef", attempt, "claimId", "failureReason", "nextCallAt", "paidAt", "paidDate", "paymentId", "periodStart", "scheduledDate") FROM stdin;
-01a2f4fd-f378-7773-809e-d18ed9fb6161	01a2f4fd-c11a-725c-a77a-8024b1238f2a	01a2f4fd-ec1b-712d-8565-950c2e6bfd2f	10000	paid	d9a1ebd5-c368-4cdf-ad8d-635a8ce86cbe	2027-01-11 15:00:00+00	39b81b79-cddd-4238-b6d4-62078dae120a	1	\N	\N	\N	2027-02-10 06:00:00+00	2027-02-10	01a2f4fd-f26c-757c-8b61-9d7bd94c6a78	2027-01-11	2027-01-12
-01a2f4fd-fca9-701c-a926-db03bce5a5d4	01a2f4fd-c11a-725c-a77a-8024b1238f2a	01a2f4fd-fa51-7634-9026-3d6aadadabbc	10000	paid	e7fd62b8-acc2-481a-b9c8-248d33647da0	2027-01-11 15:00:00+00	39b81b79-cddd-4238-b6d4-62078dae120a	1	\N	\N	\N	2027-02-10 06:00:00+00	2027-02-10	01a2f4fd-fbf6-760b-b69e-61028e21588f	2027-01-11	2027-01-12
-01a2f4fe-2032-7676-8f26-cfee543d4607	01a2f4fd-c11a-725c-a77a-8024b1238f2a	01a2f4fe-1dd3-703e-8040-cf427f3722cc	10000	failed	\N	2027-02-10 06:00:00+00	\N	2	\N	The bank reports this account as closed.	2027-02-12 06:00:00+00	\N	\N	01a2f4fe-1f77-774d-af63-74df20c84d22	2027-02-10	2027-02-11
+COPY public."Payout" (id, "hostId", "bookingId", "paymentId", "claimId", "amountCents", status, "providerRef", attempt, "accountRef", "failureReason", "periodStart", "scheduledDate", "paidDate", "nextCallAt", "paidAt", "createdAt") FROM stdin;
+01a2f511-9ba7-752e-b374-db46241288af	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-9b34-71ed-a1e2-f0b415363d14	\N	10000	paid	1c8d73b0-9d43-424b-8cc5-c36541f33888	1	155a9ec0-a10e-4990-a86f-82fab30e8b4b	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f511-9f28-71d9-8345-8363c88680d3	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e50-75db-8e38-fb73df03ab56	01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	\N	10000	paid	0a8c7066-e2c4-43db-aafb-5f37f4a40aa6	1	155a9ec0-a10e-4990-a86f-82fab30e8b4b	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f511-b11c-758a-838c-cc1384d271ae	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-b0d5-75d3-91cd-68a362ae4cb1	\N	10000	failed	\N	2	\N	The bank reports this account as closed.	2027-02-10	2027-02-11	\N	2027-02-12 06:00:00+00	\N	2027-02-10 06:00:00+00
 \.
 
 
-COPY public."PayoutAccount" ("userId", status, "providerRef", "createdAt", "bankName", last4) FROM stdin;
-01a2f4fd-c11a-725c-a77a-8024b1238f2a	ready	57cb9ce7-7226-4f7a-8c2e-0c40f5d99e6d	2027-01-11 15:00:00+00	Prairie Credit Union	1116
+COPY public."PayoutAccount" ("userId", status, "providerRef", "bankName", last4, "createdAt") FROM stdin;
+01a2f511-7bea-7704-91d4-9eb657875e05	ready	e2a67a45-461e-4ff9-9ad6-48278c8c5976	Prairie Credit Union	1116	2027-01-11 15:00:00+00
 \.
 
 
@@ -1829,67 +1841,64 @@ COPY public."PendingLedgerLine" (id, date, kind, account, "amountCents") FROM st
 
 
 COPY public."Photo" (id, "ownerId", purpose, width, height, blurhash, "deleteAfter", "createdAt") FROM stdin;
-528f5e6c-a2d5-49a6-9c4f-db1d83f50858	01a2f4fd-c11a-725c-a77a-8024b1238f2a	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-e51319f1-4228-4ae2-bd24-e6ff8e73d320	01a2f4fd-c11a-725c-a77a-8024b1238f2a	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-442f2173-0f16-43b3-94d8-244e37960cf5	01a2f4fd-c11a-725c-a77a-8024b1238f2a	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-0288e355-ef69-42f7-940a-d6e8ec99215f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-f7e3e0fd-6e1f-4a66-a3d3-386a9e618950	01a2f4fd-c11a-725c-a77a-8024b1238f2a	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-084fd566-9326-4b25-8e67-90ca6ad40acd	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
+f27880f7-537f-40b2-ab83-3a70e3f8cd60	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+3abc38f6-41be-4f59-96f7-fc42f0a96e62	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+434995f0-cde1-4ad4-99b8-610ca3e05d26	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+d4e59155-b3a9-4c9a-9e50-0cb4df733a27	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+f150fe70-39d3-4f85-ac54-bebd732b513a	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+1a12e50c-3fc0-4e85-8089-61378850e67a	01a2f511-7f04-7749-ad21-aba3f40c37ea	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."ProtectionPlan" (id, name, "coverageCents", "monthlyCostCents") FROM stdin;
-f4dec01f-0267-4289-802a-4d29bd3f565f	Basic	500000	900
-773ac53e-1d91-4dc7-a4bf-53e720174b71	Standard	1000000	1500
-d30b0e0d-8662-4ce5-8c54-cf32e2aebabf	Premium	2500000	2900
+47e3ff0d-45b9-4ba4-a106-7c32637b9bd1	Basic	500000	900
+48f05b71-1ed1-42ec-8869-39356fd6dae7	Standard	1000000	1500
+577b1450-9865-459b-bb06-afbc8e760763	Premium	2500000	2900
 \.
 
 
 COPY public."PublicPoint" (id, "hostId", "originLat", "originLng", lat, lng) FROM stdin;
-1	01a2f4fd-c11a-725c-a77a-8024b1238f2a	41.920917	-87.670043	41.918214879171	-87.66807754617705
-2	01a2f4fd-c11a-725c-a77a-8024b1238f2a	41.921917	-87.671043	41.92079209830937	-87.67340881576882
-3	01a2f4fd-c11a-725c-a77a-8024b1238f2a	41.922917	-87.672043	41.92406313458414	-87.67309432382831
-4	01a2f4fd-c11a-725c-a77a-8024b1238f2a	41.923917	-87.673043	41.92185154840941	-87.67165673309711
-5	01a2f4fd-c11a-725c-a77a-8024b1238f2a	41.924917	-87.674043	41.922981200665845	-87.67505821110566
+1	01a2f511-7bea-7704-91d4-9eb657875e05	41.920917	-87.670043	41.91942686715898	-87.66691141069775
+2	01a2f511-7bea-7704-91d4-9eb657875e05	41.921917	-87.671043	41.924042357404794	-87.67074373984161
+3	01a2f511-7bea-7704-91d4-9eb657875e05	41.922917	-87.672043	41.92183051828249	-87.673568440636
+4	01a2f511-7bea-7704-91d4-9eb657875e05	41.923917	-87.673043	41.92542780417557	-87.66946002005912
+5	01a2f511-7bea-7704-91d4-9eb657875e05	41.924917	-87.674043	41.92323097215074	-87.67515196512359
 \.
 
 
 COPY public."RateLimitWindow" ("keyHash", "hitCount", "endsAt") FROM stdin;
-SWamguBSegHLf6GhMLG5Jy6_RL-eJQQci-V0Vr7Kv9o	1	2027-02-11 07:00:00+00
-mX6GsnBhmjJQxPEY-queVGNU2R8QeDdraM7DtpkIpk8	1	2027-02-12 06:00:00+00
-EkI-WHSA9wKF3v2oto3J49-CPYAAo83LbeJ4bQU654I	1	2027-02-12 06:00:00+00
-T2yed4yGMEKuw2Kxg6yfjyvmqXhKC_Ouwi4l36NE34U	1	2027-02-12 06:00:00+00
-0Q85fILEpPTp-D0e7lyrygqNNAmw0NV158h82TMWYtw	1	2027-02-11 06:01:00+00
-aRoDepJLxjhR4wwr-oY8_h8uXc3er0PlOqoPG-dtnZ8	1	2027-02-11 07:00:00+00
-h2qxwcGIJYfahctyaMedgpF9-2lBn7ytUefAO7ABZx8	2	2027-02-11 07:00:00+00
-ITedncra4Xel6F8lZXwCBeL4J3Z9nevnHpw2w02noMM	1	2027-02-11 06:01:00+00
-wTEUNZTlCq4A4meB-HE9Lo3EqSDYiSaq4bsktqokT_Q	1	2027-02-11 07:00:00+00
-wAR2KXxTM9H2W1DzmrjhlyIkVLD0xjP1DlT6EdraKFY	2	2027-02-11 07:00:00+00
-AiJFuS-HT3nV8gXwD-q-8OD92SNBgELh4C9MM_KanXk	1	2027-02-11 06:01:00+00
-JOknMXZ6xTyZXYYuur7vkX07el8-nInmS1dLd3Ln4Bc	1	2027-02-11 07:00:00+00
-11Ze99PCqFaYR5xb0o8b9KxTrx0RLzo_lBTvBSBHCIQ	1	2027-02-11 06:01:00+00
-CyqyJ16vhtrq3VdNFxjkymbjj2jXhlX00sHdPzsq21s	1	2027-02-11 07:00:00+00
-9cIjhKJsddj6aTQ41JXeMfiuxqpc0YkjMo-bMeG0VMg	1	2027-02-11 06:01:00+00
-qiex9OmHORUCRY5d1UO4c0Qpeg2WKp2yZQ6DqZZAAxY	1	2027-02-11 07:00:00+00
-YMD_2CCpsUszzDn-41ny-D6DFqxurtfl5uqd080FIec	1	2027-02-11 07:00:00+00
+j5Mts47XuSU281ZSFVfDfkvrpaDJx_wptQZMRnWojos	1	2027-02-11 07:00:00+00
+0MHE9wpQz9Hd7WH_HIi1JHsMPTaX3hRoX7LiuGpnMEE	1	2027-02-12 06:00:00+00
+R7WqoN2Fq_iiVCL7YTGTTGsEmeugKSIHe6XPKEZW5zQ	1	2027-02-12 06:00:00+00
+UAWJo-JInmFjPryx8wziaadGJO-4fo1jxqcUqnA3t6w	1	2027-02-12 06:00:00+00
+Ti0RJp20Lq-ckxUlq7aVRQRXtI3iDxUAU8aiPiqkwLI	1	2027-02-11 06:01:00+00
+koZXetzl_Aq-kDRWta09sXg4z44rc8CBzhNOWp0T3oE	1	2027-02-11 07:00:00+00
+-KKYWSRpgm5wiYZDNlCPJeheHC0MNl5keuOBkbxp5H4	2	2027-02-11 07:00:00+00
+37qfSQAnZ4fkFF_4rGuKFHNa_abhukJ5__zjVRJlffg	1	2027-02-11 06:01:00+00
+fiKmElaqEP2sE7yiV837EKEjj7sZtQm0_up9YwUZJpA	1	2027-02-11 07:00:00+00
+Z3vPj5w77CO_kaauIs8iKDNFEMe1Y5QPpm6eP8l69Wg	1	2027-02-11 06:01:00+00
+Z88JtlT8TnOHNTAIasNb_Auf8f1wtWJFFEPnvGLpu1c	1	2027-02-11 07:00:00+00
+ctB3dQjSWdprXgqiXPa-bFqtsUTalGXlrMrvpcQZhOE	1	2027-02-11 06:01:00+00
+yb7oMBhgQoH54dpalpfU7xHHmIVc1qZyii-uGkdufh0	1	2027-02-11 07:00:00+00
+cnQyD2PH8E3sDoqI6QXpALiHsphPB5hwPvnrXr_kVsM	1	2027-02-11 07:00:00+00
 DGYPeksm4pYAsfz-4tx_luWql_PeMKpH1GfL3zU1eRM	1	2027-02-11 06:00:30+00
-2MliV5BlMk_lYwdHyusf1EP21uHWc1aB4RpK6Yj2p6g	1	2027-02-11 07:00:00+00
+14_Y5GLZnCuxP_rv_aTkDHr_lLMbv0bNWCU7xHUlYK0	1	2027-02-11 07:00:00+00
 xG_yR4AMsUZFBUGNTbjQP3RrxJUx8ywR_1tvnCB_CUg	1	2027-02-11 07:00:00+00
-dzydpfd4ewgWoTH-9K02svLtwsKpbzZNQkRiL99nX8w	5	2027-02-11 06:01:00+00
+6ND46JUW_2slTLFyjhBtJeUTeBtKW9r8aoV8vX8BzGU	5	2027-02-11 06:01:00+00
 91hv6kP0CISmqqO4p9uOsNKwCFZSdtHFL_ohaIPbaN8	1	2027-02-11 06:00:30+00
-N89K5MI5fqPu4KGEzM_zb7m9hN4vdyJgOZhLdprdE6E	1	2027-02-11 07:00:00+00
+0zyESNkBYnHKllAI6BAngBu_DMGSBq-ZhsJnUrnkkE4	1	2027-02-11 07:00:00+00
 pQbOxUE1KBe6QPpB2aLaDcOIa5NyASwdeFWM-lmlAhc	1	2027-02-11 07:00:00+00
-K1fvx7qjNjSv_yU9kTk9rUuocWH1QZIH0bTE8VMJaug	7	2027-02-11 06:01:00+00
+2DwYqZVHAmHPQFgTkIEewaAlFV235pQKKx0m71sU1Sw	7	2027-02-11 06:01:00+00
 na9s6MOiJ9p6olGONGjdf1yPTEkDH8e9Olj3wx4iWgY	3	2027-02-11 07:00:00+00
 aSjoMjIxNX4vdkfEthyvI7AA3dUbY8cf5Mkwkzu2Nas	1	2027-02-11 06:00:30+00
-MMK878ZLvSXJ72sWcjnOV41LYf3EEdnxb6jmrGRk47I	1	2027-02-11 07:00:00+00
+Pyf0qCo7QJkwLa4fi8y-8JJXyyHBaI-QlAbULujfUIU	1	2027-02-11 07:00:00+00
 wIz4Gtiw8sCw1pdmUy5Ilt_QKA9R3jZPJ9EVC8MITik	1	2027-02-11 07:00:00+00
-BJH0Q2B4wTrJL28YMO0uzuXYz63uVVUZ5ZM10Hh8JA0	3	2027-02-11 06:01:00+00
+VF3nmmpzQTgDGjWCyNZ4F9cMczUHwrwzlLaSCbDBNx0	3	2027-02-11 06:01:00+00
 \.
 
 
 COPY public."Reaction" ("messageId", "userId", emoji, "createdAt") FROM stdin;
-01a2f4fe-2fda-7407-9563-656773a111e5	01a2f4fd-c11a-725c-a77a-8024b1238f2a	👍	2027-02-11 06:00:00+00
+01a2f511-bb12-704f-b910-56667ea9f03d	01a2f511-7bea-7704-91d4-9eb657875e05	👍	2027-02-11 06:00:00+00
 \.
 
 
@@ -1897,95 +1906,82 @@ COPY public."Refund" (id, "paymentId", status, "providerRef", attempt, "failureR
 \.
 
 
-COPY public."Report" (id, "reporterId", "targetType", "targetId", reason, status, "createdAt", "closeReason", "closedAt", details, outcome, "subjectId") FROM stdin;
-01a2f4fe-39b8-771b-be8e-1c228011668c	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	user	01a2f4fd-c11a-725c-a77a-8024b1238f2a	Asked to pay outside Stowhood	open	2027-02-11 06:00:00+00	\N	\N		\N	01a2f4fd-c11a-725c-a77a-8024b1238f2a
+COPY public."Report" (id, "reporterId", "targetType", "targetId", "subjectId", reason, details, status, outcome, "closeReason", "closedAt", "createdAt") FROM stdin;
+01a2f511-c3b3-7006-b0a8-b871e1896b82	01a2f511-7f04-7749-ad21-aba3f40c37ea	user	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-7bea-7704-91d4-9eb657875e05	Asked to pay outside Stowhood		open	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
-COPY public."Review" (id, "bookingId", "authorId", "subjectId", "listingId", stars, text, "createdAt", "publishedAt", "publishDueAt") FROM stdin;
+COPY public."Review" (id, "bookingId", "authorId", "subjectId", "listingId", stars, text, "createdAt", "publishDueAt", "publishedAt") FROM stdin;
 \.
 
 
 COPY public."SavedSpace" (id, "userId", "listingId", "createdAt") FROM stdin;
-01a2f4fe-3213-7348-9f94-2008f223e42c	01a2f4fd-c463-76b9-ae09-90e371ed9d8e	01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	2027-02-11 06:00:00+00
+01a2f511-bcf6-75ef-a6ac-94d5553ce49e	01a2f511-8045-768c-a745-2fa806053dbe	01a2f511-8975-754f-8453-9ceb06418d41	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."SearchableListing" ("listingId", x, y, "monthlyPriceCents", "spaceType", "accessType", "featureMask", "itemMask", "areaSqFt", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled") FROM stdin;
-01a2f4fd-d79d-751e-ada1-dc9d7696d0da	-87.67340881576882	46.255348658174675	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f4fd-dcb7-7008-8e8f-2d2a268ba92f	-87.67309432382831	46.25974491641436	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f4fd-cd1c-70f4-ace6-39578cb14b6a	-87.66807754617705	46.25188504581337	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f511-8f74-763c-a8be-d61729e15e09	-87.67074373984161	46.25971699126626	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f511-9163-75dc-a626-bbf162c3bd89	-87.673568440636	46.256744265594605	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f511-8975-754f-8453-9ceb06418d41	-87.66691141069775	46.25351386022415	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
 \.
 
 
-COPY public."Session" (id, "userId", "deviceName", "createdAt", "lastUsedAt", "pendingEmail", "pendingPhone", "steppedUpAt") FROM stdin;
-3de0017b-926e-4ac3-abec-0819d11f79a5	01a2f4fe-3657-77b3-aa94-8768163e15a8	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-9e0e431a-b20b-4d2d-bccb-b03fcfbed8a4	01a2f4fe-39fd-72ab-8bd0-ff0cdb12ab1a	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-f7382b3c-8bf6-47ee-8814-b9aac2dca38d	01a2f4fe-406b-70f8-b025-7624021e1a1a	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-fe8c211d-3b02-40e4-affa-7e8c4aaeaa4d	01a2f4fe-458b-745f-9aee-6aa2ca539fed	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-d61cbf7a-4869-4106-a989-5b96086ad97c	01a2f4fe-468b-7542-a2cd-1814ceecffb3	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-dced9038-5b02-4b6a-9e6d-88924806995e	01a2f4fe-48b4-75fe-9fde-74a8be6f71c1	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-79e4e80b-0f6e-4273-91ea-6ffaa628d1b9	01a2f4fd-c11a-725c-a77a-8024b1238f2a	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	\N	\N	2027-02-11 06:00:00+00
-902f4ce8-6f0a-44ef-a62f-2573cab2cacb	01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	\N	\N	2027-02-11 06:00:00+00
-130571d9-32e4-4946-afca-d94758cce8fa	01a2f4fd-c463-76b9-ae09-90e371ed9d8e	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	\N	\N	2027-02-11 06:00:00+00
+COPY public."Session" (id, "userId", "deviceName", "createdAt", "lastUsedAt", "steppedUpAt", "pendingPhone", "pendingEmail") FROM stdin;
+451b3826-85af-4ea8-ae06-46f4ff09cb9e	01a2f511-c0fc-77bd-a88f-1b90aadfc318	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+7cd2edcd-1365-427b-bf88-1f3e52ef11c3	01a2f511-c3ef-77ec-b123-6d77ab441700	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+79954841-e2ca-45ec-9695-55dcb6784685	01a2f511-c79b-74d7-9b85-e5b99c65bec0	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+dba5e781-c9f0-4221-9916-2ba0fcdd0687	01a2f511-c867-7307-aab4-0a44072c2b25	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+7a9782e8-e6c9-4180-9fb4-ef6957118358	01a2f511-ca04-7548-a557-dd0f00aa3584	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+ecb02bf1-fd89-4389-ae41-8736d233fb6d	01a2f511-7bea-7704-91d4-9eb657875e05	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+953b0f78-9cfa-425e-b570-25acee54df8e	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+198015e7-24d6-463a-ad0c-70cede993e03	01a2f511-8045-768c-a745-2fa806053dbe	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
 \.
 
 
 COPY public."StaffMember" (id, email, name, role, "isActive", "encryptedTotpSecret", "lastTotpStep", "createdAt") FROM stdin;
-01a2f4fe-3607-7563-a9d7-17400690d30a	staff.member7@example.com	Sam Okafor	agent	t	\\x2afc70741000967ead3758b25315c5e936d2ebcfbfcaab7ab7643ff88200cc6771f01dff6a1681379eb52a5241ed27e06266f0f23b7226902457e9a3	0	2027-02-11 06:00:00+00
-01a2f4fe-3953-7733-bded-87997c025c7a	staff.member10@example.com	Sam Okafor	admin	t	\\x564a56287543639da4d6977c96e8cc82c641e5c823660f495392ae323abf3a710d8619130939ce6081ce4650e69e435898b4f93fa13d35c270ff4846	0	2027-02-11 06:00:00+00
+01a2f511-c0d6-754d-aa31-25f24764d872	staff.member7@example.com	Sam Okafor	agent	t	\\x82f11ae940bd6568f52c8e414fe00a4e64d2040a19ac3e92bafb78504a6402381dc37048315b71742ca5efbfefcd2daf56e2f040460c2aa57b8b993e	0	2027-02-11 06:00:00+00
+01a2f511-c2e8-75e9-8c64-32fabd61e597	staff.member10@example.com	Sam Okafor	admin	t	\\xe73f26ba0da1e4da72fba7dafc79ca8704944d3450badfa2a4e1defd10f5c2e56237190cb10c01e265a62a95be41a756836bec09319e60711080170d	0	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffNote" (id, "userId", "staffId", text, "createdAt") FROM stdin;
-01a2f4fe-3937-73e3-b29e-c29fca0bc64f	01a2f4fd-c11a-725c-a77a-8024b1238f2a	01a2f4fe-3607-7563-a9d7-17400690d30a	Called about a late payout.	2027-02-11 06:00:00+00
+01a2f511-c2a3-768a-8177-9b10535a9219	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-c0d6-754d-aa31-25f24764d872	Called about a late payout.	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffSession" (id, "staffId", "isChallenge", "expiresAt") FROM stdin;
-3d413bb5-8166-4778-90fb-e98b78eb7f59	01a2f4fe-3607-7563-a9d7-17400690d30a	f	2027-02-11 18:00:00+00
-1f752838-a7c9-4350-a57e-4457acbf6e7f	01a2f4fe-3953-7733-bded-87997c025c7a	f	2027-02-11 18:00:00+00
+b97adc9a-1f37-4dec-9cf0-4a4e900e62b9	01a2f511-c0d6-754d-aa31-25f24764d872	f	2027-02-11 18:00:00+00
+940398e9-db70-4ba6-a4d0-8451413a1ff8	01a2f511-c2e8-75e9-8c64-32fabd61e597	f	2027-02-11 18:00:00+00
 \.
 
 
-COPY public."User" (id, "authSubject", email, phone, "displayName", city, bio, "photoId", "idVerified", "phoneVerified", rating, "reviewCount", "termsAcceptedAt", "termsVersion", status, "suspensionReason", "createdAt", "retentionCheckAt") FROM stdin;
-01a2f4fd-c11a-725c-a77a-8024b1238f2a	d3c649a7-6c4a-46a6-a06f-6c4193fdb3d7	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	2027-01-11 15:00:00+00	\N
-01a2f4fd-c3b5-7228-895d-0d55b90ad9e8	7f9b94cc-9e5b-4b06-a7c1-cada97d5b095	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	2027-01-11 15:00:00+00	\N
-01a2f4fd-c463-76b9-ae09-90e371ed9d8e	4dffdd94-688f-465f-8dac-c8f81f1b62c0	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	2027-01-11 15:00:00+00	\N
-01a2f4fe-3657-77b3-aa94-8768163e15a8	8191984e-9532-402a-a19c-ae24f1db4883	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	2027-02-11 06:00:00+00	\N
-01a2f4fe-39fd-72ab-8bd0-ff0cdb12ab1a	348ef775-0db2-4b3b-aba0-2ad7dd087363	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	2027-02-11 06:00:00+00	\N
-01a2f4fe-406b-70f8-b025-7624021e1a1a	aaf904bf-f072-4593-a5e0-433dfa73ed50	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	2027-02-11 06:00:00+00	\N
-01a2f4fe-458b-745f-9aee-6aa2ca539fed	e7553110-390c-4325-8798-dca165099a49	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	2027-02-11 06:00:00+00	\N
-01a2f4fe-468b-7542-a2cd-1814ceecffb3	7c885367-4286-42fe-95d8-3b6f8fa3a6d4	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	2027-02-11 06:00:00+00	\N
-01a2f4fe-48b4-75fe-9fde-74a8be6f71c1	d6363674-cd29-4e06-b63e-d03bb6a01486	member19@example.com	+17735550020	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	2027-02-11 06:00:00+00	\N
+COPY public."User" (id, "authSubject", email, phone, "displayName", city, bio, "photoId", "idVerified", "phoneVerified", rating, "reviewCount", "termsAcceptedAt", "termsVersion", status, "suspensionReason", "retentionCheckAt", "createdAt") FROM stdin;
+01a2f511-7bea-7704-91d4-9eb657875e05	4ed6ab13-2dbe-4308-910d-b71951660b78	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f511-7f04-7749-ad21-aba3f40c37ea	f364537b-8847-48e9-9bc5-c810e9b84d59	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f511-8045-768c-a745-2fa806053dbe	8c525330-4c16-4db4-8b75-a6da5e327dc0	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f511-c0fc-77bd-a88f-1b90aadfc318	33f0985a-fc7f-441d-99a6-8a5551e3563a	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	\N	2027-02-11 06:00:00+00
+01a2f511-c3ef-77ec-b123-6d77ab441700	27ed89d1-b79c-45c5-9364-28d8e232774c	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f511-c79b-74d7-9b85-e5b99c65bec0	539e8249-75a2-48ed-b06d-b560ccccbb36	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f511-c867-7307-aab4-0a44072c2b25	6853b36f-4ce5-4f06-aa34-bb2f106ccb0f	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f511-ca04-7548-a557-dd0f00aa3584	419b00a1-d514-413a-8e0e-a2a4e6feafdb	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public._prisma_migrations (id, checksum, finished_at, migration_name, logs, rolled_back_at, started_at, applied_steps_count) FROM stdin;
-1d709929-eac1-4495-9dc1-89d476962598	9c64b0b9b86ece3f606f5855f821249ed4e4e02960b5b238a480e61b668593cd	2027-01-08 11:09:29.233043+00	20270108101142_create_core_tables	\N	\N	2027-01-08 11:09:27.441664+00	1
-228c64cd-8700-430d-89ef-7afdc31f9541	743a83088ad7e1fcb7bc58f4330a96076ff14bf316834ca47e823bebefbf718b	2027-01-08 11:09:31.51312+00	20270108105423_add_retention_check	\N	\N	2027-01-08 11:09:31.47981+00	1
-a51966fe-bedf-4ce3-bcf2-5884669d96b4	d19e515f51cfb55991972d3be5ceb0f141f2a9dfc9834b699411cfbce6179abf	2027-01-08 11:09:29.885069+00	20270108101554_create_messaging_tables	\N	\N	2027-01-08 11:09:29.261455+00	1
-9d7eb0e0-ac23-43df-b0c6-a3ed9511dc06	faadd09dfab1be2b9190f4c01ff33aaf708a8de8984b0ad98e00d63a75d28c60	2027-01-08 11:09:29.957034+00	20270108101604_add_gateway_setups	\N	\N	2027-01-08 11:09:29.891482+00	1
-b9e086ff-86f6-4fe0-8b11-b6d7becd72b3	f0be385393d8eb24af97d9855cc9af32347d0b21d0119d86d6ec02fed8177d71	2027-01-08 11:09:30.220432+00	20270108101619_add_billing_and_ledger	\N	\N	2027-01-08 11:09:29.965984+00	1
-f4b8a4d6-4698-47d3-a60e-5918ccb90b6a	9230e1e74cd29d6f084ce7a82b5476b4d9d12d5fbb684e9ea5449261cd943b80	2027-01-08 11:09:30.375803+00	20270108101619_add_identity_checks	\N	\N	2027-01-08 11:09:30.225496+00	1
-869e52ab-be30-4089-82c5-3df307b66716	28edc718e5348aee3d257b213d113d2d57d2c7e84190daee0cdee3afe7ad2c89	2027-01-08 11:09:30.482165+00	20270108101649_create_places	\N	\N	2027-01-08 11:09:30.377142+00	1
-ed7c3f08-bcc1-44f1-a07e-f3f446f2bb4a	9a83b8c6faede586a5a3ad919adb28a40efd486ffc6d8a7e9bc57b920abf1253	2027-01-08 11:09:30.55746+00	20270108101718_create_public_points	\N	\N	2027-01-08 11:09:30.48575+00	1
-a447c839-4442-4d2a-8e51-8aaf52055cbf	94bd6fae3ad8616b9324f6cd5ee843697ddb8c5c39a4e6457ea3e0d1320ef6a9	2027-01-08 11:09:30.776736+00	20270108102019_match_chargebacks	\N	\N	2027-01-08 11:09:30.563124+00	1
-3f961b2f-eb2b-4e86-869d-55750cbed839	afedac908bc8d61ff68aae5fcb62555fb26589108f6a2ca055c1aaf9701c381b	2027-01-08 11:09:30.810445+00	20270108102335_drop_unmatched_chargebacks	\N	\N	2027-01-08 11:09:30.780816+00	1
-f9c012a1-fc21-4e44-a2e2-32e21150c809	0d5b0991febe2c8f26d0c34fa4c8d5d9188a94423d26c8623fc0efc0fea7bb81	2027-01-08 11:09:30.940486+00	20270108103321_create_search_tables	\N	\N	2027-01-08 11:09:30.816376+00	1
-92df8832-b2cc-4a48-af7a-6e196ff6ab92	89ffccb57258b90a9b301dbe09faaedbc2698e2dff3448688713e729d954dd63	2027-01-08 11:09:31.319364+00	20270108104315_add_staff_and_moderation	\N	\N	2027-01-08 11:09:30.949169+00	1
-5a037a95-6fa5-4146-8521-aa0ac13c63a9	2c133e32f7f2193f5f5d9cc24f52e8edcb97dbc8029b793b1628ede5f4d3bcf4	2027-01-08 11:09:31.401379+00	20270108104316_restore_covering_search_indexes	\N	\N	2027-01-08 11:09:31.322281+00	1
-ef599936-b022-4242-bd70-ff7d95f56892	d366063436a137f582ec6ca07ba527cb7f7c3e0595e48fa1ef35f379dd9ad6bc	2027-01-08 11:09:31.461101+00	20270108104900_index_search_point	\N	\N	2027-01-08 11:09:31.404327+00	1
+dc5969af-beb6-415e-8b9f-2965cb12e3fa	1cbcfe8ad3eab5ef61780b2de8eba1bd2baccd63219c78c198e61db53d420182	2027-01-08 11:31:20.312013+00	20270108000100_create_tables	\N	\N	2027-01-08 11:31:18.150757+00	1
+a6430442-a3de-416f-bff8-16d2ddb2e429	9f4d936c7ec373d9520917ac1596e532f7fefdb59cd6df83b7decbd1b67818d1	2027-01-08 11:31:20.351418+00	20270108000200_add_plans_constraints_and_triggers	\N	\N	2027-01-08 11:31:20.317621+00	1
+0f0031c5-10da-463e-8b8f-32716d6d31c7	c7fdf0a107f3e51e7cbb962f273201960b120f0ded551c4a49a62917d2b162dd	2027-01-08 11:31:20.42791+00	20270108000300_maintain_search_table	\N	\N	2027-01-08 11:31:20.353024+00	1
 \.
 
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 
 
-SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 52, true);
+SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 51, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 114, true);
+SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 144, true);
 
 
 SELECT pg_catalog.setval('public."BookingEvent_id_seq"', 14, true);
@@ -2636,6 +2632,12 @@ CREATE CONSTRAINT TRIGGER "LedgerLine_balanced" AFTER INSERT ON public."LedgerLi
 CREATE TRIGGER "LedgerLine_feeds_totals" AFTER INSERT ON public."LedgerLine" FOR EACH ROW EXECUTE FUNCTION public.copy_pending_ledger_lines();
 
 
+CREATE TRIGGER "ListingPhoto_delete_copies_cover" AFTER DELETE ON public."ListingPhoto" REFERENCING OLD TABLE AS changed_photos FOR EACH STATEMENT EXECUTE FUNCTION public.copy_listing_covers();
+
+
+CREATE TRIGGER "ListingPhoto_insert_copies_cover" AFTER INSERT ON public."ListingPhoto" REFERENCING NEW TABLE AS changed_photos FOR EACH STATEMENT EXECUTE FUNCTION public.copy_listing_covers();
+
+
 CREATE TRIGGER "Listing_insert_refreshes_search" AFTER INSERT ON public."Listing" REFERENCING NEW TABLE AS changed_listings FOR EACH STATEMENT EXECUTE FUNCTION public.refresh_changed_listings();
 
 
@@ -2913,5 +2915,5 @@ ALTER TABLE graphile_worker._private_known_crontabs ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE graphile_worker._private_tasks ENABLE ROW LEVEL SECURITY;
 
-\unrestrict wdQH09rgeN5rE8KkQsBLcUIZQXoaFGSxn0jatwOJf5JBjPbekLcE0JX9Wal9EiM
+\unrestrict Urm1UKJTFrWJD1QMkUMdJ2guAI3scmqHL6yyJtALIETdw199vXvOBRHDfTLadTG
 
