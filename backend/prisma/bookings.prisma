@@ -140,7 +140,7 @@ model BookingEvent {
   @@index([bookingId])
 }
 
-/// A trigger rejects every update but the confirmation.
+/// A trigger rejects every update but the confirmation and a redaction of the note.
 model Handover {
   id          String       @id @default(uuid(7)) @db.Uuid
   bookingId   String       @db.Uuid

@@ -32,7 +32,8 @@ model StaffSession {
   @@index([expiresAt])
 }
 
-/// Append-only by trigger. It outlives accounts, so it refers to members by id only.
+/// Append-only by trigger, except that `reason` can be redacted. It outlives accounts, so it refers
+/// to members by id only.
 model AuditEntry {
   id        String   @id @default(uuid(7)) @db.Uuid
   /// Null for the command line.

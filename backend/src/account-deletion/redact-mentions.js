@@ -1,21 +1,29 @@
 import { getNationalNumber } from '@stowhood/domain/account';
 import { Prisma } from '../database/prisma.service.js';
 
+// The SQL function is_redaction lets this text, and no other, into Handover and AuditEntry rows.
 const REPLACEMENT = '[removed]';
 
 /**
- * Replaces the full name, e-mail address and phone number of `user` in the free text that outlives
- * the account. Messages stay as written, and triggers protect hand-over notes and the audit log.
+ * Replaces the name, e-mail address and phone number of `user` in the free text that outlives the
+ * account. Messages stay as written.
  */
 export async function redactMentions(transaction, user) {
-  const pattern = buildMentionPattern(user);
-  for (const { table, columns, condition } of listTextLocations(user.id)) {
+  await redactPattern(transaction, user.id, buildIdentifierPattern(user));
+
+  // A first or last name alone is matched case-sensitively, so "Will" leaves the word "will" intact.
+  const nameParts = user.displayName.match(/\p{Lu}\p{L}+/gu);
+  if (nameParts) await redactPattern(transaction, user.id, buildWholeWordPattern(nameParts));
+}
+
+async function redactPattern(transaction, userId, pattern) {
+  for (const { table, columns, condition } of listTextLocations(userId)) {
     for (const columnName of columns) {
       const column = Prisma.raw(`"${columnName}"`);
       await transaction.$executeRaw`
         UPDATE ${Prisma.raw(`"${table}"`)}
-        SET ${column} = regexp_replace(${column}, ${pattern}, ${REPLACEMENT}, 'gi')
-        WHERE (${condition}) AND ${column} ~* ${pattern}`;
+        SET ${column} = regexp_replace(${column}, ${pattern}, ${REPLACEMENT}, 'g')
+        WHERE (${condition}) AND ${column} ~ ${pattern}`;
     }
   }
 }
@@ -24,6 +32,10 @@ function listTextLocations(userId) {
   const id = Prisma.sql`${userId}::uuid`;
   const isParty = Prisma.sql`"renterId" = ${id} OR "hostId" = ${id}`;
   const isOwnBooking = Prisma.sql`"bookingId" IN (SELECT id FROM "Booking" WHERE ${isParty})`;
+  const isRelatedMember = Prisma.sql`"userId" IN (
+    SELECT ${id}
+    UNION SELECT unnest(ARRAY["renterId", "hostId"]) FROM "Conversation" WHERE ${isParty}
+    UNION SELECT "subjectId" FROM "Report" WHERE "reporterId" = ${id})`;
   return [
     {
       table: 'Listing',
@@ -36,6 +48,7 @@ function listTextLocations(userId) {
       condition: isParty,
     },
     { table: 'BookingEvent', columns: ['reason'], condition: isOwnBooking },
+    { table: 'Handover', columns: ['note'], condition: isOwnBooking },
     { table: 'Review', columns: ['text'], condition: Prisma.sql`"authorId" = ${id}` },
     { table: 'Claim', columns: ['description', 'decisionReason'], condition: isOwnBooking },
     {
@@ -48,19 +61,20 @@ function listTextLocations(userId) {
       columns: ['reason', 'details', 'closeReason'],
       condition: Prisma.sql`"reporterId" = ${id} OR "subjectId" = ${id}`,
     },
-    {
-      table: 'Notification',
-      columns: ['body'],
-      condition: Prisma.sql`"userId" IN (
-        SELECT unnest(ARRAY["renterId", "hostId"]) FROM "Booking" WHERE ${isParty})`,
-    },
+    { table: 'Notification', columns: ['title', 'body'], condition: isRelatedMember },
+    { table: 'StaffNote', columns: ['text'], condition: isRelatedMember },
+    { table: 'AuditEntry', columns: ['reason'], condition: isRelatedMember },
   ];
 }
 
-/** A PostgreSQL regular expression that matches any of the identifiers as a whole word. */
-function buildMentionPattern({ displayName, email, phone }) {
+/** A case-insensitive PostgreSQL regular expression that matches any of the identifiers. */
+function buildIdentifierPattern({ displayName, email, phone }) {
   const alternatives = [displayName, email].filter(Boolean).map(escapePattern);
   if (phone) alternatives.push(buildPhonePattern(phone));
+  return `(?i)${buildWholeWordPattern(alternatives)}`;
+}
+
+function buildWholeWordPattern(alternatives) {
   return String.raw`(?<!\w)(${alternatives.join('|')})(?!\w)`;
 }
 

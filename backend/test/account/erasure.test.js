@@ -75,6 +75,12 @@ test('the renter’s rental history opens, with its receipt', async () => {
   expect(booking.payments).toMatchObject([{ status: 'succeeded' }]);
 });
 
+test('the rest of a hand-over note stays as evidence', async () => {
+  const { handovers } = await fetchBooking(history.renting.host, history.renting.booking);
+
+  expect(handovers.map(({ note }) => note)).toContain('[removed] brought twelve boxes.');
+});
+
 test('the other party still reads the conversation', async () => {
   const { host, booking } = history.renting;
 

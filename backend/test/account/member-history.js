@@ -49,7 +49,8 @@ export async function createMemberWithHistory(stack) {
     itemDescription: `Boxes marked ${NAME.toUpperCase()}.`,
     itemPhotoIds: [(await uploadPhoto(member, 'item')).id],
   });
-  await addHandoverPhoto(member, renting.booking);
+  await addHandoverPhoto(member, renting.booking, `Floor 100% dry. Questions to ${EMAIL}.`);
+  await addHandoverPhoto(renting.host, renting.booking, 'Marisol brought twelve boxes.');
   const conversation = { id: renting.booking.conversationId };
   await sendMessage(member, conversation, 'See you at noon.');
   await requireSuccess(
@@ -81,10 +82,14 @@ async function addSupportHistory(stack, member, { host, booking, listing }) {
     description: `Water soaked three boxes. Call ${NAME} at ${PHONE}.`,
     photoIds: [(await uploadPhoto(member, 'claim')).id],
   });
-  await requireSuccess(postClaimApproval(staff, claim));
-  await requireSuccess(staff.api.post(`/staff/members/${member.id}/notes`, { text: STAFF_NOTE }));
+  await requireSuccess(postClaimApproval(staff, claim, { reason: `${NAME} sent receipts.` }));
+  for (const { id } of [member, host]) {
+    await requireSuccess(staff.api.post(`/staff/members/${id}/notes`, { text: STAFF_NOTE }));
+  }
   await fileReport(host, 'user', member, { details: REPORT_DETAILS });
-  await fileReport(member, 'listing', listing);
+  const report = await fileReport(member, 'listing', listing);
+  const decision = { outcome: 'member_warned', reason: 'Ms. Quintero found the gate unlocked.' };
+  await requireSuccess(staff.api.post(`/staff/reports/${report.id}/close`, decision));
 }
 
 async function addPrivateRecords(stack, member, listing) {

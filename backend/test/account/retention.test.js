@@ -1,18 +1,13 @@
-import { requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
 import { createRenter, createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
-import {
-  createProtectedBooking,
-  fileClaim,
-  postClaimApproval,
-} from '@stowhood/dev/fixtures/claims.js';
+import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { addPayoutAccount } from '@stowhood/dev/fixtures/payments.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
-import { createStaff } from '@stowhood/dev/fixtures/staff.js';
 import { CLAIM_WINDOW_DAYS } from '@stowhood/domain/claim-rules';
 import { setUpTestStack } from '../support/test-stack.js';
 import {
   addHandoverPhoto,
   advanceDays,
+  approveClaim,
   completeRental,
   deleteAccount,
   findStoredIds,
@@ -34,11 +29,6 @@ async function createDocumentedRental() {
 async function countStoredPhotos(photos) {
   await stack.runDueWork();
   return (await findStoredIds(stack, photos)).length;
-}
-
-async function approveClaim(claim) {
-  await requireSuccess(postClaimApproval(await createStaff(stack), claim));
-  await stack.runDueWork();
 }
 
 function countPayoutAccounts(member) {
@@ -74,7 +64,7 @@ test('the other party’s open claim keeps the photos until it is decided', asyn
   await advanceDays(stack, CLAIM_WINDOW_DAYS + 10);
   expect(await countStoredPhotos(photos)).toBe(2);
 
-  await approveClaim(claim);
+  await approveClaim(stack, claim);
   await advanceDays(stack, 1);
   expect(await countStoredPhotos(photos)).toBe(0);
 });
@@ -93,7 +83,7 @@ describe('a member who leaves with an open claim', () => {
   test('is still paid when it is approved', async () => {
     const { claim } = await deleteClaimant();
 
-    await approveClaim(claim);
+    await approveClaim(stack, claim);
 
     const payout = await stack.prisma.payout.findUniqueOrThrow({ where: { claimId: claim.id } });
     expect(payout).toMatchObject({ status: 'paid', amountCents: claim.amountCents });
@@ -102,7 +92,7 @@ describe('a member who leaves with an open claim', () => {
   test('loses the payout account and the claim photo once it is paid', async () => {
     const { renter, claim, photo } = await deleteClaimant();
 
-    await approveClaim(claim);
+    await approveClaim(stack, claim);
     await advanceDays(stack, 1);
 
     expect(await countPayoutAccounts(renter)).toBe(0);
@@ -112,7 +102,7 @@ describe('a member who leaves with an open claim', () => {
   test('keeps the payout account while the transfer fails', async () => {
     const { renter, claim } = await deleteClaimant('declines');
 
-    await approveClaim(claim);
+    await approveClaim(stack, claim);
     await advanceDays(stack, 1);
 
     expect(await countPayoutAccounts(renter)).toBe(1);

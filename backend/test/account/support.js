@@ -1,7 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
 import { performBookingAction } from '@stowhood/dev/fixtures/bookings.js';
+import { postClaimApproval } from '@stowhood/dev/fixtures/claims.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
+import { createStaff } from '@stowhood/dev/fixtures/staff.js';
 import { PERIOD_DAYS } from '@stowhood/domain/booking-rules';
 
 export async function advanceDays(stack, dayCount) {
@@ -15,14 +17,19 @@ export async function completeRental(stack, { renter, booking }) {
   await advanceDays(stack, PERIOD_DAYS);
 }
 
+export async function approveClaim(stack, claim) {
+  await requireSuccess(postClaimApproval(await createStaff(stack), claim));
+  await stack.runDueWork();
+}
+
 export async function deleteAccount(stack, member) {
   await requireSuccess(member.api.delete('/me'));
   await stack.runDueWork();
 }
 
-export async function addHandoverPhoto(member, booking) {
+export async function addHandoverPhoto(member, booking, note) {
   const photo = await uploadPhoto(member, 'handover');
-  const handover = { kind: 'move_in', photoIds: [photo.id] };
+  const handover = { kind: 'move_in', note, photoIds: [photo.id] };
   await requireSuccess(member.api.post(`/bookings/${booking.id}/handovers`, handover));
   return photo;
 }

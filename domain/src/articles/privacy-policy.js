@@ -83,7 +83,8 @@ export const PRIVACY_POLICY = {
       ],
       bullets: [
         `Records of rentals, payments, payouts, claims and reports, with the address of a rented space, and the reviews that you wrote. They show you as “${DELETED_MEMBER_NAME}”.`,
-        'Messages with their photos, hand-over notes, and the reasons in our log of staff decisions, as they were written, even where they name you.',
+        'Hand-over notes and our log of staff decisions, with your name and contact details taken out.',
+        'Messages and their photos, as they were written, even where they name you.',
         `Your item, hand-over and claim photos, until no claim is open and the ${CLAIM_WINDOW_DAYS} days for filing one are over.`,
         'Your payout account, until we have paid what we owe you and no claim is open or possible.',
         'If you were suspended, keyed hashes of your phone number and ID, so that they can’t be used to join again.',
