@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
+import { findPaymentsByReceiptNumber } from '../billing/receipt-numbers.js';
 import { buildPartyFilter } from '../bookings/booking-access.js';
 import { BookingDetailMapper, DETAIL_INCLUDE } from '../bookings/booking-detail.mapper.js';
 import { BookingMapper, SUMMARY_INCLUDE } from '../bookings/booking.mapper.js';
@@ -51,6 +52,9 @@ export class BookingRecordsService {
   // Matching members and listings first keeps a text index off the often updated Booking table.
   async #buildSearchFilter(text) {
     if (isUUID(text)) return { OR: [{ id: text }, { listingId: text }, buildPartyFilter(text)] };
+    const payments = await findPaymentsByReceiptNumber(this.prisma, text);
+    if (payments.length > 0) return { id: { in: payments.map(({ bookingId }) => bookingId) } };
+
     const [userIds, listingIds] = await Promise.all([
       findMatchingIds(this.prisma.user, buildMemberFilter(text)),
       findMatchingIds(this.prisma.listing, buildListingFilter(text)),

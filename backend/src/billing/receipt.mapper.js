@@ -1,8 +1,6 @@
 import { getPeriodEnd } from '@stowhood/domain/booking-rules';
 import { fromUtcDate } from '@stowhood/domain/calendar-dates';
-
-// The tail of a version 7 UUID is its random part.
-const RECEIPT_NUMBER_LENGTH = 12;
+import { getReceiptNumber } from './receipt-numbers.js';
 
 /** Only the renter sees which card was used. */
 export function toReceipt(payment, booking, viewerRole) {
@@ -10,7 +8,7 @@ export function toReceipt(payment, booking, viewerRole) {
   const periodStart = fromUtcDate(payment.periodStart);
   return {
     id: payment.id,
-    receiptNumber: payment.id.slice(-RECEIPT_NUMBER_LENGTH).toUpperCase(),
+    receiptNumber: getReceiptNumber(payment),
     status: payment.status,
     amountCents: payment.amountCents,
     monthlyPriceCents: booking.monthlyPriceCents,

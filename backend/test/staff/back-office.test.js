@@ -57,6 +57,12 @@ describe('search', () => {
     expect(await searchIds('bookings', text)).toEqual([rental.booking.id]);
   });
 
+  test('finds a booking by its receipt number', async () => {
+    const [{ receiptNumber }] = rental.booking.payments;
+
+    expect(await searchIds('bookings', receiptNumber)).toEqual([rental.booking.id]);
+  });
+
   test.each(['Pri%man', 'Priy_', 'Priya\\'])('takes "%s" literally', async (text) => {
     expect(await searchIds('members', text)).toEqual([]);
   });

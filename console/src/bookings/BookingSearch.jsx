@@ -45,7 +45,7 @@ export function BookingSearch() {
     <SearchPage
       resource="bookings"
       title="Bookings"
-      searchHint="Renter, host, listing, address or ID"
+      searchHint="Renter, host, listing, address, receipt number or ID"
       views={VIEWS}
       columns={Object.values(BOOKING_COLUMNS)}
       getRowPath={({ id }) => `/bookings/${id}`}
