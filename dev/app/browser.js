@@ -8,7 +8,7 @@ import { registerRootComponent } from 'expo';
 import { DatePicker } from './browser/DatePicker.js';
 import { MapView } from './browser/MapView.js';
 import { openFileStore } from './browser/openFileStore.js';
-import { shareFile } from './browser/shareFile.js';
+import { deleteSharedFiles, shareFile } from './browser/shareFile.js';
 import { tokenStore } from './browser/tokenStore.js';
 import { uploadFile } from './browser/uploadFile.js';
 import { InProcessPushService } from './InProcessPushService.js';
@@ -18,6 +18,7 @@ globalThis.pushService = new InProcessPushService();
 
 const browserPlatform = {
   DatePicker,
+  deleteSharedFiles,
   MapView,
   openFileStore,
   openSettings: () => showToast('Change this in the browser’s site settings.', { tone: 'info' }),

@@ -11,7 +11,7 @@ import { QueryProvider } from './api/QueryProvider';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { DialogProvider } from './components/overlay/useDialog';
 import { NavigationRoot } from './navigation/NavigationRoot';
-import { PlatformContext } from './platform/usePlatform';
+import { PlatformContext, usePlatform } from './platform/usePlatform';
 import { CrashScreen } from './screens/CrashScreen';
 import { restoreSession, useCurrentUserId } from './session/sessionStore';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -62,6 +62,13 @@ function useStartup(tokenStore) {
 /** Remounts on each change of user, so that no cache, screen or dialog outlives its session. */
 function SessionScope({ children }) {
   const userId = useCurrentUserId();
+  const { deleteSharedFiles } = usePlatform();
+
+  // Data exports and receipts hold personal data, so none outlives its session or a restart.
+  useEffect(() => {
+    deleteSharedFiles();
+  }, [deleteSharedFiles, userId]);
+
   return (
     <QueryProvider key={userId} userId={userId}>
       <DialogProvider>

@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
 import { BookingDetailMapper, DETAIL_INCLUDE } from '../bookings/booking-detail.mapper.js';
 import { PrismaService } from '../database/prisma.service.js';
+import { DocumentFieldsService } from '../identity/document-fields.service.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotoMapper } from '../photos/photo.mapper.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
@@ -9,6 +10,7 @@ import { buildPartyFilter } from '../bookings/booking-access.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { readAccountRecords } from './read-account-records.js';
 import { readMarketplaceRecords } from './read-marketplace-records.js';
+import { readRows } from './read-rows.js';
 
 const EXPORT_LIMIT = {
   name: 'exports-per-user',
@@ -17,23 +19,43 @@ const EXPORT_LIMIT = {
   message: 'You’ve just downloaded your data several times.',
 };
 
+const IDENTITY_CHECK_FIELDS = `
+  status documentType encryptedFields rejectionReason createdAt consentedAt submittedAt decidedAt`;
+
 const NOTES = [
   'Amounts are in US cents, lengths in feet, and times in UTC.',
   'Payments, payouts and hand-over records are under each booking.',
   'Links to private photos expire soon. Download your data again for new ones.',
-  'Your ID photos and the details read from them are encrypted for staff only, and are left out.',
+  'Your ID photos are for staff only. What we read from them is under each ID check until we delete it.',
 ];
 
 @Injectable()
-@Dependencies(PrismaService, Clock, RateLimitsService, UserMapper, BookingDetailMapper, PhotoMapper)
+@Dependencies(
+  PrismaService,
+  Clock,
+  RateLimitsService,
+  UserMapper,
+  BookingDetailMapper,
+  PhotoMapper,
+  DocumentFieldsService,
+)
 export class DataExportService {
-  constructor(prisma, clock, rateLimits, userMapper, bookingDetailMapper, photoMapper) {
+  constructor(
+    prisma,
+    clock,
+    rateLimits,
+    userMapper,
+    bookingDetailMapper,
+    photoMapper,
+    documentFields,
+  ) {
     this.prisma = prisma;
     this.clock = clock;
     this.rateLimits = rateLimits;
     this.userMapper = userMapper;
     this.bookingDetailMapper = bookingDetailMapper;
     this.photoMapper = photoMapper;
+    this.documentFields = documentFields;
   }
 
   async exportData(userId) {
@@ -45,9 +67,18 @@ export class DataExportService {
       profile: { ...this.userMapper.toOwnProfile(user), termsVersion: user.termsVersion },
       ...(await readAccountRecords(this.prisma, userId)),
       ...(await readMarketplaceRecords(this.prisma, userId)),
+      identityChecks: await this.#readIdentityChecks(userId),
       bookings: await this.#readBookings(userId),
       photos: await this.#readPhotos(userId),
     };
+  }
+
+  async #readIdentityChecks(userId) {
+    const checks = await readRows(this.prisma.identityCheck, { userId }, IDENTITY_CHECK_FIELDS);
+    return checks.map(({ encryptedFields, ...check }) => ({
+      ...check,
+      document: this.documentFields.decodeFields({ encryptedFields }),
+    }));
   }
 
   /** Uses the mapper of `GET /bookings/:id`, which decides who sees the address and the card. */

@@ -5,11 +5,6 @@ export async function readAccountRecords(prisma, userId) {
   const where = { userId };
   return {
     devices: await readRows(prisma.session, where, 'deviceName createdAt lastUsedAt'),
-    identityChecks: await readRows(
-      prisma.identityCheck,
-      where,
-      'status documentType rejectionReason createdAt consentedAt submittedAt decidedAt',
-    ),
     paymentMethods: await readRows(
       prisma.paymentMethod,
       where,

@@ -47,7 +47,7 @@ import { IdentityReviewService } from './review/identity-review.service.js';
     IdentityStatusService,
     ReadingQueueService,
   ],
-  exports: [IdentityErasureService],
+  exports: [DocumentFieldsService, IdentityErasureService],
 })
 export class IdentityModule {
   configure(consumer) {

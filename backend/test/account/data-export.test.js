@@ -32,6 +32,14 @@ test('holds the member’s profile and contact details', () => {
   expect(dataExport.profile).toMatchObject({ displayName: NAME, email: EMAIL, phone: PHONE });
 });
 
+test('holds the fields that were read from the member’s ID', () => {
+  expect(dataExport.identityChecks[0].document).toMatchObject({
+    fullName: NAME,
+    birthDate: expect.any(String),
+    expiryDate: expect.any(String),
+  });
+});
+
 test.each([
   ['devices', 1],
   ['identityChecks', 1],

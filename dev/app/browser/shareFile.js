@@ -5,3 +5,6 @@ export async function shareFile({ fileName, mimeType, text }) {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy in the browser's storage. */
+export async function deleteSharedFiles() {}

@@ -2,12 +2,13 @@ import { Linking } from 'react-native';
 import { DatePicker } from './DatePicker';
 import { MapView } from './MapView';
 import { openFileStore } from './openFileStore';
-import { shareFile } from './shareFile';
+import { deleteSharedFiles, shareFile } from './shareFile';
 import { tokenStore } from './tokenStore';
 import { uploadFile } from './uploadFile';
 
 export const nativePlatform = {
   DatePicker,
+  deleteSharedFiles,
   MapView,
   openFileStore,
   openSettings: () => Linking.openSettings(),

@@ -4,7 +4,8 @@ export const PlatformContext = createContext(undefined);
 
 /**
  * Returns the adapters that the entry point passed to `<App platform>`:
- * `{ MapView, DatePicker, tokenStore, uploadFile, shareFile, openSettings, openFileStore, pushService? }`.
+ * `{ MapView, DatePicker, tokenStore, uploadFile, shareFile, deleteSharedFiles, openSettings,
+ * openFileStore, pushService? }`.
  * The native adapters in this directory document each interface.
  */
 export function usePlatform() {
