@@ -7,7 +7,15 @@ import { ListingStatusService } from '../listings/listing-status.service.js';
 import { DeletionMailService } from './deletion-mail.service.js';
 import { findBlockingRentals } from './find-blocking-rentals.js';
 import { PersonalDataService } from './personal-data.service.js';
+import { readSettlement } from './read-settlement.js';
 import { RetainedDataService } from './retained-data.service.js';
+
+const PAYOUT_PROBLEM_MESSAGES = {
+  account_missing:
+    'Set up payouts in Earnings before you delete your account, so that we can still pay you.',
+  transfer_refused:
+    'Your bank refused money that we owe you. Change your payout account in Earnings, and come back once it’s sent.',
+};
 
 @Injectable()
 @Dependencies(
@@ -35,6 +43,7 @@ export class AccountDeletionService {
       const user = await transaction.user.findUniqueOrThrow({ where: { id: userId } });
       if (user.status === 'deleted') throw new UnauthorizedError();
       await assertNoBlockingRentals(transaction, userId);
+      await assertNoPayoutProblem(transaction, userId);
 
       await this.listingStatus.eraseHostListings(transaction, userId);
       await this.openRequests.closeOpenRequests(
@@ -58,5 +67,12 @@ async function assertNoBlockingRentals(transaction, userId) {
       'You can’t delete your account while a rental is under way. End it, and come back once it’s complete.',
       { bookingIds: rentals.map(({ id }) => id) },
     );
+  }
+}
+
+async function assertNoPayoutProblem(transaction, userId) {
+  const { payoutProblem } = await readSettlement(transaction, userId);
+  if (payoutProblem) {
+    throw new ConflictError('account_not_payable', PAYOUT_PROBLEM_MESSAGES[payoutProblem]);
   }
 }

@@ -3,7 +3,7 @@ import { BookingMapper, SUMMARY_INCLUDE } from '../bookings/booking.mapper.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { buildPartyFilter } from '../bookings/booking-access.js';
 import { findBlockingRentals } from './find-blocking-rentals.js';
-import { sumOwedCents } from './sum-owed-cents.js';
+import { readSettlement } from './read-settlement.js';
 
 @Injectable()
 @Dependencies(PrismaService, BookingMapper)
@@ -14,7 +14,7 @@ export class DeletionPreviewService {
   }
 
   async getPreview(userId) {
-    const { booking, claim, listing, payoutAccount } = this.prisma;
+    const { booking, listing } = this.prisma;
     const rentals = await findBlockingRentals(this.prisma, userId, SUMMARY_INCLUDE);
     return {
       blockingRentals: rentals.map((rental) => this.bookingMapper.toSummary(rental, userId)),
@@ -22,9 +22,7 @@ export class DeletionPreviewService {
       openRequestCount: await booking.count({
         where: { ...buildPartyFilter(userId), status: 'requested' },
       }),
-      openClaimCount: await claim.count({ where: { filerId: userId, decidedAt: null } }),
-      owedCents: await sumOwedCents(this.prisma, userId),
-      hasPayoutAccount: (await payoutAccount.count({ where: { userId, status: 'ready' } })) > 0,
+      ...(await readSettlement(this.prisma, userId)),
     };
   }
 }

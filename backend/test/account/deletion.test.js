@@ -5,11 +5,19 @@ import {
   createRequestedBooking,
   fetchBooking,
 } from '@stowhood/dev/fixtures/bookings.js';
+import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember, generateEmail } from '@stowhood/dev/fixtures/members.js';
+import { addPayoutAccount } from '@stowhood/dev/fixtures/payments.js';
 import { completeStepUp, confirmContact } from '@stowhood/dev/fixtures/verification.js';
 import { setUpTestStack } from '../support/test-stack.js';
-import { deleteAccount, findTablesContaining } from './support.js';
+import {
+  advanceDays,
+  approveClaim,
+  completeRental,
+  deleteAccount,
+  findTablesContaining,
+} from './support.js';
 
 const stack = setUpTestStack();
 
@@ -43,7 +51,41 @@ test('the preview tells what blocks a deletion and what it would affect', async 
     openRequestCount: 1,
     openClaimCount: 0,
     owedCents: booking.monthlyPriceCents,
-    hasPayoutAccount: true,
+    payoutProblem: null,
+  });
+});
+
+describe('money that could not be paid out', () => {
+  const REFUSAL = { status: 409, body: { code: 'account_not_payable' } };
+  let renter;
+  let claim;
+
+  beforeEach(async () => {
+    const rental = await createProtectedBooking(stack);
+    await completeRental(stack, rental);
+    renter = rental.renter;
+    claim = await fileClaim(renter, rental.booking);
+  });
+
+  test('an open claim with no payout account blocks the deletion', async () => {
+    expect(await renter.api.delete('/me')).toMatchObject(REFUSAL);
+  });
+
+  test('an approved claim with no payout account blocks the deletion', async () => {
+    await approveClaim(stack, claim);
+
+    expect(await renter.api.delete('/me')).toMatchObject(REFUSAL);
+  });
+
+  test('a refused transfer blocks the deletion until a new account receives it', async () => {
+    await addPayoutAccount(stack, renter, 'declines');
+    await approveClaim(stack, claim);
+    expect(await renter.api.delete('/me')).toMatchObject(REFUSAL);
+
+    await addPayoutAccount(stack, renter);
+    await advanceDays(stack, 1);
+
+    expect((await renter.api.delete('/me')).status).toBe(204);
   });
 });
 
@@ -117,6 +159,7 @@ test('removes a queued job that holds a previous e-mail address', async () => {
 test.each([
   ['Al', 'Al’s garage by the alley', '[removed]’s garage by the alley'],
   ['J. (Jo) [.*', 'Garage of J. (Jo) [.* in town', 'Garage of [removed] in town'],
+  ['Will Park', 'Will’s lot will fit an RV', '[removed]’s lot will fit an RV'],
   ['', 'Garage by the alley', 'Garage by the alley'],
 ])(
   'redacts the name "%s" only as literal, whole words',

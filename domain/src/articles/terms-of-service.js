@@ -152,7 +152,7 @@ const CLAUSES = [
     paragraphs: [
       'We may take down a listing or suspend an account that breaks these terms or puts others at risk. We tell you why, and you can appeal by writing to support.',
       'While suspended, you can read your past data, end rentals and file claims, but you can’t message, react, request, approve or publish. Your listings leave search and your open requests are cancelled. Running rentals go on billing and paying out. You may not open another account.',
-      'You can delete your account whenever no rental is under way. Deleting it cancels nothing that you owe or are owed.',
+      'You can delete your account whenever no rental is under way. Deleting it cancels nothing that you owe or are owed, so you first need a working payout account if we owe you money or your claim is open.',
     ],
   },
   {

@@ -28,7 +28,7 @@ export function useShareDataExport() {
 
 /**
  * `data` is `{ blockingRentals, listingCount, openRequestCount, openClaimCount, owedCents,
- * hasPayoutAccount }`. It is refetched with the bookings, and never served from an earlier visit.
+ * payoutProblem }`. It is refetched with the bookings, and never served from an earlier visit.
  */
 export function useDeletionPreview() {
   return useApiQuery({

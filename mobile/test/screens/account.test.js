@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ARTICLES } from '@stowhood/domain/articles/index';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { nativePlatform } from '../../src/platform/nativePlatform';
 import { ArticleScreen } from '../../src/screens/ArticleScreen';
 import { HttpError } from '../fakeApi/HttpError';
 import { installFakeApi } from '../fakeApi/installFakeApi';
 import { advanceTime, renderApp } from '../support/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 let api;
 
@@ -39,6 +43,19 @@ test('signing out waits for a confirmation', async () => {
   expect(await nativePlatform.tokenStore.read()).toBeNull();
 });
 
+test('signing out deletes the data export from the cache directory', async () => {
+  api.setRoute('GET /me/export', () => ({ exportedAt: '2027-03-01T12:00:00.000Z' }));
+  await openAccount();
+  await pressText('Download my data');
+  const [fileUri] = shareAsync.mock.lastCall;
+  expect(new File(fileUri).exists).toBe(true);
+
+  await pressText('Sign out');
+  await pressText('Sign out');
+
+  expect(new File(fileUri).exists).toBe(false);
+});
+
 test('removing the profile photo saves a null photoId', async () => {
   await openAccount({ photoUrl: 'https://stowhood.example/photo.jpg' });
 
@@ -57,11 +74,18 @@ describe('Delete account', () => {
     return user;
   }
 
-  test('warns of money that has no payout account to go to', async () => {
-    await openDeletion({ owedCents: 60_000, hasPayoutAccount: false });
+  test.each([
+    ['account_missing', /We owe you \$600 and have nowhere to send it/],
+    ['transfer_refused', /We owe you \$600, and your bank refused a payout/],
+  ])(
+    'explains the payout problem %s in place of the button',
+    async (payoutProblem, expectedText) => {
+      await openDeletion({ owedCents: 60_000, payoutProblem });
 
-    expect(screen.getByText('We owe you $600 and have nowhere to send it.')).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.queryByText('Delete my account')).toBeNull();
+    },
+  );
 
   test('a 401, as after a lost response, still erases the data on the device', async () => {
     const user = await openDeletion();

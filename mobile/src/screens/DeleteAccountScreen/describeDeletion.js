@@ -32,14 +32,13 @@ export function listErasedData({ listingCount, openRequestCount }) {
 }
 
 /** IconList items for what outlives the account. */
-export function listRetainedData({ owedCents, openClaimCount, hasPayoutAccount }, user) {
+export function listRetainedData({ owedCents, openClaimCount }, user) {
   return [
-    owedCents > 0 &&
-      hasPayoutAccount && {
-        icon: 'wallet-outline',
-        title: `The ${formatPrice(owedCents)} we owe you`,
-        detail: 'Still sent to your payout account, which you can’t change afterwards.',
-      },
+    owedCents > 0 && {
+      icon: 'wallet-outline',
+      title: `The ${formatPrice(owedCents)} we owe you`,
+      detail: 'Still sent to your payout account, which you can’t change afterwards.',
+    },
     openClaimCount > 0 && {
       icon: 'shield-checkmark-outline',
       title: formatOwnedCount(openClaimCount, 'open claim'),
@@ -63,10 +62,22 @@ export function listRetainedData({ owedCents, openClaimCount, hasPayoutAccount }
   ].filter(Boolean);
 }
 
-/** A warning when money is due, or may be, with no account to send it to. */
-export function describeUnpayableMoney({ owedCents, openClaimCount, hasPayoutAccount }) {
-  if (hasPayoutAccount) return undefined;
-  if (owedCents > 0) return `We owe you ${formatPrice(owedCents)} and have nowhere to send it.`;
-  if (openClaimCount > 0) return 'If your claim is approved, we’ll have nowhere to send the money.';
-  return undefined;
+/** The explanation of `preview.payoutProblem`, and the label of the action that solves it. */
+export function describePayoutProblem({ payoutProblem, owedCents }) {
+  if (payoutProblem === 'transfer_refused') {
+    return {
+      title: 'Let’s get you paid first',
+      message: `We owe you ${formatPrice(owedCents)}, and your bank refused a payout. Change your payout account, and come back once the money is sent.`,
+      actionLabel: 'Check payout account',
+    };
+  }
+  const problem =
+    owedCents > 0
+      ? `We owe you ${formatPrice(owedCents)} and have nowhere to send it.`
+      : 'If your claim is approved, we’ll have nowhere to send the money.';
+  return {
+    title: 'Set up payouts first',
+    message: `${problem} Add a bank account, and then you can delete your account.`,
+    actionLabel: 'Add a bank account',
+  };
 }

@@ -8,6 +8,7 @@ import { showToast } from '../../components/overlay/Toast';
 import { useDialog } from '../../components/overlay/useDialog';
 import { BlockingRentals } from './components/BlockingRentals';
 import { DeletionEffects } from './components/DeletionEffects';
+import { PayoutProblem } from './components/PayoutProblem';
 
 const CONFIRMATION = {
   title: 'Delete your account for good?',
@@ -22,7 +23,7 @@ export function DeleteAccountScreen() {
   const previewQuery = useDeletionPreview();
   const deleteAccount = useDeleteAccount();
   const { data: preview, refetch: refetchPreview } = previewQuery;
-  const canDelete = preview?.blockingRentals.length === 0;
+  const canDelete = preview?.blockingRentals.length === 0 && !preview.payoutProblem;
 
   // The user may be back from setting up payouts.
   useFocusEffect(
@@ -37,7 +38,7 @@ export function DeleteAccountScreen() {
       await deleteAccount.mutateAsync();
       showToast('Your account is deleted');
     } catch (error) {
-      if (error.code === 'account_has_rentals') await refetchPreview();
+      if (error.status === 409) await refetchPreview();
     }
   }
 
@@ -56,15 +57,14 @@ export function DeleteAccountScreen() {
         )
       }
     >
-      <QueryState query={previewQuery}>
-        {() =>
-          canDelete ? (
-            <DeletionEffects preview={preview} />
-          ) : (
-            <BlockingRentals rentals={preview.blockingRentals} />
-          )
-        }
-      </QueryState>
+      <QueryState query={previewQuery}>{() => <DeletionPreview preview={preview} />}</QueryState>
     </Screen>
   );
+}
+
+function DeletionPreview({ preview }) {
+  const { blockingRentals, payoutProblem } = preview;
+  if (blockingRentals.length > 0) return <BlockingRentals rentals={blockingRentals} />;
+  if (payoutProblem) return <PayoutProblem preview={preview} />;
+  return <DeletionEffects preview={preview} />;
 }
