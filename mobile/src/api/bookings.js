@@ -1,3 +1,4 @@
+import { RUNNING_STATUSES } from '@stowhood/domain/booking-lifecycle';
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -24,6 +25,11 @@ export function useBooking(bookingId) {
     enabled: Boolean(bookingId),
     refetchInterval: ({ state }) => (state.data?.isChargePending ? PENDING_CHARGE_POLL_MS : false),
   });
+}
+
+/** Caches a renter's address and access instructions, which they may need where there is no signal. */
+export function useCacheAccessDetails({ id, role, status }) {
+  useBooking(role === 'renter' && RUNNING_STATUSES.includes(status) ? id : undefined);
 }
 
 /** A write that responds with the booking's detail. */

@@ -4,6 +4,7 @@ import { formatCalendarDate } from '@stowhood/domain/calendar-dates';
 import { ITEM_CATEGORY_LABELS } from '@stowhood/domain/listing-options';
 import { formatPrice } from '@stowhood/domain/money';
 import { View } from 'react-native';
+import { useCacheAccessDetails } from '../../api/bookings';
 import {
   canReviewBooking,
   formatDateRange,
@@ -27,6 +28,7 @@ export function RentalCard({ booking }) {
   const { listing, role, startDate, endDate } = booking;
   const { displayName } = getCounterparty(booking);
   const nextStep = describeNextStep(booking);
+  useCacheAccessDetails(booking);
 
   return (
     <Card

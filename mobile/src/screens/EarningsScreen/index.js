@@ -1,6 +1,5 @@
 import { PERIOD_DAYS } from '@stowhood/domain/booking-rules';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useEarnings, usePayoutAccount, usePayouts } from '../../api/payouts';
 import { invalidateResources } from '../../api/queryClient';
 import { QueryState } from '../../components/layout/QueryState';
@@ -29,8 +28,7 @@ const PAYOUT_FACTS = [
 
 export function EarningsScreen() {
   const queryClient = useQueryClient();
-  const [selectedYear, setSelectedYear] = useState();
-  const earningsQuery = useEarnings(selectedYear);
+  const earningsQuery = useEarnings();
   const accountQuery = usePayoutAccount();
   const pendingQuery = usePayouts('pending');
   const paidQuery = usePayouts('paid');
@@ -47,7 +45,7 @@ export function EarningsScreen() {
           )}
         </QueryState>
         {earnings.lifetimeCents > 0 && (
-          <YearCard earnings={earnings} onSelectYear={setSelectedYear} />
+          <YearCard currentYear={earnings.year} years={earnings.years} />
         )}
         {hasEarnings ? (
           <>
