@@ -2,7 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { createActiveBooking, createPastDueBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { addPayoutAccount } from '@stowhood/dev/fixtures/payments.js';
-import { completeHostedSetup, confirmDialog, pressButton } from './support/rental-steps.js';
+import {
+  advanceClock,
+  completeHostedSetup,
+  confirmDialog,
+  pressButton,
+} from './support/rental-steps.js';
 import { expect, test } from './support/test.js';
 
 test('a renter whose renewal failed adds a card and pays at once', async ({ stack, openApp }) => {
@@ -37,8 +42,7 @@ test('changing the payout account asks for a fresh code first', async ({ stack, 
 
 test('a host exports the year’s payouts as CSV', async ({ stack, openApp }) => {
   const { host, listing } = await createActiveBooking(stack);
-  stack.clock.advanceTime({ days: 2 });
-  await stack.runDueWork();
+  await advanceClock(stack, { days: 2 });
   const page = await openApp(host, { path: '/earnings' });
 
   const [download] = await Promise.all([
