@@ -12,6 +12,9 @@ ALTER TABLE "Payment"
   ADD CONSTRAINT "Payment_amount_positive" CHECK ("amountCents" > 0),
   ADD CONSTRAINT "Payment_pending_has_next_call" CHECK ((status = 'pending') = ("nextCallAt" IS NOT NULL));
 
+-- Finds a payment by its receipt number.
+CREATE INDEX "Payment_receipt_number_idx" ON "Payment" (right(id::text, 12));
+
 ALTER TABLE "Refund"
   ADD CONSTRAINT "Refund_pending_has_next_call" CHECK ((status = 'pending') = ("nextCallAt" IS NOT NULL));
 
@@ -47,13 +50,21 @@ CREATE CONSTRAINT TRIGGER "LedgerEntry_balanced" AFTER INSERT ON "LedgerEntry"
 CREATE CONSTRAINT TRIGGER "LedgerLine_balanced" AFTER INSERT ON "LedgerLine"
   DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION assert_ledger_entry_balanced('entryId');
 
+-- True when `redacted` is `original` with some of its substrings replaced by "[removed]". Account
+-- deletion makes such updates to Handover.note and AuditEntry.reason.
+CREATE FUNCTION is_redaction(original text, redacted text) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+  SELECT original LIKE replace(regexp_replace(redacted, '[\\%_]', '\\\&', 'g'), '[removed]', '%')
+$$;
+
 CREATE FUNCTION reject_handover_edit() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  RAISE EXCEPTION 'Handover % is immutable except for confirmedAt', OLD.id;
+  RAISE EXCEPTION 'Handover % is immutable except for confirmedAt and a redaction of note', OLD.id;
 END $$;
 
-CREATE TRIGGER "Handover_immutable" BEFORE UPDATE OF "bookingId", "authorId", kind, note, "createdAt" ON "Handover"
+CREATE TRIGGER "Handover_immutable" BEFORE UPDATE OF "bookingId", "authorId", kind, "createdAt" ON "Handover"
   FOR EACH ROW EXECUTE FUNCTION reject_handover_edit();
+CREATE TRIGGER "Handover_note_redaction_only" BEFORE UPDATE OF note ON "Handover"
+  FOR EACH ROW WHEN (is_redaction(OLD.note, NEW.note) IS NOT TRUE) EXECUTE FUNCTION reject_handover_edit();
 
 ALTER TABLE "IdentityCheck" ADD CONSTRAINT "IdentityCheck_rejection_has_reason"
   CHECK (("status" = 'rejected') = ("rejectionReason" IS NOT NULL));
@@ -69,8 +80,11 @@ ALTER TABLE "Claim"
   ADD CONSTRAINT "Claim_approved_has_amount" CHECK ((status = 'approved') = ("approvedCents" IS NOT NULL)),
   ADD CONSTRAINT "Claim_decided_has_time" CHECK ((status IN ('approved', 'denied')) = ("decidedAt" IS NOT NULL));
 
-CREATE TRIGGER "AuditEntry_append_only" BEFORE UPDATE OR DELETE OR TRUNCATE ON "AuditEntry"
+CREATE TRIGGER "AuditEntry_append_only"
+  BEFORE DELETE OR TRUNCATE OR UPDATE OF id, "staffId", action, "targetId", "userId", details, "createdAt" ON "AuditEntry"
   FOR EACH STATEMENT EXECUTE FUNCTION reject_append_only_change();
+CREATE TRIGGER "AuditEntry_reason_redaction_only" BEFORE UPDATE OF reason ON "AuditEntry"
+  FOR EACH ROW WHEN (is_redaction(OLD.reason, NEW.reason) IS NOT TRUE) EXECUTE FUNCTION reject_append_only_change();
 
 CREATE FUNCTION copy_pending_ledger_lines() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
