@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testMatch: '*.spec.js',
-  testIgnore: 'production/**',
+  testIgnore: ['production/**', 'screenshots/**'],
   globalSetup: './support/global-setup.js',
   workers: 2,
   timeout: 120_000,

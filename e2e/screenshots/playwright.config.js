@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import browserConfig from '../playwright.config.js';
+
+const { workers, expect, reporter, build, use } = browserConfig;
+
+export default defineConfig({
+  globalSetup: './global-setup.js',
+  fullyParallel: true,
+  timeout: 600_000,
+  workers,
+  expect,
+  reporter,
+  build,
+  use,
+});
