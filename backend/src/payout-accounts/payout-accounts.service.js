@@ -37,6 +37,11 @@ export class PayoutAccountsService {
       create: { ...account, userId, createdAt: this.clock.now() },
       update: account,
     });
+    // Refused payouts skip the wait for their daily retry. One with an accountRef is being sent.
+    await transaction.payout.updateMany({
+      where: { hostId: userId, status: 'failed', accountRef: null },
+      data: { nextCallAt: this.clock.now() },
+    });
 
     const destination = `Your payouts now go to ${bankName}, account ending in ${last4}.`;
     const notice =

@@ -1,3 +1,4 @@
+import { createActiveBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { addPayoutAccount } from '@stowhood/dev/fixtures/payments.js';
 import { completeStepUp } from '@stowhood/dev/fixtures/verification.js';
@@ -58,6 +59,18 @@ describe('replacing a ready account', () => {
     await startOnboarding();
 
     expect(await getAccount()).toMatchObject({ status: 'ready', last4: '1116' });
+  });
+
+  test('sends a refused payout at the next sweep', async () => {
+    await createActiveBooking(stack, { host: member });
+    stack.clock.advanceTime({ days: 1 });
+    await stack.runDueWork();
+    await completeStepUp(stack, member);
+
+    await completeHostedPage(await startOnboarding());
+    await stack.runDueWork();
+
+    expect((await member.api.get('/payouts')).body.items).toMatchObject([{ status: 'paid' }]);
   });
 
   test('notifies the member of the new account', async () => {
