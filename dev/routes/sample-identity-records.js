@@ -38,8 +38,13 @@ export async function createIdentityRecords(stack, { agent }) {
     return findLatestCheck(stack, flow.applicant);
   }
 
+  const verifiedCheck = await submitUnreadableCheck();
+  await requireSuccess(
+    agent.api.post(`/staff/identity-checks/${verifiedCheck.id}/approve`, DOCUMENT_FIELDS),
+  );
   return {
     imageBytes,
+    verifiedCheck,
     identityCheck: await submitUnreadableCheck(),
     unconsentedFlow: await openIdentityFlow(await createApplicant()),
     identityFlow: await startFlow(),

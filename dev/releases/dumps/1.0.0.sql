@@ -1,4 +1,4 @@
-\restrict Urm1UKJTFrWJD1QMkUMdJ2guAI3scmqHL6yyJtALIETdw199vXvOBRHDfTLadTG
+\restrict lUGxaGdTVxx1bslXRolS10GC9wXkkZcQJpA1S4t1WVcIlvtdt1lsxTJm8g7uL4x
 
 -- Dumped from database version 15.18 (Debian 15.18-0+deb12u1)
 -- Dumped by pg_dump version 15.18 (Debian 15.18-0+deb12u1)
@@ -1508,13 +1508,15 @@ COPY graphile_worker._private_job_queues (id, queue_name, locked_at, locked_by) 
 
 
 COPY graphile_worker._private_jobs (id, job_queue_id, task_id, payload, priority, run_at, attempts, max_attempts, last_error, created_at, updated_at, key, locked_at, locked_by, revision, flags) FROM stdin;
-45	\N	1	{"notificationId":"01a2f511-b8df-72a5-aa0f-d326da84764c"}	0	2027-01-08 11:31:48.887997+00	0	25	\N	2027-01-08 11:31:48.887997+00	2027-01-08 11:31:48.887997+00	\N	\N	\N	0	\N
-46	\N	1	{"notificationId":"01a2f511-b904-750f-8dcc-377d10add034"}	0	2027-01-08 11:31:48.887997+00	0	25	\N	2027-01-08 11:31:48.887997+00	2027-01-08 11:31:48.887997+00	\N	\N	\N	0	\N
-47	\N	1	{"notificationId":"01a2f511-bdda-71ff-b5bc-88120c2fbe6e"}	0	2027-01-08 11:31:50.252503+00	0	25	\N	2027-01-08 11:31:50.252503+00	2027-01-08 11:31:50.252503+00	\N	\N	\N	0	\N
-48	\N	1	{"notificationId":"01a2f511-c18c-7680-8ab9-2b014bd8320d"}	0	2027-01-08 11:31:51.229299+00	0	25	\N	2027-01-08 11:31:51.229299+00	2027-01-08 11:31:51.229299+00	\N	\N	\N	0	\N
-49	\N	1	{"notificationId":"01a2f511-c215-7011-9af0-fb00d90f447e"}	0	2027-01-08 11:31:51.352773+00	0	25	\N	2027-01-08 11:31:51.352773+00	2027-01-08 11:31:51.352773+00	\N	\N	\N	0	\N
-50	\N	48	{"imageId":"92bc22ec-eeb1-4623-86e4-b3d8917774f2"}	0	2027-01-08 11:31:52.500235+00	0	25	\N	2027-01-08 11:31:52.500235+00	2027-01-08 11:31:52.500235+00	\N	\N	\N	0	\N
-51	\N	48	{"imageId":"afde5f2e-2889-453a-b1f1-474992fa462d"}	0	2027-01-08 11:31:53.88912+00	0	25	\N	2027-01-08 11:31:53.88912+00	2027-01-08 11:31:53.88912+00	\N	\N	\N	0	\N
+45	\N	1	{"notificationId":"01a2f512-de86-746e-b187-862a8e354231"}	0	2027-01-08 11:33:04.166121+00	0	25	\N	2027-01-08 11:33:04.166121+00	2027-01-08 11:33:04.166121+00	\N	\N	\N	0	\N
+46	\N	1	{"notificationId":"01a2f512-de9a-72da-8eef-2b5e1b93defa"}	0	2027-01-08 11:33:04.166121+00	0	25	\N	2027-01-08 11:33:04.166121+00	2027-01-08 11:33:04.166121+00	\N	\N	\N	0	\N
+47	\N	1	{"notificationId":"01a2f512-e262-72df-808d-8121f3cc8f70"}	0	2027-01-08 11:33:05.150681+00	0	25	\N	2027-01-08 11:33:05.150681+00	2027-01-08 11:33:05.150681+00	\N	\N	\N	0	\N
+48	\N	1	{"notificationId":"01a2f512-e4e2-746e-b9bf-2d9ea213d69d"}	0	2027-01-08 11:33:05.816573+00	0	25	\N	2027-01-08 11:33:05.816573+00	2027-01-08 11:33:05.816573+00	\N	\N	\N	0	\N
+49	\N	1	{"notificationId":"01a2f512-e563-751a-9ed7-78ec912d5779"}	0	2027-01-08 11:33:05.945274+00	0	25	\N	2027-01-08 11:33:05.945274+00	2027-01-08 11:33:05.945274+00	\N	\N	\N	0	\N
+50	\N	48	{"imageId":"deaffa9f-4de6-4a64-aac6-dfffaa3f3146"}	0	2027-01-08 11:33:06.670117+00	0	25	\N	2027-01-08 11:33:06.670117+00	2027-01-08 11:33:06.670117+00	\N	\N	\N	0	\N
+51	\N	1	{"notificationId":"01a2f512-eb4d-746b-973c-0ce1c74b726c"}	0	2027-01-08 11:33:07.423489+00	0	25	\N	2027-01-08 11:33:07.423489+00	2027-01-08 11:33:07.423489+00	\N	\N	\N	0	\N
+52	\N	48	{"imageId":"1304f731-97da-4936-b884-a8656229dac4"}	0	2027-01-08 11:33:08.025191+00	0	25	\N	2027-01-08 11:33:08.025191+00	2027-01-08 11:33:08.025191+00	\N	\N	\N	0	\N
+53	\N	48	{"imageId":"0edf4738-041c-4f41-bdd4-92967c95b8cd"}	0	2027-01-08 11:33:09.443797+00	0	25	\N	2027-01-08 11:33:09.443797+00	2027-01-08 11:33:09.443797+00	\N	\N	\N	0	\N
 \.
 
 
@@ -1558,25 +1560,25 @@ COPY graphile_worker._private_tasks (id, identifier) FROM stdin;
 
 
 COPY graphile_worker.migrations (id, ts, breaking) FROM stdin;
-1	2027-01-08 11:31:20.757768+00	t
-2	2027-01-08 11:31:20.821551+00	f
-3	2027-01-08 11:31:20.842286+00	t
-4	2027-01-08 11:31:20.855758+00	f
-5	2027-01-08 11:31:20.861973+00	f
-6	2027-01-08 11:31:20.871507+00	f
-7	2027-01-08 11:31:20.905728+00	f
-8	2027-01-08 11:31:20.916762+00	f
-9	2027-01-08 11:31:20.942543+00	f
-10	2027-01-08 11:31:20.948327+00	f
-11	2027-01-08 11:31:20.95721+00	t
-12	2027-01-08 11:31:21.044567+00	f
-13	2027-01-08 11:31:21.049658+00	t
-14	2027-01-08 11:31:21.052651+00	t
-15	2027-01-08 11:31:21.061005+00	f
-16	2027-01-08 11:31:21.065374+00	t
-17	2027-01-08 11:31:21.073149+00	f
-18	2027-01-08 11:31:21.090269+00	f
-19	2027-01-08 11:31:21.111207+00	t
+1	2027-01-08 11:32:37.051358+00	t
+2	2027-01-08 11:32:37.130486+00	f
+3	2027-01-08 11:32:37.165682+00	t
+4	2027-01-08 11:32:37.183791+00	f
+5	2027-01-08 11:32:37.200358+00	f
+6	2027-01-08 11:32:37.209612+00	f
+7	2027-01-08 11:32:37.244489+00	f
+8	2027-01-08 11:32:37.2535+00	f
+9	2027-01-08 11:32:37.280124+00	f
+10	2027-01-08 11:32:37.293565+00	f
+11	2027-01-08 11:32:37.301311+00	t
+12	2027-01-08 11:32:37.491492+00	f
+13	2027-01-08 11:32:37.501721+00	t
+14	2027-01-08 11:32:37.51794+00	t
+15	2027-01-08 11:32:37.529327+00	f
+16	2027-01-08 11:32:37.545411+00	t
+17	2027-01-08 11:32:37.561547+00	f
+18	2027-01-08 11:32:37.581434+00	f
+19	2027-01-08 11:32:37.59147+00	t
 \.
 
 
@@ -1585,11 +1587,13 @@ COPY public."Address" ("streetLabel", "houseNumber", "zipCode", lat, lng) FROM s
 
 
 COPY public."AuditEntry" (id, "staffId", action, "targetId", "userId", reason, details, "createdAt") FROM stdin;
-01a2f511-c0dc-7641-9d76-1af447d08c00	\N	add_staff	01a2f511-c0d6-754d-aa31-25f24764d872	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
-01a2f511-c17c-7374-beb1-604193a9de57	01a2f511-c0d6-754d-aa31-25f24764d872	suspend_member	01a2f511-c0fc-77bd-a88f-1b90aadfc318	01a2f511-c0fc-77bd-a88f-1b90aadfc318	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
-01a2f511-c20c-721a-8e61-f8bf251b2bc1	01a2f511-c0d6-754d-aa31-25f24764d872	take_down_listing	01a2f511-9420-7042-a430-89fcc8109b86	01a2f511-7bea-7704-91d4-9eb657875e05	A duplicate.	{}	2027-02-11 06:00:00+00
-01a2f511-c2b4-70bc-b4f4-8d2d758e14d2	01a2f511-c0d6-754d-aa31-25f24764d872	add_note	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-7bea-7704-91d4-9eb657875e05	\N	{}	2027-02-11 06:00:00+00
-01a2f511-c2fc-7238-898f-1749ea703f6b	\N	add_staff	01a2f511-c2e8-75e9-8c64-32fabd61e597	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
+01a2f512-e44c-7504-9724-daed0d7ae98f	\N	add_staff	01a2f512-e445-7470-a34c-e02e7b6970ec	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
+01a2f512-e4db-75ef-a8a0-c53e7724b43f	01a2f512-e445-7470-a34c-e02e7b6970ec	suspend_member	01a2f512-e460-724f-9b2e-67800159de2e	01a2f512-e460-724f-9b2e-67800159de2e	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
+01a2f512-e554-71ad-aaa7-1a5161b6430f	01a2f512-e445-7470-a34c-e02e7b6970ec	take_down_listing	01a2f512-ba45-7436-a6a0-84ba5fa701cd	01a2f512-a55b-710a-92e6-03f4be4d791c	A duplicate.	{}	2027-02-11 06:00:00+00
+01a2f512-e5dc-74cd-a460-bcdd86119dd9	01a2f512-e445-7470-a34c-e02e7b6970ec	add_note	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-a55b-710a-92e6-03f4be4d791c	\N	{}	2027-02-11 06:00:00+00
+01a2f512-e5fc-74b3-8a3c-900c886536d4	\N	add_staff	01a2f512-e5f3-744c-b55a-09a659f1a4bc	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
+01a2f512-eac3-72b8-96b3-f9888025d4b1	01a2f512-e445-7470-a34c-e02e7b6970ec	transcribe_identity_check	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	{}	2027-02-11 06:00:00+00
+01a2f512-eb6a-730e-9652-0a233ff16d4d	01a2f512-e445-7470-a34c-e02e7b6970ec	approve_identity_check	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	{}	2027-02-11 06:00:00+00
 \.
 
 
@@ -1602,28 +1606,28 @@ COPY public."Block" (id, "blockerId", "blockedId", "createdAt") FROM stdin;
 
 
 COPY public."Booking" (id, "listingId", "renterId", "hostId", "conversationId", status, "startDate", "endDate", "paidThroughDate", "paymentFailureReason", "closeEvent", "closedBy", "closeReason", "completedAt", "createdAt", "itemCategory", "itemDescription", "itemValueCents", "itemLengthFt", "itemWidthFt", "itemHeightFt", "itemAreaSqFt", "remindAt", "expiresAt", "renewalNoticeAt", "nextChargeAt", "completesAt", "listingTitle", "monthlyPriceCents", "renterFeeCents", "planId", "planName", "planCostCents", "planCoverageCents", address, lat, lng, "timeZone", "vehicleConditions", "houseRules", space, access) FROM stdin;
-01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9591-73cb-b5af-24c59588e7c8	completed	2027-01-11	2027-02-09	2027-02-09	\N	end	renter	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e36-7012-9cf0-7ed866a3d747	active	2027-02-10	\N	2027-03-11	\N	\N	\N	\N	\N	2027-02-10 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	2027-03-09 06:00:00+00	2027-03-12 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	47e3ff0d-45b9-4ba4-a106-7c32637b9bd1	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f511-9e50-75db-8e38-fb73df03ab56	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e36-7012-9cf0-7ed866a3d747	active	2027-01-11	\N	2027-02-09	The card was declined by the bank.	\N	\N	\N	\N	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	2027-02-13 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f511-b892-7559-ac6f-4f50ca167b7d	01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-b877-734c-bdd4-c5e3276bef3d	requested	2027-02-11	\N	\N	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	2027-02-12 06:00:00+00	2027-02-13 06:00:00+00	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bc77-73df-b43f-0ccaed22d258	completed	2027-01-11	2027-02-09	2027-02-09	\N	end	renter	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c70e-709d-aceb-64eb3bed0d8c	active	2027-02-10	\N	2027-03-11	\N	\N	\N	\N	\N	2027-02-10 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	2027-03-09 06:00:00+00	2027-03-12 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	9a5b527c-42be-4f7a-a1e0-1b662d5552c4	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f512-c72a-73da-8494-aeb7fa3dba77	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c70e-709d-aceb-64eb3bed0d8c	active	2027-01-11	\N	2027-02-09	The card was declined by the bank.	\N	\N	\N	\N	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	2027-02-13 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f512-de5a-74db-935d-c7a65a7f60c7	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-de51-7588-8d68-00a62a8740bf	requested	2027-02-11	\N	\N	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	2027-02-12 06:00:00+00	2027-02-13 06:00:00+00	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
 \.
 
 
 COPY public."BookingEvent" (id, "bookingId", event, actor, reason, "createdAt") FROM stdin;
-1	01a2f511-9636-7239-bf32-c9502f6584a0	request	renter	\N	2027-01-11 15:00:00+00
-2	01a2f511-9636-7239-bf32-c9502f6584a0	approve	host	\N	2027-01-11 15:00:00+00
-3	01a2f511-9636-7239-bf32-c9502f6584a0	activate	system	\N	2027-01-11 15:00:00+00
-4	01a2f511-9636-7239-bf32-c9502f6584a0	end	renter	\N	2027-01-11 15:00:00+00
-5	01a2f511-9e50-75db-8e38-fb73df03ab56	request	renter	\N	2027-01-11 15:00:00+00
-6	01a2f511-9e50-75db-8e38-fb73df03ab56	approve	host	\N	2027-01-11 15:00:00+00
-7	01a2f511-9e50-75db-8e38-fb73df03ab56	activate	system	\N	2027-01-11 15:00:00+00
-8	01a2f511-9636-7239-bf32-c9502f6584a0	complete	system	\N	2027-02-10 06:00:00+00
-9	01a2f511-9e50-75db-8e38-fb73df03ab56	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
-10	01a2f511-afd8-710c-95a0-739f4c7ea230	request	renter	\N	2027-02-10 06:00:00+00
-11	01a2f511-afd8-710c-95a0-739f4c7ea230	approve	host	\N	2027-02-10 06:00:00+00
-12	01a2f511-afd8-710c-95a0-739f4c7ea230	activate	system	\N	2027-02-10 06:00:00+00
-13	01a2f511-9e50-75db-8e38-fb73df03ab56	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
-14	01a2f511-b892-7559-ac6f-4f50ca167b7d	request	renter	\N	2027-02-11 06:00:00+00
+1	01a2f512-bd4a-73ec-9319-8f6740514724	request	renter	\N	2027-01-11 15:00:00+00
+2	01a2f512-bd4a-73ec-9319-8f6740514724	approve	host	\N	2027-01-11 15:00:00+00
+3	01a2f512-bd4a-73ec-9319-8f6740514724	activate	system	\N	2027-01-11 15:00:00+00
+4	01a2f512-bd4a-73ec-9319-8f6740514724	end	renter	\N	2027-01-11 15:00:00+00
+5	01a2f512-c72a-73da-8494-aeb7fa3dba77	request	renter	\N	2027-01-11 15:00:00+00
+6	01a2f512-c72a-73da-8494-aeb7fa3dba77	approve	host	\N	2027-01-11 15:00:00+00
+7	01a2f512-c72a-73da-8494-aeb7fa3dba77	activate	system	\N	2027-01-11 15:00:00+00
+8	01a2f512-bd4a-73ec-9319-8f6740514724	complete	system	\N	2027-02-10 06:00:00+00
+9	01a2f512-c72a-73da-8494-aeb7fa3dba77	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
+10	01a2f512-d750-7137-8b38-93c553cb1246	request	renter	\N	2027-02-10 06:00:00+00
+11	01a2f512-d750-7137-8b38-93c553cb1246	approve	host	\N	2027-02-10 06:00:00+00
+12	01a2f512-d750-7137-8b38-93c553cb1246	activate	system	\N	2027-02-10 06:00:00+00
+13	01a2f512-c72a-73da-8494-aeb7fa3dba77	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
+14	01a2f512-de5a-74db-935d-c7a65a7f60c7	request	renter	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1632,8 +1636,8 @@ COPY public."BookingItemPhoto" ("bookingId", "photoId", "position") FROM stdin;
 
 
 COPY public."Claim" (id, "bookingId", "filerId", kind, description, "amountCents", status, "isAwaitingAnswer", "approvedCents", "decisionReason", "decidedAt", "createdAt") FROM stdin;
-01a2f511-bee0-7092-9d05-91041f5dbaba	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-7bea-7704-91d4-9eb657875e05	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
-01a2f511-c06a-72ba-a71f-0131e178ad7b	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-7f04-7749-ad21-aba3f40c37ea	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f512-e338-74e8-8dcd-6702250adcdb	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-a55b-710a-92e6-03f4be4d791c	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f512-e403-7726-86b5-d28edaa0bda0	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-a5dc-71ed-b732-3bc3adb65194	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1646,19 +1650,19 @@ COPY public."ClaimPhoto" (id, "claimId", "messageId", "photoId") FROM stdin;
 
 
 COPY public."Conversation" (id, "listingId", "renterId", "hostId", "bookingId", "lastMessageId", "lastMessageAt", "lastSequence") FROM stdin;
-01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-a163-731d-9da5-d2d3b12914d2	2027-02-10 06:00:00+00	4
-01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-b892-7559-ac6f-4f50ca167b7d	01a2f511-b8bf-74ba-a262-ebdf349b02ed	2027-02-11 06:00:00+00	1
-01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7f04-7749-ad21-aba3f40c37ea	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-bb12-704f-b910-56667ea9f03d	2027-02-11 06:00:00+00	5
+01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-cafb-70aa-bd95-a66230695a58	2027-02-10 06:00:00+00	4
+01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-de5a-74db-935d-c7a65a7f60c7	01a2f512-de6a-755f-be87-2893eabcfdb5	2027-02-11 06:00:00+00	1
+01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-e01b-77d1-800c-5347de146a7a	2027-02-11 06:00:00+00	5
 \.
 
 
 COPY public."ConversationParticipant" (id, "conversationId", "userId", "lastMessageAt", "readSequence", "unreadCount", "mailedSequence", "mailDueAt") FROM stdin;
-01a2f511-95a6-70f8-80f3-77bdb4fb34f3	01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-10 06:00:00+00	0	2	0	\N
-01a2f511-95a6-70f8-80f3-7892b1266fb7	01a2f511-9591-73cb-b5af-24c59588e7c8	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-10 06:00:00+00	0	4	0	\N
-01a2f511-b885-737a-96ba-4351ae6fedc0	01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-11 06:00:00+00	0	0	0	\N
-01a2f511-b885-737a-96ba-471adccaf1e8	01a2f511-b877-734c-bdd4-c5e3276bef3d	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-11 06:00:00+00	0	1	0	\N
-01a2f511-9e44-7273-92d1-ada884e49cd3	01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-7f04-7749-ad21-aba3f40c37ea	2027-02-11 06:00:00+00	0	2	0	\N
-01a2f511-9e44-7273-92d1-b248b8844f36	01a2f511-9e36-7012-9cf0-7ed866a3d747	01a2f511-7bea-7704-91d4-9eb657875e05	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
+01a2f512-bc96-774e-89a2-60255b579237	01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-10 06:00:00+00	0	2	0	\N
+01a2f512-bc96-774e-89a2-66438ec2b9b5	01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-10 06:00:00+00	0	4	0	\N
+01a2f512-de55-77af-b62d-cb6f0b2c4fa4	01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-11 06:00:00+00	0	0	0	\N
+01a2f512-de55-77af-b62d-cfee195c2af2	01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-11 06:00:00+00	0	1	0	\N
+01a2f512-c711-753a-b184-f61847333025	01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-11 06:00:00+00	0	2	0	\N
+01a2f512-c711-753a-b184-f9ab395d9d35	01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
 \.
 
 
@@ -1667,7 +1671,7 @@ COPY public."GatewaySetup" (id, "userId", kind, "providerRef", "createdAt") FROM
 
 
 COPY public."Handover" (id, "bookingId", "authorId", kind, note, "createdAt", "confirmedAt") FROM stdin;
-01a2f511-bdce-72df-8597-424bc6dd190d	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-7bea-7704-91d4-9eb657875e05	move_in	Swept.	2027-02-11 06:00:00+00	\N
+01a2f512-e256-731e-96b8-8cf8052f3e96	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-a55b-710a-92e6-03f4be4d791c	move_in	Swept.	2027-02-11 06:00:00+00	\N
 \.
 
 
@@ -1680,17 +1684,20 @@ COPY public."IdempotentRequest" ("scopeHash", "userId", outcome, "createdAt") FR
 
 
 COPY public."IdentityCheck" (id, "userId", status, "linkTokenHash", "browserTokenHash", "expiresAt", "consentedAt", "documentType", "readingStatus", "readingAttemptCount", "readingRetryAt", "encryptedFields", "documentHash", "rejectionReason", "rejectionNote", "createdAt", "submittedAt", "decidedAt", "deleteImagesAt") FROM stdin;
-01a2f511-c479-705d-9e1b-7a2b58f4dc69	01a2f511-c3ef-77ec-b123-6d77ab441700	in_review	p0Sq0u0VZ-qD2fQrnzWCNzFfbPD1ZArVfXsaKgWcz7c	aywpDEDM-kAa5Q8YKsOcQ7vhaaGapNaq49JTxYiQoxA	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-01a2f511-c801-74ca-a4b6-26898f882417	01a2f511-c79b-74d7-9b85-e5b99c65bec0	in_progress	cpuRBddh6B7L-Sw24WOZkpfuxZKfo5VsCquPTnAXbKA	EW6w1EYyaJeAPNf0YRsAxSBOrwKFCjZ0Lr367f6pdXI	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f511-c8fe-748a-9109-aa6402d4d422	01a2f511-c867-7307-aab4-0a44072c2b25	in_progress	F7wYcQJHJdviVHetBCwVX1c_LHMYtUlKxUqW6kD2QI0	h8FkZ_49eaKl1BS7kO_NjoKqYlmcixDwqkJ3DSdzbk4	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f511-ca73-728d-906f-b51af62a8fce	01a2f511-ca04-7548-a557-dd0f00aa3584	in_progress	we3jTL5NQ1ZQUMUJ1dWkWaYrHVu9c57n8RyauBSbZHA	WyV3g82BDdH2vImJTbmDd6XP-Bf98zg1LU0R_q_tbYY	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	verified	Ml8c_JBea15NMRThE345nRWNzzOCQg8Gn7gxfCcfcHI	WRuA_uqSDn6jOqsK1q5p_k1gm8kSltuifbaepkBdXwA	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	transcribed	1	\N	\\x8a2033fc37026d2476f64e00eafa02fd0b0fb794757cb60059b36dc006fa9fa41fbfe9ec370e1b3ca6440108828a8def4e18bfc86fa65ede4ef5dc0bd69704fd5b15a718cd6205f7d16d76c8c570f827fb9ad61e859ddfb412b115dc45557539194940324c04f938	NxxNKxDi1FbudGpZ7GWTa0syybGd-U04Yln28Vm8Ko4	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-03-13 06:00:00+00
+01a2f512-ebc1-7714-9505-162afd8e1b07	01a2f512-eb74-7079-b6e0-4918e4e0a8cb	in_review	vAJ9ZVUEEm1gcMphLUvndrTUuFUqx7m2UD_8113Dclw	A-Ob1rq8wKHcmGS48bpTSyreAN1cd83ygtg1iohEgBw	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+01a2f512-ef43-756e-af16-1ac58ac1aa81	01a2f512-eed1-74d3-ae3f-bbab375fef2e	in_progress	bWdVhR6K1pIm1XONBTYxKT5w4bgvMonsRh0N9IiA8qA	7HcqvOKuR2iFp9lO3X8dZ6Cg2Lss23U1g7q-5GfEHak	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f512-f046-7558-a360-fc80b7c4cc23	01a2f512-efd4-764c-a9a0-f763b98b73dd	in_progress	tqljn1B9rnDsQ__51Rkyw8V8z5y2lgYTHlq0nBA-lzo	j69KvU83lcfQd8FKSJiWoiVwOm9ZDsSJFmKyz8Q5DS8	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f512-f1d0-72ea-8d6f-bdd2e157b45c	01a2f512-f176-733f-b148-6081a23b4b2c	in_progress	BEc1ufBPXVDjo4puTuRX3XIf7W29TY4OAApDuuvnVA8	GcvwZKdRziktueH1t6Ts3fTfGYf2LQ03k8LRQ_f8snY	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
 \.
 
 
 COPY public."IdentityImage" (id, "checkId", kind) FROM stdin;
-92bc22ec-eeb1-4623-86e4-b3d8917774f2	01a2f511-c479-705d-9e1b-7a2b58f4dc69	photo_page
-06fb4545-8af4-44fb-a490-c39cefe5513f	01a2f511-c479-705d-9e1b-7a2b58f4dc69	selfie
-afde5f2e-2889-453a-b1f1-474992fa462d	01a2f511-ca73-728d-906f-b51af62a8fce	photo_page
+deaffa9f-4de6-4a64-aac6-dfffaa3f3146	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	photo_page
+dc59fd76-8875-45bd-ad84-899e92b35dfb	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	selfie
+1304f731-97da-4936-b884-a8656229dac4	01a2f512-ebc1-7714-9505-162afd8e1b07	photo_page
+5a34a2f2-49f0-4fb7-869d-ba5d38c7da3e	01a2f512-ebc1-7714-9505-162afd8e1b07	selfie
+0edf4738-041c-4f41-bdd4-92967c95b8cd	01a2f512-f1d0-72ea-8d6f-bdd2e157b45c	photo_page
 \.
 
 
@@ -1708,11 +1715,11 @@ COPY public."LedgerDailyTotal" (date, kind, account, "amountCents") FROM stdin;
 
 
 COPY public."LedgerEntry" (id, kind, "sourceId", "createdAt") FROM stdin;
-1	charge	01a2f511-9b34-71ed-a1e2-f0b415363d14	2027-01-11 15:00:00+00
-2	charge	01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	2027-01-11 15:00:00+00
-3	transfer	01a2f511-9ba7-752e-b374-db46241288af	2027-02-10 06:00:00+00
-4	transfer	01a2f511-9f28-71d9-8345-8363c88680d3	2027-02-10 06:00:00+00
-5	charge	01a2f511-b0d5-75d3-91cd-68a362ae4cb1	2027-02-10 06:00:00+00
+1	charge	01a2f512-c34c-74ee-86ab-b2b4b1473b3b	2027-01-11 15:00:00+00
+2	charge	01a2f512-c810-736e-9d2c-83e4e8b084fb	2027-01-11 15:00:00+00
+3	transfer	01a2f512-c3f4-773b-85d9-e776dc39585e	2027-02-10 06:00:00+00
+4	transfer	01a2f512-c87a-74b1-8673-c5104b6d3b61	2027-02-10 06:00:00+00
+5	charge	01a2f512-d84c-772d-808d-e3ddd40c5c4a	2027-02-10 06:00:00+00
 \.
 
 
@@ -1735,65 +1742,66 @@ COPY public."LedgerLine" ("entryId", account, "amountCents") FROM stdin;
 
 
 COPY public."Listing" (id, "hostId", status, title, description, "spaceType", "widthFt", "lengthFt", "heightFt", "areaSqFt", "entranceWidthFt", "entranceHeightFt", "spotCount", "takenSpotCount", "monthlyPriceCents", currency, address, lat, lng, "approxLat", "approxLng", locality, "timeZone", "accessType", "accessMethod", "accessHours", "accessNotes", "accessInstructions", "allowedItems", "vehicleConditions", "houseRules", features, "climateControlled", "takedownReason", "takedownLat", "takedownLng", "coverPhotoId", "coverBlurhash", rating, "reviewCount", "createdAt") FROM stdin;
-01a2f511-8975-754f-8453-9ceb06418d41	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.91942686715898	-87.66691141069775	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	f27880f7-537f-40b2-ab83-3a70e3f8cd60	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f511-9420-7042-a430-89fcc8109b86	01a2f511-7bea-7704-91d4-9eb657875e05	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.92323097215074	-87.67515196512359	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	A duplicate.	41.92323097215074	-87.67515196512359	f150fe70-39d3-4f85-ac54-bebd732b513a	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f511-8f74-763c-a8be-d61729e15e09	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.924042357404794	-87.67074373984161	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	3abc38f6-41be-4f59-96f7-fc42f0a96e62	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f511-92e5-7008-9c59-0fd4bd237a8d	01a2f511-7bea-7704-91d4-9eb657875e05	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.92542780417557	-87.66946002005912	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	d4e59155-b3a9-4c9a-9e50-0cb4df733a27	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f511-9163-75dc-a626-bbf162c3bd89	01a2f511-7bea-7704-91d4-9eb657875e05	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.92183051828249	-87.673568440636	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	434995f0-cde1-4ad4-99b8-610ca3e05d26	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.923301837741704	-87.66969717900672	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	073bd018-280c-4b77-90f8-c4214a8098fa	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f512-ba45-7436-a6a0-84ba5fa701cd	01a2f512-a55b-710a-92e6-03f4be4d791c	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.92586255021036	-87.67211702306648	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	A duplicate.	41.92586255021036	-87.67211702306648	6a92852d-c29c-470f-a252-3d85a80090d6	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.92466934642559	-87.66993473996033	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	4c88ea15-da19-45f9-aea1-f98186fd1973	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f512-b85e-759e-a98c-cc16b741c0e5	01a2f512-a55b-710a-92e6-03f4be4d791c	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.92439559209356	-87.67612119933338	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	9319db9b-8a8c-43f5-8845-62626ea57d9f	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.925841187514386	-87.6729791176256	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	148e5204-5dec-4fda-94cc-034adc6f02dd	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
 \.
 
 
 COPY public."ListingPhoto" (id, "listingId", "photoId", "position") FROM stdin;
-01a2f511-8a64-701c-89b5-6ec0e1cd9165	01a2f511-8975-754f-8453-9ceb06418d41	f27880f7-537f-40b2-ab83-3a70e3f8cd60	0
-01a2f511-8fa2-761d-b70e-2cad0a7bcb0f	01a2f511-8f74-763c-a8be-d61729e15e09	3abc38f6-41be-4f59-96f7-fc42f0a96e62	0
-01a2f511-9189-7024-9749-a8e19df446c0	01a2f511-9163-75dc-a626-bbf162c3bd89	434995f0-cde1-4ad4-99b8-610ca3e05d26	0
-01a2f511-92f9-7560-98c7-bec1ed6e63bd	01a2f511-92e5-7008-9c59-0fd4bd237a8d	d4e59155-b3a9-4c9a-9e50-0cb4df733a27	0
-01a2f511-9437-70bd-876e-6fbcd4097224	01a2f511-9420-7042-a430-89fcc8109b86	f150fe70-39d3-4f85-ac54-bebd732b513a	0
+01a2f512-af21-766f-9f27-49898d7b2bdb	01a2f512-ae37-71be-a005-98a26265c4dd	073bd018-280c-4b77-90f8-c4214a8098fa	0
+01a2f512-b514-76f9-8921-02e003a9c81b	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	4c88ea15-da19-45f9-aea1-f98186fd1973	0
+01a2f512-b6d1-76b8-98b9-14c5a1faa7f0	01a2f512-b6af-728b-adf4-d544d4d1ef3c	148e5204-5dec-4fda-94cc-034adc6f02dd	0
+01a2f512-b877-73fb-a409-ad666604ecbc	01a2f512-b85e-759e-a98c-cc16b741c0e5	9319db9b-8a8c-43f5-8845-62626ea57d9f	0
+01a2f512-ba63-71fe-9471-af224162a3c3	01a2f512-ba45-7436-a6a0-84ba5fa701cd	6a92852d-c29c-470f-a252-3d85a80090d6	0
 \.
 
 
 COPY public."Message" (id, "conversationId", sequence, "senderId", "clientId", "bookingStatus", body, "photoId", "sentAt", "readAt") FROM stdin;
-01a2f511-96df-72de-8c1b-cd01c7f82510	01a2f511-9591-73cb-b5af-24c59588e7c8	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-01-11 15:00:00+00	\N
-01a2f511-9bf2-76e4-9249-4613eefc8044	01a2f511-9591-73cb-b5af-24c59588e7c8	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
-01a2f511-9d7d-710e-a24d-faa3db083704	01a2f511-9591-73cb-b5af-24c59588e7c8	3	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	ending		\N	2027-01-11 15:00:00+00	\N
-01a2f511-9e60-705f-8501-0824af0e5725	01a2f511-9e36-7012-9cf0-7ed866a3d747	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-01-11 15:00:00+00	\N
-01a2f511-9f4d-724c-89ee-6be8ec09f652	01a2f511-9e36-7012-9cf0-7ed866a3d747	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
-01a2f511-a163-731d-9da5-d2d3b12914d2	01a2f511-9591-73cb-b5af-24c59588e7c8	4	\N	\N	completed		\N	2027-02-10 06:00:00+00	\N
-01a2f511-affb-70ef-a90d-e1c3a944fdfd	01a2f511-9e36-7012-9cf0-7ed866a3d747	3	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-02-10 06:00:00+00	\N
-01a2f511-b139-753b-8feb-b665b40a735b	01a2f511-9e36-7012-9cf0-7ed866a3d747	4	\N	\N	active		\N	2027-02-10 06:00:00+00	\N
-01a2f511-b8bf-74ba-a262-ebdf349b02ed	01a2f511-b877-734c-bdd4-c5e3276bef3d	1	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	requested		\N	2027-02-11 06:00:00+00	\N
-01a2f511-bb12-704f-b910-56667ea9f03d	01a2f511-9e36-7012-9cf0-7ed866a3d747	5	01a2f511-7f04-7749-ad21-aba3f40c37ea	ad8397fc-b654-4fed-8849-3259312cf626	\N	All moved in.	1a12e50c-3fc0-4e85-8089-61378850e67a	2027-02-11 06:00:00+00	\N
+01a2f512-be6f-7759-9212-aa45df5bae38	01a2f512-bc77-73df-b43f-0ccaed22d258	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f512-c448-70b5-89c1-fe55e436d773	01a2f512-bc77-73df-b43f-0ccaed22d258	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f512-c5f3-710e-a42e-4ca43a2607a9	01a2f512-bc77-73df-b43f-0ccaed22d258	3	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	ending		\N	2027-01-11 15:00:00+00	\N
+01a2f512-c741-7223-9a87-2ae94ff430b5	01a2f512-c70e-709d-aceb-64eb3bed0d8c	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f512-c8a4-728b-a239-13789b0cf027	01a2f512-c70e-709d-aceb-64eb3bed0d8c	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f512-cafb-70aa-bd95-a66230695a58	01a2f512-bc77-73df-b43f-0ccaed22d258	4	\N	\N	completed		\N	2027-02-10 06:00:00+00	\N
+01a2f512-d766-7791-ab1f-b916026e9ea6	01a2f512-c70e-709d-aceb-64eb3bed0d8c	3	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-02-10 06:00:00+00	\N
+01a2f512-d89f-715e-bd61-ade2d7a20a29	01a2f512-c70e-709d-aceb-64eb3bed0d8c	4	\N	\N	active		\N	2027-02-10 06:00:00+00	\N
+01a2f512-de6a-755f-be87-2893eabcfdb5	01a2f512-de51-7588-8d68-00a62a8740bf	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-02-11 06:00:00+00	\N
+01a2f512-e01b-77d1-800c-5347de146a7a	01a2f512-c70e-709d-aceb-64eb3bed0d8c	5	01a2f512-a5dc-71ed-b732-3bc3adb65194	e55a8e17-1961-4fae-81b2-9b75c94bc88c	\N	All moved in.	3943bdd8-712c-4a50-aa91-0eb066a53717	2027-02-11 06:00:00+00	\N
 \.
 
 
 COPY public."Notification" (id, "userId", topic, title, body, path, "createdAt", "readAt", "deliveryDueAt") FROM stdin;
-01a2f511-974c-75ad-a9ba-7cd133c8796d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-a38b-71da-9a65-75d9173af5b6	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f511-97dd-75ab-bfff-0564070497eb	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9c1e-7598-97a2-b03e2572a9e5	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9c4a-73be-b8bb-870bf1d61dd3	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9e7e-7088-a6cb-d87602539cdd	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9f6f-758a-90d5-46a3ff37638e	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9e71-766f-8e31-3588f7b3c864	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
-01a2f511-9da1-768c-9760-39ca7d2a77d5	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-a298-773d-b2c4-3e742c7b7807	01a2f511-7f04-7749-ad21-aba3f40c37ea	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-10 06:00:00+00	\N	\N
-01a2f511-a2a6-775d-a3f5-ffb08f3868e6	01a2f511-7bea-7704-91d4-9eb657875e05	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-10 06:00:00+00	\N	\N
-01a2f511-b03e-713f-b911-9ca6a031f59f	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
-01a2f511-b013-709f-ad75-321182a5c6a0	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
-01a2f511-b259-772b-96bd-323a009fe078	01a2f511-7f04-7749-ad21-aba3f40c37ea	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-02-11 06:00:00+00	\N	\N
-01a2f511-b150-73bf-823b-6aa57323731d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
-01a2f511-b2d7-712b-baa6-bcda348124a4	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
-01a2f511-b15f-7549-a711-184af949dbba	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-10 06:00:00+00	\N	\N
-01a2f511-9dad-72f7-8fb1-5cbb9deb70ca	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-01-11 15:00:00+00	\N	\N
-01a2f511-a3f9-77cf-80b2-d0db964a2b90	01a2f511-7bea-7704-91d4-9eb657875e05	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f511-a1ae-742b-bf43-ebdaf1874108	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-02-10 06:00:00+00	\N	\N
-01a2f511-9f8d-738c-a7be-27433ff3ce67	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f511-9e50-75db-8e38-fb73df03ab56	2027-01-11 15:00:00+00	\N	\N
-01a2f511-a1a8-75fc-a991-70cf0728ce9d	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f511-9636-7239-bf32-c9502f6584a0	2027-02-10 06:00:00+00	\N	\N
-01a2f511-b8df-72a5-aa0f-d326da84764c	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f511-b892-7559-ac6f-4f50ca167b7d	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f511-b904-750f-8dcc-377d10add034	01a2f511-7bea-7704-91d4-9eb657875e05	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f511-b892-7559-ac6f-4f50ca167b7d	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f511-bdda-71ff-b5bc-88120c2fbe6e	01a2f511-7f04-7749-ad21-aba3f40c37ea	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f511-afd8-710c-95a0-739f4c7ea230	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f511-c18c-7680-8ab9-2b014bd8320d	01a2f511-c0fc-77bd-a88f-1b90aadfc318	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f511-c215-7011-9af0-fb00d90f447e	01a2f511-7bea-7704-91d4-9eb657875e05	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-bf09-7759-b7ae-9d703264b421	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-cd07-7437-85ac-c0625af6b46c	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f512-c4be-75ac-9fed-a0c62af98ff0	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-c611-721b-9e97-2a76a0ce1c05	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-c622-7414-9151-6ea89d433d46	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-bf6a-7178-acc6-b119fa9bc945	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-c755-7069-8604-3c599b48da26	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
+01a2f512-c492-7389-b1de-ce3181fd0fc7	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
+01a2f512-cc53-77cc-990b-335fb83ece42	01a2f512-a5dc-71ed-b732-3bc3adb65194	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-10 06:00:00+00	\N	\N
+01a2f512-cd7a-77fa-8f51-cf47f82a00b1	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f512-c8ca-71bc-9957-9470247202e0	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
+01a2f512-c762-7438-9d42-1e4c12b2f560	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
+01a2f512-cb47-754c-ade2-3b869a06cf83	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-02-10 06:00:00+00	\N	\N
+01a2f512-c8ee-7529-abe5-9fb3ab6be160	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
+01a2f512-cb64-76d7-b7f0-87740ac42d57	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-02-10 06:00:00+00	\N	\N
+01a2f512-cc72-7553-b45b-2c6d337c1843	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-10 06:00:00+00	\N	\N
+01a2f512-d783-74fa-817d-d1969652be55	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
+01a2f512-d7b6-70bf-92b9-2c3753a0872a	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
+01a2f512-d8e0-704b-8bf4-204e185899a9	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
+01a2f512-dade-7196-8fdc-f0a149a7e110	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
+01a2f512-d8cf-7768-bd10-b1b4edd4f7b3	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
+01a2f512-da4a-76ca-a033-1aace0681b51	01a2f512-a5dc-71ed-b732-3bc3adb65194	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-11 06:00:00+00	\N	\N
+01a2f512-de86-746e-b187-862a8e354231	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-de5a-74db-935d-c7a65a7f60c7	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-de9a-72da-8eef-2b5e1b93defa	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f512-de5a-74db-935d-c7a65a7f60c7	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-e262-72df-808d-8121f3cc8f70	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-e4e2-746e-b9bf-2d9ea213d69d	01a2f512-e460-724f-9b2e-67800159de2e	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-e563-751a-9ed7-78ec912d5779	01a2f512-a55b-710a-92e6-03f4be4d791c	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-eb4d-746b-973c-0ce1c74b726c	01a2f512-e663-759f-b90b-8bf4aa8ffce1	account	Your ID is verified	The badge now shows on your profile.	verification	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1806,33 +1814,33 @@ COPY public."OneTimeCode" ("scopeHash", "codeHash", "attemptCount", "expiresAt")
 
 
 COPY public."Payment" (id, "bookingId", "amountCents", "periodStart", status, "providerRef", attempt, "cardRef", "cardBrand", "cardLast4", "failureReason", "nextCallAt", "settledAt", "chargedBackAt", "createdAt") FROM stdin;
-01a2f511-9b34-71ed-a1e2-f0b415363d14	01a2f511-9636-7239-bf32-c9502f6584a0	11000	2027-01-11	succeeded	f4a18106-959b-437d-ab55-4b0d000d27e2	1	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
-01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-01-11	succeeded	ff1cbd50-b553-42e6-bcb9-c5c35c1e673a	1	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
-01a2f511-a21a-701d-a434-fb4fa5534ccc	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-02-10	failed	\N	1	49871f18-a487-46e7-aaf0-7e93e21d4f8b	visa	0002	The card was declined by the bank.	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
-01a2f511-b0d5-75d3-91cd-68a362ae4cb1	01a2f511-afd8-710c-95a0-739f4c7ea230	11900	2027-02-10	succeeded	ee63d89f-2211-4818-909b-9a279047b8b5	1	b99153f7-0865-4e6b-b548-c3dec59af2fa	visa	4242	\N	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
-01a2f511-b22a-7389-9379-29088d4023b7	01a2f511-9e50-75db-8e38-fb73df03ab56	11000	2027-02-10	failed	\N	2	c8c9748e-2be9-49b1-a0b8-43d548b4a09f	visa	0002	The card was declined by the bank.	\N	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f512-c34c-74ee-86ab-b2b4b1473b3b	01a2f512-bd4a-73ec-9319-8f6740514724	11000	2027-01-11	succeeded	4b1d7b51-dab9-4813-b0ed-6d5b53216547	1	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f512-c810-736e-9d2c-83e4e8b084fb	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-01-11	succeeded	2ff349b2-438a-445f-bf60-0c91162926c6	1	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f512-cbf2-73f8-bcd1-016f00e5103e	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-02-10	failed	\N	1	1546e358-2ddb-44b8-82ac-12c94587c2a1	visa	0002	The card was declined by the bank.	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f512-d84c-772d-808d-e3ddd40c5c4a	01a2f512-d750-7137-8b38-93c553cb1246	11900	2027-02-10	succeeded	1765aea2-e39d-4567-acb0-2416118678c7	1	b24f95aa-7126-4d5c-b6b5-7b9760fcc37f	visa	4242	\N	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f512-d9ff-70fd-aefd-d20a0978e5dc	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-02-10	failed	\N	2	611bd76a-9e9e-48a5-adfb-a6723d236066	visa	0002	The card was declined by the bank.	\N	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."PaymentMethod" (id, "userId", "providerRef", brand, last4, "expiryMonth", "expiryYear", "isDefault", "createdAt") FROM stdin;
-01a2f511-809a-7393-88c4-a4c0a378d153	01a2f511-8045-768c-a745-2fa806053dbe	ed12c000-7a99-4362-af15-5c9736776f7e	visa	4242	12	2030	t	2027-01-11 15:00:00+00
-01a2f511-7fc4-77fc-9163-9b6d3595d714	01a2f511-7f04-7749-ad21-aba3f40c37ea	6420869c-3310-4b28-b8ac-d97c821c1c2c	visa	4242	12	2030	f	2027-01-11 15:00:00+00
-01a2f511-a03a-76d3-8a38-b52da0901d79	01a2f511-7f04-7749-ad21-aba3f40c37ea	49871f18-a487-46e7-aaf0-7e93e21d4f8b	visa	0002	12	2030	f	2027-01-11 15:00:00+00
-01a2f511-af0e-7238-a77a-ffd6dddd5f39	01a2f511-7f04-7749-ad21-aba3f40c37ea	b99153f7-0865-4e6b-b548-c3dec59af2fa	visa	4242	12	2030	f	2027-02-10 06:00:00+00
-01a2f511-b1fb-76ea-bc6f-45f4e5904138	01a2f511-7f04-7749-ad21-aba3f40c37ea	c8c9748e-2be9-49b1-a0b8-43d548b4a09f	visa	0002	12	2030	f	2027-02-11 06:00:00+00
-01a2f511-b7c2-71c7-9b75-44647429a7d4	01a2f511-7f04-7749-ad21-aba3f40c37ea	77de2150-90aa-40b8-a6aa-3b124732b910	visa	4242	12	2030	t	2027-02-11 06:00:00+00
+01a2f512-a62d-7782-802f-5e7a8b8c2809	01a2f512-a60c-72af-84a5-b01ac6716584	9f3c48a6-98ca-4899-ab4a-b64d35f96ae6	visa	4242	12	2030	t	2027-01-11 15:00:00+00
+01a2f512-a603-71a3-a497-c35bbab24df6	01a2f512-a5dc-71ed-b732-3bc3adb65194	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	12	2030	f	2027-01-11 15:00:00+00
+01a2f512-c95e-767f-9d71-b59938311376	01a2f512-a5dc-71ed-b732-3bc3adb65194	1546e358-2ddb-44b8-82ac-12c94587c2a1	visa	0002	12	2030	f	2027-01-11 15:00:00+00
+01a2f512-d6dd-74ec-8fe6-bf911fc60c8e	01a2f512-a5dc-71ed-b732-3bc3adb65194	b24f95aa-7126-4d5c-b6b5-7b9760fcc37f	visa	4242	12	2030	f	2027-02-10 06:00:00+00
+01a2f512-d98a-7128-8b59-fb90b3b573ec	01a2f512-a5dc-71ed-b732-3bc3adb65194	611bd76a-9e9e-48a5-adfb-a6723d236066	visa	0002	12	2030	f	2027-02-11 06:00:00+00
+01a2f512-de00-71e3-a738-9c5bfdd660ef	01a2f512-a5dc-71ed-b732-3bc3adb65194	4c3db4bb-9a8a-47a6-a025-d70610d9b4dd	visa	4242	12	2030	t	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."Payout" (id, "hostId", "bookingId", "paymentId", "claimId", "amountCents", status, "providerRef", attempt, "accountRef", "failureReason", "periodStart", "scheduledDate", "paidDate", "nextCallAt", "paidAt", "createdAt") FROM stdin;
-01a2f511-9ba7-752e-b374-db46241288af	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9636-7239-bf32-c9502f6584a0	01a2f511-9b34-71ed-a1e2-f0b415363d14	\N	10000	paid	1c8d73b0-9d43-424b-8cc5-c36541f33888	1	155a9ec0-a10e-4990-a86f-82fab30e8b4b	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
-01a2f511-9f28-71d9-8345-8363c88680d3	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-9e50-75db-8e38-fb73df03ab56	01a2f511-9eec-7045-8e7a-b5a8ff9f3a21	\N	10000	paid	0a8c7066-e2c4-43db-aafb-5f37f4a40aa6	1	155a9ec0-a10e-4990-a86f-82fab30e8b4b	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
-01a2f511-b11c-758a-838c-cc1384d271ae	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-afd8-710c-95a0-739f4c7ea230	01a2f511-b0d5-75d3-91cd-68a362ae4cb1	\N	10000	failed	\N	2	\N	The bank reports this account as closed.	2027-02-10	2027-02-11	\N	2027-02-12 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f512-c3f4-773b-85d9-e776dc39585e	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-c34c-74ee-86ab-b2b4b1473b3b	\N	10000	paid	95073455-7e61-4025-b41a-6b965a25d283	1	7118feb7-7b88-4e06-a8a7-884f1dee10c8	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f512-c87a-74b1-8673-c5104b6d3b61	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c72a-73da-8494-aeb7fa3dba77	01a2f512-c810-736e-9d2c-83e4e8b084fb	\N	10000	paid	c5557d79-7acd-46c0-af41-3912d1b3faf1	1	7118feb7-7b88-4e06-a8a7-884f1dee10c8	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f512-d882-7644-a545-66edff4e8a9d	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-d84c-772d-808d-e3ddd40c5c4a	\N	10000	failed	\N	2	\N	The bank reports this account as closed.	2027-02-10	2027-02-11	\N	2027-02-12 06:00:00+00	\N	2027-02-10 06:00:00+00
 \.
 
 
 COPY public."PayoutAccount" ("userId", status, "providerRef", "bankName", last4, "createdAt") FROM stdin;
-01a2f511-7bea-7704-91d4-9eb657875e05	ready	e2a67a45-461e-4ff9-9ad6-48278c8c5976	Prairie Credit Union	1116	2027-01-11 15:00:00+00
+01a2f512-a55b-710a-92e6-03f4be4d791c	ready	e152ad00-bdd3-4952-ac58-2484ba8b859e	Prairie Credit Union	1116	2027-01-11 15:00:00+00
 \.
 
 
@@ -1841,64 +1849,67 @@ COPY public."PendingLedgerLine" (id, date, kind, account, "amountCents") FROM st
 
 
 COPY public."Photo" (id, "ownerId", purpose, width, height, blurhash, "deleteAfter", "createdAt") FROM stdin;
-f27880f7-537f-40b2-ab83-3a70e3f8cd60	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-3abc38f6-41be-4f59-96f7-fc42f0a96e62	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-434995f0-cde1-4ad4-99b8-610ca3e05d26	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-d4e59155-b3a9-4c9a-9e50-0cb4df733a27	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-f150fe70-39d3-4f85-ac54-bebd732b513a	01a2f511-7bea-7704-91d4-9eb657875e05	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-1a12e50c-3fc0-4e85-8089-61378850e67a	01a2f511-7f04-7749-ad21-aba3f40c37ea	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
+073bd018-280c-4b77-90f8-c4214a8098fa	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+4c88ea15-da19-45f9-aea1-f98186fd1973	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+148e5204-5dec-4fda-94cc-034adc6f02dd	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+9319db9b-8a8c-43f5-8845-62626ea57d9f	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+6a92852d-c29c-470f-a252-3d85a80090d6	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+3943bdd8-712c-4a50-aa91-0eb066a53717	01a2f512-a5dc-71ed-b732-3bc3adb65194	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."ProtectionPlan" (id, name, "coverageCents", "monthlyCostCents") FROM stdin;
-47e3ff0d-45b9-4ba4-a106-7c32637b9bd1	Basic	500000	900
-48f05b71-1ed1-42ec-8869-39356fd6dae7	Standard	1000000	1500
-577b1450-9865-459b-bb06-afbc8e760763	Premium	2500000	2900
+9a5b527c-42be-4f7a-a1e0-1b662d5552c4	Basic	500000	900
+5cb6378b-0faf-45d8-817f-572e8a21b5be	Standard	1000000	1500
+816e6431-6999-438a-89b2-33e6831220a2	Premium	2500000	2900
 \.
 
 
 COPY public."PublicPoint" (id, "hostId", "originLat", "originLng", lat, lng) FROM stdin;
-1	01a2f511-7bea-7704-91d4-9eb657875e05	41.920917	-87.670043	41.91942686715898	-87.66691141069775
-2	01a2f511-7bea-7704-91d4-9eb657875e05	41.921917	-87.671043	41.924042357404794	-87.67074373984161
-3	01a2f511-7bea-7704-91d4-9eb657875e05	41.922917	-87.672043	41.92183051828249	-87.673568440636
-4	01a2f511-7bea-7704-91d4-9eb657875e05	41.923917	-87.673043	41.92542780417557	-87.66946002005912
-5	01a2f511-7bea-7704-91d4-9eb657875e05	41.924917	-87.674043	41.92323097215074	-87.67515196512359
+1	01a2f512-a55b-710a-92e6-03f4be4d791c	41.920917	-87.670043	41.923301837741704	-87.66969717900672
+2	01a2f512-a55b-710a-92e6-03f4be4d791c	41.921917	-87.671043	41.92466934642559	-87.66993473996033
+3	01a2f512-a55b-710a-92e6-03f4be4d791c	41.922917	-87.672043	41.925841187514386	-87.6729791176256
+4	01a2f512-a55b-710a-92e6-03f4be4d791c	41.923917	-87.673043	41.92439559209356	-87.67612119933338
+5	01a2f512-a55b-710a-92e6-03f4be4d791c	41.924917	-87.674043	41.92586255021036	-87.67211702306648
 \.
 
 
 COPY public."RateLimitWindow" ("keyHash", "hitCount", "endsAt") FROM stdin;
-j5Mts47XuSU281ZSFVfDfkvrpaDJx_wptQZMRnWojos	1	2027-02-11 07:00:00+00
-0MHE9wpQz9Hd7WH_HIi1JHsMPTaX3hRoX7LiuGpnMEE	1	2027-02-12 06:00:00+00
-R7WqoN2Fq_iiVCL7YTGTTGsEmeugKSIHe6XPKEZW5zQ	1	2027-02-12 06:00:00+00
-UAWJo-JInmFjPryx8wziaadGJO-4fo1jxqcUqnA3t6w	1	2027-02-12 06:00:00+00
-Ti0RJp20Lq-ckxUlq7aVRQRXtI3iDxUAU8aiPiqkwLI	1	2027-02-11 06:01:00+00
-koZXetzl_Aq-kDRWta09sXg4z44rc8CBzhNOWp0T3oE	1	2027-02-11 07:00:00+00
--KKYWSRpgm5wiYZDNlCPJeheHC0MNl5keuOBkbxp5H4	2	2027-02-11 07:00:00+00
-37qfSQAnZ4fkFF_4rGuKFHNa_abhukJ5__zjVRJlffg	1	2027-02-11 06:01:00+00
-fiKmElaqEP2sE7yiV837EKEjj7sZtQm0_up9YwUZJpA	1	2027-02-11 07:00:00+00
-Z3vPj5w77CO_kaauIs8iKDNFEMe1Y5QPpm6eP8l69Wg	1	2027-02-11 06:01:00+00
-Z88JtlT8TnOHNTAIasNb_Auf8f1wtWJFFEPnvGLpu1c	1	2027-02-11 07:00:00+00
-ctB3dQjSWdprXgqiXPa-bFqtsUTalGXlrMrvpcQZhOE	1	2027-02-11 06:01:00+00
-yb7oMBhgQoH54dpalpfU7xHHmIVc1qZyii-uGkdufh0	1	2027-02-11 07:00:00+00
-cnQyD2PH8E3sDoqI6QXpALiHsphPB5hwPvnrXr_kVsM	1	2027-02-11 07:00:00+00
+8XdTSMinsSbpPDsnh6cBsjICPRxXkI-yFC93u_2k1D4	1	2027-02-11 07:00:00+00
+dkAVfpf1hz8AWNb9FVEEThS7SH62JkIcjKDSY-mWYDo	1	2027-02-12 06:00:00+00
+2perxokKb245EbotQuzRdBVMfSXrejdK962LXM1woRQ	1	2027-02-12 06:00:00+00
+bkcUsb4iqw_XvRfsgOzXF9qHuYn14xkuvQqeoLxWT1o	1	2027-02-12 06:00:00+00
+jSs37fuswwZvlTxESeTce8bzny_EzB88hbxQQdq42Lc	1	2027-02-11 06:01:00+00
+aRp7l8uj9pq5a00Pcqm8y14fA2VIYQYv3OnNnUGoHFI	1	2027-02-11 07:00:00+00
+9BxWzNzwy97LuthIMFDLTHfo9zK3uPTsX7RXguPpK8c	2	2027-02-11 07:00:00+00
+0TbMHYJwgbeSgCU15ZGroPxaIrFL2yG_aJ6-s0F0EVI	1	2027-02-11 06:01:00+00
+ZsVXlkkCO_5bCAmceoZYI-3QQTFeWKzQFbM1b5CDfVY	1	2027-02-11 07:00:00+00
+g88224U6CpgW4wAbmlGnRQ_gKCDab17Ne1jfbw3KmQg	2	2027-02-11 07:00:00+00
+YIyLW5Ck91hz6e5aEGBmCFITtVNsH0xy5Hp05UGUNvQ	1	2027-02-11 06:01:00+00
+18wPpR5euKMmBdtNfGmgXVnQ_kELUQ-wZSLnozbGfRE	1	2027-02-11 07:00:00+00
+CbtcEwqo5o4UE0IdylIOZcVC1YZVcNP-bzGH_btl67Q	1	2027-02-11 06:01:00+00
+I7gydGxTs7u_Q2hOCJWNvIpqj_jHH51vdfiYFBwasWA	1	2027-02-11 07:00:00+00
+Strk13DElDGyvWAwoZUJg8CladCiJy-XzO7P_GCWhjM	1	2027-02-11 06:01:00+00
+hRXY9RK9p4Pb_URiXmejf6kG6VrvwPBR5mFGKEdjbA8	1	2027-02-11 07:00:00+00
+3xx_rBAK1K5yqiSZ-h421yyy-HAidqteXpUcYziH_Ag	1	2027-02-11 07:00:00+00
 DGYPeksm4pYAsfz-4tx_luWql_PeMKpH1GfL3zU1eRM	1	2027-02-11 06:00:30+00
-14_Y5GLZnCuxP_rv_aTkDHr_lLMbv0bNWCU7xHUlYK0	1	2027-02-11 07:00:00+00
+SASNrRiDrcQJ06ze4qOg7rGddmFsd0lJAhcECnBMF9o	1	2027-02-11 07:00:00+00
 xG_yR4AMsUZFBUGNTbjQP3RrxJUx8ywR_1tvnCB_CUg	1	2027-02-11 07:00:00+00
-6ND46JUW_2slTLFyjhBtJeUTeBtKW9r8aoV8vX8BzGU	5	2027-02-11 06:01:00+00
+aVxaCC6R6FbO9Ue4-RJOJzSiARZvCpXXLd1DOnjzhUQ	5	2027-02-11 06:01:00+00
 91hv6kP0CISmqqO4p9uOsNKwCFZSdtHFL_ohaIPbaN8	1	2027-02-11 06:00:30+00
-0zyESNkBYnHKllAI6BAngBu_DMGSBq-ZhsJnUrnkkE4	1	2027-02-11 07:00:00+00
+_EBxLC0JFO4sOWAMk2g6F0iDHK33ZN-wq32j4aQk03A	1	2027-02-11 07:00:00+00
 pQbOxUE1KBe6QPpB2aLaDcOIa5NyASwdeFWM-lmlAhc	1	2027-02-11 07:00:00+00
-2DwYqZVHAmHPQFgTkIEewaAlFV235pQKKx0m71sU1Sw	7	2027-02-11 06:01:00+00
+4EZvxyCCCLXs3ok421QHJ4YlQCtqCEcfsooS6sn0z_E	7	2027-02-11 06:01:00+00
 na9s6MOiJ9p6olGONGjdf1yPTEkDH8e9Olj3wx4iWgY	3	2027-02-11 07:00:00+00
 aSjoMjIxNX4vdkfEthyvI7AA3dUbY8cf5Mkwkzu2Nas	1	2027-02-11 06:00:30+00
-Pyf0qCo7QJkwLa4fi8y-8JJXyyHBaI-QlAbULujfUIU	1	2027-02-11 07:00:00+00
+5XCG6zj8ixTHKaljhRjLyo7TVZ-FmUDr31KG7i2-3DM	1	2027-02-11 07:00:00+00
 wIz4Gtiw8sCw1pdmUy5Ilt_QKA9R3jZPJ9EVC8MITik	1	2027-02-11 07:00:00+00
-VF3nmmpzQTgDGjWCyNZ4F9cMczUHwrwzlLaSCbDBNx0	3	2027-02-11 06:01:00+00
+wcxJIX0PfaRgxPDuz5Kzh1lvLpwUP_lfvbupAKvAwR4	3	2027-02-11 06:01:00+00
 \.
 
 
 COPY public."Reaction" ("messageId", "userId", emoji, "createdAt") FROM stdin;
-01a2f511-bb12-704f-b910-56667ea9f03d	01a2f511-7bea-7704-91d4-9eb657875e05	👍	2027-02-11 06:00:00+00
+01a2f512-e01b-77d1-800c-5347de146a7a	01a2f512-a55b-710a-92e6-03f4be4d791c	👍	2027-02-11 06:00:00+00
 \.
 
 
@@ -1907,7 +1918,7 @@ COPY public."Refund" (id, "paymentId", status, "providerRef", attempt, "failureR
 
 
 COPY public."Report" (id, "reporterId", "targetType", "targetId", "subjectId", reason, details, status, outcome, "closeReason", "closedAt", "createdAt") FROM stdin;
-01a2f511-c3b3-7006-b0a8-b871e1896b82	01a2f511-7f04-7749-ad21-aba3f40c37ea	user	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-7bea-7704-91d4-9eb657875e05	Asked to pay outside Stowhood		open	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f512-e642-73bd-b7e1-66946923a93a	01a2f512-a5dc-71ed-b732-3bc3adb65194	user	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-a55b-710a-92e6-03f4be4d791c	Asked to pay outside Stowhood		open	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1916,72 +1927,74 @@ COPY public."Review" (id, "bookingId", "authorId", "subjectId", "listingId", sta
 
 
 COPY public."SavedSpace" (id, "userId", "listingId", "createdAt") FROM stdin;
-01a2f511-bcf6-75ef-a6ac-94d5553ce49e	01a2f511-8045-768c-a745-2fa806053dbe	01a2f511-8975-754f-8453-9ceb06418d41	2027-02-11 06:00:00+00
+01a2f512-e181-76f9-8ee9-b1b15e078d0b	01a2f512-a60c-72af-84a5-b01ac6716584	01a2f512-ae37-71be-a005-98a26265c4dd	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."SearchableListing" ("listingId", x, y, "monthlyPriceCents", "spaceType", "accessType", "featureMask", "itemMask", "areaSqFt", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled") FROM stdin;
-01a2f511-8f74-763c-a8be-d61729e15e09	-87.67074373984161	46.25971699126626	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f511-9163-75dc-a626-bbf162c3bd89	-87.673568440636	46.256744265594605	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f511-8975-754f-8453-9ceb06418d41	-87.66691141069775	46.25351386022415	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f512-b4fa-771d-bfc3-4d07fd19d97b	-87.66993473996033	46.26055968719457	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f512-b6af-728b-adf4-d544d4d1ef3c	-87.6729791176256	46.262134706218006	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f512-ae37-71be-a005-98a26265c4dd	-87.66969717900672	46.25872171671317	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
 \.
 
 
 COPY public."Session" (id, "userId", "deviceName", "createdAt", "lastUsedAt", "steppedUpAt", "pendingPhone", "pendingEmail") FROM stdin;
-451b3826-85af-4ea8-ae06-46f4ff09cb9e	01a2f511-c0fc-77bd-a88f-1b90aadfc318	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-7cd2edcd-1365-427b-bf88-1f3e52ef11c3	01a2f511-c3ef-77ec-b123-6d77ab441700	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-79954841-e2ca-45ec-9695-55dcb6784685	01a2f511-c79b-74d7-9b85-e5b99c65bec0	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-dba5e781-c9f0-4221-9916-2ba0fcdd0687	01a2f511-c867-7307-aab4-0a44072c2b25	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-7a9782e8-e6c9-4180-9fb4-ef6957118358	01a2f511-ca04-7548-a557-dd0f00aa3584	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-ecb02bf1-fd89-4389-ae41-8736d233fb6d	01a2f511-7bea-7704-91d4-9eb657875e05	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-953b0f78-9cfa-425e-b570-25acee54df8e	01a2f511-7f04-7749-ad21-aba3f40c37ea	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-198015e7-24d6-463a-ad0c-70cede993e03	01a2f511-8045-768c-a745-2fa806053dbe	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+534565ab-2e61-413d-bd92-6783ee0a848c	01a2f512-e460-724f-9b2e-67800159de2e	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+dee7f5f4-a87a-4a16-85c4-1890b30bf17e	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+d83b4d33-3728-4160-9fa9-9903bd3afa95	01a2f512-eb74-7079-b6e0-4918e4e0a8cb	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+49a8eb18-2eeb-4cc4-93d2-2d5ed22cb554	01a2f512-eed1-74d3-ae3f-bbab375fef2e	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+2774d12c-fe30-4d7c-b546-6ae615ed8159	01a2f512-efd4-764c-a9a0-f763b98b73dd	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+0c602a9c-f2a9-4c9d-93b9-dbf885f8e545	01a2f512-f176-733f-b148-6081a23b4b2c	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+6800a614-1a2b-4ef4-8ae0-7b430cd04a19	01a2f512-a55b-710a-92e6-03f4be4d791c	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+513a7b16-750f-4cc8-940d-6309acac9ce6	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+c05bab3e-b448-425f-9dfc-a24f846712da	01a2f512-a60c-72af-84a5-b01ac6716584	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
 \.
 
 
 COPY public."StaffMember" (id, email, name, role, "isActive", "encryptedTotpSecret", "lastTotpStep", "createdAt") FROM stdin;
-01a2f511-c0d6-754d-aa31-25f24764d872	staff.member7@example.com	Sam Okafor	agent	t	\\x82f11ae940bd6568f52c8e414fe00a4e64d2040a19ac3e92bafb78504a6402381dc37048315b71742ca5efbfefcd2daf56e2f040460c2aa57b8b993e	0	2027-02-11 06:00:00+00
-01a2f511-c2e8-75e9-8c64-32fabd61e597	staff.member10@example.com	Sam Okafor	admin	t	\\xe73f26ba0da1e4da72fba7dafc79ca8704944d3450badfa2a4e1defd10f5c2e56237190cb10c01e265a62a95be41a756836bec09319e60711080170d	0	2027-02-11 06:00:00+00
+01a2f512-e445-7470-a34c-e02e7b6970ec	staff.member7@example.com	Sam Okafor	agent	t	\\x4eaa29582bcaf174f17ae454403945873643422941ed505df24dd8ed332d2c5ccc7031a8ed462c0508b6e2aca7446660a39efdb0c0cea8ed4d818908	0	2027-02-11 06:00:00+00
+01a2f512-e5f3-744c-b55a-09a659f1a4bc	staff.member10@example.com	Sam Okafor	admin	t	\\xfa9bc5f79a3c17ef7a36d05c8bcff31323640d0235c704cea7a75a090b3939cd59412023a83f1d10fe6ebbda84ed66a8a7cfbbb4542d2def8dd40074	0	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffNote" (id, "userId", "staffId", text, "createdAt") FROM stdin;
-01a2f511-c2a3-768a-8177-9b10535a9219	01a2f511-7bea-7704-91d4-9eb657875e05	01a2f511-c0d6-754d-aa31-25f24764d872	Called about a late payout.	2027-02-11 06:00:00+00
+01a2f512-e5cc-729e-bc40-0da366c6c2f0	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-e445-7470-a34c-e02e7b6970ec	Called about a late payout.	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffSession" (id, "staffId", "isChallenge", "expiresAt") FROM stdin;
-b97adc9a-1f37-4dec-9cf0-4a4e900e62b9	01a2f511-c0d6-754d-aa31-25f24764d872	f	2027-02-11 18:00:00+00
-940398e9-db70-4ba6-a4d0-8451413a1ff8	01a2f511-c2e8-75e9-8c64-32fabd61e597	f	2027-02-11 18:00:00+00
+48525be0-69db-44ab-be06-0f9ef5fca29a	01a2f512-e445-7470-a34c-e02e7b6970ec	f	2027-02-11 18:00:00+00
+2da1d300-6e88-4203-9915-9c9c9022b67d	01a2f512-e5f3-744c-b55a-09a659f1a4bc	f	2027-02-11 18:00:00+00
 \.
 
 
 COPY public."User" (id, "authSubject", email, phone, "displayName", city, bio, "photoId", "idVerified", "phoneVerified", rating, "reviewCount", "termsAcceptedAt", "termsVersion", status, "suspensionReason", "retentionCheckAt", "createdAt") FROM stdin;
-01a2f511-7bea-7704-91d4-9eb657875e05	4ed6ab13-2dbe-4308-910d-b71951660b78	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f511-7f04-7749-ad21-aba3f40c37ea	f364537b-8847-48e9-9bc5-c810e9b84d59	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f511-8045-768c-a745-2fa806053dbe	8c525330-4c16-4db4-8b75-a6da5e327dc0	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f511-c0fc-77bd-a88f-1b90aadfc318	33f0985a-fc7f-441d-99a6-8a5551e3563a	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	\N	2027-02-11 06:00:00+00
-01a2f511-c3ef-77ec-b123-6d77ab441700	27ed89d1-b79c-45c5-9364-28d8e232774c	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f511-c79b-74d7-9b85-e5b99c65bec0	539e8249-75a2-48ed-b06d-b560ccccbb36	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f511-c867-7307-aab4-0a44072c2b25	6853b36f-4ce5-4f06-aa34-bb2f106ccb0f	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f511-ca04-7548-a557-dd0f00aa3584	419b00a1-d514-413a-8e0e-a2a4e6feafdb	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f512-a55b-710a-92e6-03f4be4d791c	0e041ce4-add1-484b-a46e-14569e5ff50a	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f512-a5dc-71ed-b732-3bc3adb65194	979c2a32-da12-404d-a162-d1b4b0c6db73	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f512-a60c-72af-84a5-b01ac6716584	2a73097b-8fec-4ef2-abb1-a59df681e89d	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f512-e460-724f-9b2e-67800159de2e	f0711d6c-b1cc-45cc-a7de-637e58271d6c	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	\N	2027-02-11 06:00:00+00
+01a2f512-e663-759f-b90b-8bf4aa8ffce1	831bc80c-de50-4771-bf70-87e66b86f744	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f512-eb74-7079-b6e0-4918e4e0a8cb	b9ca9b1b-8dd3-430d-975f-508f7a286c86	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f512-eed1-74d3-ae3f-bbab375fef2e	1a24a275-568d-4929-8ec4-548ee5b35f6c	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f512-efd4-764c-a9a0-f763b98b73dd	2f6a8d39-fc33-4809-bffa-d57d59f8c542	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f512-f176-733f-b148-6081a23b4b2c	dff574e3-ccf7-487d-bdeb-fae334a82394	member19@example.com	+17735550020	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public._prisma_migrations (id, checksum, finished_at, migration_name, logs, rolled_back_at, started_at, applied_steps_count) FROM stdin;
-dc5969af-beb6-415e-8b9f-2965cb12e3fa	1cbcfe8ad3eab5ef61780b2de8eba1bd2baccd63219c78c198e61db53d420182	2027-01-08 11:31:20.312013+00	20270108000100_create_tables	\N	\N	2027-01-08 11:31:18.150757+00	1
-a6430442-a3de-416f-bff8-16d2ddb2e429	9f4d936c7ec373d9520917ac1596e532f7fefdb59cd6df83b7decbd1b67818d1	2027-01-08 11:31:20.351418+00	20270108000200_add_plans_constraints_and_triggers	\N	\N	2027-01-08 11:31:20.317621+00	1
-0f0031c5-10da-463e-8b8f-32716d6d31c7	c7fdf0a107f3e51e7cbb962f273201960b120f0ded551c4a49a62917d2b162dd	2027-01-08 11:31:20.42791+00	20270108000300_maintain_search_table	\N	\N	2027-01-08 11:31:20.353024+00	1
+9a45b173-1824-43ad-beaa-270c2fdff428	1cbcfe8ad3eab5ef61780b2de8eba1bd2baccd63219c78c198e61db53d420182	2027-01-08 11:32:36.564788+00	20270108000100_create_tables	\N	\N	2027-01-08 11:32:33.527827+00	1
+5239eb23-8379-41fe-8d01-a30afacebc26	9f4d936c7ec373d9520917ac1596e532f7fefdb59cd6df83b7decbd1b67818d1	2027-01-08 11:32:36.654146+00	20270108000200_add_plans_constraints_and_triggers	\N	\N	2027-01-08 11:32:36.57217+00	1
+510a385b-97c6-4aba-8963-19b49b3d5b18	c7fdf0a107f3e51e7cbb962f273201960b120f0ded551c4a49a62917d2b162dd	2027-01-08 11:32:36.755486+00	20270108000300_maintain_search_table	\N	\N	2027-01-08 11:32:36.656163+00	1
 \.
 
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 
 
-SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 51, true);
+SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 53, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 144, true);
+SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 146, true);
 
 
 SELECT pg_catalog.setval('public."BookingEvent_id_seq"', 14, true);
@@ -2915,5 +2928,5 @@ ALTER TABLE graphile_worker._private_known_crontabs ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE graphile_worker._private_tasks ENABLE ROW LEVEL SECURITY;
 
-\unrestrict Urm1UKJTFrWJD1QMkUMdJ2guAI3scmqHL6yyJtALIETdw199vXvOBRHDfTLadTG
+\unrestrict lUGxaGdTVxx1bslXRolS10GC9wXkkZcQJpA1S4t1WVcIlvtdt1lsxTJm8g7uL4x
 
