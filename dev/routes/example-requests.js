@@ -84,7 +84,10 @@ const EXAMPLES = {
   'POST /claims/{id}/answers': withBody({ text: 'The boxes stood by the door.' }),
 
   'GET /staff/identity-checks/{id}/images/{kind}': () => ({ params: { kind: 'selfie' } }),
-  'POST /staff/identity-checks/{id}/approve': withBody(DOCUMENT_FIELDS),
+  'POST /staff/identity-checks/{id}/approve': withBody({
+    ...DOCUMENT_FIELDS,
+    acceptDuplicate: true,
+  }),
   'POST /staff/identity-checks/{id}/reject': withBody({ reason: 'unclear_photos' }),
   'POST /staff/reports/{id}/close': withBody({ ...REASON, outcome: 'no_violation' }),
   'POST /staff/claims/{id}/questions': withBody({ question: 'Where did the boxes stand?' }),
