@@ -2,19 +2,19 @@ import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS, LIVE_PATH } from '@stowhood/domain/
 import { waitBeforeRetry } from '../api/backoff';
 import { API_URL } from '../api/client';
 
-// A connection that dies without a close frame, as in a tunnel, is noticed only by its silence.
-export const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
+// A half-open connection sends no close frame, so only a missed heartbeat reveals it.
+export const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
 
-/** Runs one socket until it closes, falls silent or `signal` aborts. */
+/** Runs one socket until it closes, times out or `signal` aborts. */
 function runSocket({ token, onEvent, signal }) {
   return new Promise((resolve) => {
     const socket = new WebSocket(API_URL.replace(/^http/, 'ws') + LIVE_PATH);
     let wasReady = false;
-    let silenceTimer = setTimeout(endSocket, SILENCE_TIMEOUT_MS);
+    let idleTimer = setTimeout(closeSocket, IDLE_TIMEOUT_MS);
 
-    function endSocket(closeEvent) {
-      clearTimeout(silenceTimer);
-      signal.removeEventListener('abort', endSocket);
+    function closeSocket(closeEvent) {
+      clearTimeout(idleTimer);
+      signal.removeEventListener('abort', closeSocket);
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();
@@ -25,12 +25,12 @@ function runSocket({ token, onEvent, signal }) {
     socket.onmessage = ({ data }) => {
       const event = JSON.parse(data);
       wasReady ||= event.type === 'ready';
-      clearTimeout(silenceTimer);
-      silenceTimer = setTimeout(endSocket, SILENCE_TIMEOUT_MS);
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(closeSocket, IDLE_TIMEOUT_MS);
       onEvent(event);
     };
-    socket.onclose = endSocket;
-    signal.addEventListener('abort', endSocket);
+    socket.onclose = closeSocket;
+    signal.addEventListener('abort', closeSocket);
   });
 }
 

@@ -1,6 +1,6 @@
 import { InProcessPushService } from '@stowhood/dev/app/InProcessPushService.js';
 import { act, screen } from '@testing-library/react-native';
-import { SILENCE_TIMEOUT_MS } from '../../src/live/liveConnection';
+import { IDLE_TIMEOUT_MS } from '../../src/live/liveConnection';
 import { BANNER_DELAY_MS } from '../../src/live/NoticeListener';
 import { advanceTime } from '../support/renderApp';
 import { createFakeChat, launchApp, listBubbleTexts, pressButton, THREAD_ROUTE } from './fakeChat';
@@ -75,8 +75,8 @@ describe('in a conversation', () => {
     expect(listBubbleTexts()).toEqual(['Hello', 'Missed']);
   });
 
-  test('a silent socket is replaced', async () => {
-    await advanceTime(SILENCE_TIMEOUT_MS + FIRST_BACKOFF_MS);
+  test('an idle socket is replaced', async () => {
+    await advanceTime(IDLE_TIMEOUT_MS + FIRST_BACKOFF_MS);
 
     expect(chat.sockets[0].close).toHaveBeenCalled();
     expect(chat.sockets).toHaveLength(2);
@@ -145,6 +145,19 @@ describe('on another screen', () => {
     await pressButton(/Are you there/);
 
     expect(listBubbleTexts()).toEqual(['Hello', 'Are you there?']);
+  });
+
+  test.each([
+    ['before', 0],
+    ['after', BANNER_DELAY_MS],
+  ])('no banner covers its own screen when that opens %s the delay', async (_order, delayMs) => {
+    await receiveMessage(chat.storeMessage({ body: 'Are you there?' }));
+    await advanceTime(delayMs);
+
+    await pressButton(/Dry garage/);
+    await advanceTime(BANNER_DELAY_MS);
+
+    expect(screen.queryByLabelText('New notification')).toBeNull();
   });
 
   test('a topic that is turned off raises no banner', async () => {

@@ -19,7 +19,7 @@ export function ChatMessage({
   rowKey,
   message,
   isOwn,
-  isLifted,
+  isSelected,
   deliveryState,
   startsGroup,
   endsGroup,
@@ -55,7 +55,7 @@ export function ChatMessage({
           onAccessibilityAction={handleAccessibilityAction}
           style={styles.bounded}
         >
-          <Animated.View style={[pressStyle, isLifted && styles.hidden]}>
+          <Animated.View style={[pressStyle, isSelected && styles.hidden]}>
             <Bubble message={message} isOwn={isOwn} startsGroup={startsGroup} />
           </Animated.View>
         </View>

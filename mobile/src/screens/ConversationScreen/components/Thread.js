@@ -29,21 +29,21 @@ export function Thread({ conversation, query }) {
 
   const counterpartName = conversation.counterpart.displayName;
   const bookingStatus = conversation.booking?.status;
-  const liftedRowKey = selection?.isVisible && selection.rowKey;
+  const selectedRowKey = selection?.isVisible && selection.rowKey;
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => (
       <ThreadRow
         {...row}
         rowKey={key}
         isFirstUnread={row.message.id === firstUnreadId}
-        isLifted={key === liftedRowKey}
+        isSelected={key === selectedRowKey}
         counterpartName={counterpartName}
         bookingStatus={bookingStatus}
         onSelect={setSelection}
         onViewPhoto={setViewedPhotoId}
       />
     ),
-    [firstUnreadId, liftedRowKey, counterpartName, bookingStatus],
+    [firstUnreadId, selectedRowKey, counterpartName, bookingStatus],
   );
 
   if (rows.length === 0) {
