@@ -6,6 +6,8 @@ import { ActionButton } from '../components/ActionButton';
 import { RuleTextInput } from '../components/inputs';
 import { ImageViewer } from './ImageViewer';
 
+// Leaves room for the inputs and buttons on a laptop's screen.
+const IMAGE_HEIGHT = 'clamp(220px, 100vh - 520px, 400px)';
 const NAME_HINTS = { passport: 'A W is often misread as H or N.' };
 
 export function ApproveButton({ check, onDone }) {
@@ -25,26 +27,40 @@ export function ApproveButton({ check, onDone }) {
       onDone={onDone}
     >
       {isDuplicate && <Alert severity="error">Another account uses this ID.</Alert>}
-      <ImageViewer title="ID" checkId={check.id} kinds={check.imageKinds.slice(0, 1)} />
-      <Stack direction="row" gap={2}>
+      <ImageViewer
+        title="ID"
+        checkId={check.id}
+        kinds={check.imageKinds.slice(0, 1)}
+        height={IMAGE_HEIGHT}
+      />
+      <Stack direction="row" gap={1.5}>
         <RuleTextInput
           source="documentNumber"
           rule={IDENTITY_RULES.documentNumber}
-          helperText="Only a keyed hash of it is kept."
           autoComplete="off"
           autoFocus
         />
-        <RuleTextInput
-          source="fullName"
-          rule={IDENTITY_RULES.fullName}
-          helperText={NAME_HINTS[check.documentType]}
-          autoComplete="off"
+        <DateInput
+          source="birthDate"
+          label="Birth date"
+          validate={required()}
+          margin="dense"
+          size="medium"
+        />
+        <DateInput
+          source="expiryDate"
+          label="Expiry date"
+          validate={required()}
+          margin="dense"
+          size="medium"
         />
       </Stack>
-      <Stack direction="row" gap={2}>
-        <DateInput source="birthDate" label="Birth date" validate={required()} />
-        <DateInput source="expiryDate" label="Expiry date" validate={required()} />
-      </Stack>
+      <RuleTextInput
+        source="fullName"
+        rule={IDENTITY_RULES.fullName}
+        helperText={NAME_HINTS[check.documentType]}
+        autoComplete="off"
+      />
       <AcceptMismatchInput />
     </ActionButton>
   );

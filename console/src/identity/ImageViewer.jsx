@@ -22,7 +22,7 @@ export function ImageViewer(props) {
   );
 }
 
-function ImagePanel({ title, checkId, kinds }) {
+function ImagePanel({ title, checkId, kinds, height = 'max(300px, 42vh)' }) {
   const [kind, setKind] = useState(kinds[0]);
   const [quarterTurns, setQuarterTurns] = useState(0);
   const { zoomIn, zoomOut, resetTransform } = useControls();
@@ -51,7 +51,7 @@ function ImagePanel({ title, checkId, kinds }) {
 
   return (
     <Panel title={title} action={toolbar} isFlush>
-      <Box sx={{ height: 'max(300px, 42vh)', containerType: 'size', bgcolor: 'action.hover' }}>
+      <Box sx={{ height, containerType: 'size', bgcolor: 'action.hover' }}>
         <TransformComponent wrapperStyle={FULL_SIZE} contentStyle={CENTERED}>
           <QueryState query={imageQuery}>
             {(url) => <img src={url} alt={labels[kind]} style={buildImageStyle(quarterTurns)} />}
