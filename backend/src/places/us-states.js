@@ -1,6 +1,15 @@
 import { buildSearchKey } from './search-keys.js';
 
+export const TERRITORY_NAMES = {
+  AS: 'American Samoa',
+  GU: 'Guam',
+  MP: 'Northern Mariana Islands',
+  PR: 'Puerto Rico',
+  VI: 'Virgin Islands',
+};
+
 export const STATE_NAMES = {
+  ...TERRITORY_NAMES,
   AK: 'Alaska',
   AL: 'Alabama',
   AR: 'Arkansas',

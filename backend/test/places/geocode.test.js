@@ -37,6 +37,7 @@ describe('towns and ZIP codes', () => {
     ['"St." for "Saint"', 'St. Paul MN', 'Saint Paul, MN'],
     ['"Ft" for "Fort"', 'ft worth', 'Fort Worth, TX'],
     ['a nickname', 'philly', 'Philadelphia, PA'],
+    ['a town in a territory', 'bayamon puerto rico', 'Bayamón, PR'],
     ['initials', 'Washington D.C.', 'Washington, DC'],
     ['a village known only by its post office', 'Monhegan ME', 'Monhegan, ME'],
     ['a neighborhood with its town', 'logan square chicago', 'Logan Square, Chicago, IL'],

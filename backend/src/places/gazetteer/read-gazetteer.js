@@ -8,7 +8,7 @@ import {
   formatLocality,
 } from '../place-rows.js';
 import { buildSearchKey } from '../search-keys.js';
-import { STATE_NAMES } from '../us-states.js';
+import { STATE_NAMES, TERRITORY_NAMES } from '../us-states.js';
 import { POSTAL_NAMES, TOWN_NICKNAMES } from './town-nicknames.js';
 
 const EARTH_CIRCUMFERENCE_MILES = 24_901;
@@ -51,19 +51,22 @@ function readZips() {
 
 function readSettlements() {
   return cities
-    .filter(({ country }) => country === 'US')
+    .filter(({ country }) => country === 'US' || country in TERRITORY_NAMES)
     .sort((first, second) => second.population - first.population)
     .map((city) => {
       const name = POSTAL_NAMES.get(city.name) ?? city.name;
+      // GeoNames lists each territory as a country.
+      const isInState = city.country === 'US';
+      const stateCode = isInState ? city.adminCode : city.country;
       const [lng, lat] = city.loc.coordinates;
       return {
         name,
-        stateCode: city.adminCode,
+        stateCode,
         lat,
         lng,
         population: city.population,
-        aliases: TOWN_NICKNAMES[formatLocality({ city: name, stateCode: city.adminCode })],
-        isNeighborhood: city.featureCode === NEIGHBORHOOD_FEATURE_CODE,
+        aliases: TOWN_NICKNAMES[formatLocality({ city: name, stateCode })],
+        isNeighborhood: isInState && city.featureCode === NEIGHBORHOOD_FEATURE_CODE,
       };
     });
 }
