@@ -1,30 +1,13 @@
 /** Exports the production iOS and Android bundles, and checks their content and size. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { inspectBundles } from './inspect-bundles.js';
 
 const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../mobile');
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, 'dist');
 // Metro caches inlined settings in TMPDIR, and a release must not reuse the example API address.
 const CACHE_DIRECTORY = path.join(MOBILE_DIRECTORY, '.expo/check-bundles');
-const MAX_BUNDLE_BYTES = 6_000_000;
-// Source map paths start at the workspace root.
-const ENTRY_SOURCE = '/mobile/index.js';
-const DEV_ONLY_SOURCE =
-  /^\/(dev|mobile\/test)\/|\/node_modules\/(@notifee|leaflet|react-native-web)\//;
-
-function readJson(filePath) {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
-}
-
-function findProblems({ byteCount, sources }) {
-  const problems = sources
-    .filter((source) => DEV_ONLY_SOURCE.test(source))
-    .map((source) => `contains ${source}`);
-  if (!sources.includes(ENTRY_SOURCE)) problems.push(`source map lacks ${ENTRY_SOURCE}`);
-  if (byteCount > MAX_BUNDLE_BYTES) problems.push(`exceeds ${MAX_BUNDLE_BYTES} bytes`);
-  return problems;
-}
 
 mkdirSync(CACHE_DIRECTORY, { recursive: true });
 execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
@@ -39,14 +22,9 @@ execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_D
   },
 });
 
-const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
-for (const platform of ['ios', 'android']) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-  const byteCount = statSync(bundlePath).size;
-  const { sources } = readJson(`${bundlePath}.map`);
-  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules`);
-
-  for (const problem of findProblems({ byteCount, sources })) {
+for (const { platform, byteCount, moduleCount, problems } of inspectBundles(OUTPUT_DIRECTORY)) {
+  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${moduleCount} modules`);
+  for (const problem of problems) {
     console.error(`${platform} bundle: ${problem}`);
     process.exitCode = 1;
   }
