@@ -1,7 +1,7 @@
 import { runCommand } from '@stowhood/backend/cli/run-command';
 import { createBrowserTarget, createPhoneTarget } from './launcher/app-targets.js';
 import { buildConsole, killOnExit, watchParentExit } from './launcher/processes.js';
-import { assertDatabaseServerAnswers, assertPortsAreFree } from './launcher/preconditions.js';
+import { assertDatabaseIsReachable, assertPortsAreFree } from './launcher/preconditions.js';
 import { getDevDatabaseUrl } from './stack/databases.js';
 
 const { APP_LINK_PREFIX, DEV_APP_PORT, DEV_HOST, DEV_TOOLBOX_PORT, PORT } = process.env;
@@ -45,7 +45,7 @@ await runCommand(async () => {
   const target = isForPhone
     ? createPhoneTarget(appPort, { host: DEV_HOST || undefined, appLinkPrefix: APP_LINK_PREFIX })
     : await createBrowserTarget(appPort);
-  await assertDatabaseServerAnswers(databaseUrl);
+  await assertDatabaseIsReachable(databaseUrl);
   await assertPortsAreFree(target.host, {
     PORT: apiPort,
     DEV_APP_PORT: appPort,

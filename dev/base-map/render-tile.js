@@ -106,12 +106,12 @@ function drawChicagoEdge(tile) {
       <stop offset="${1 - fadeWidth / extent}" stop-color="white"/><stop offset="1" stop-color="black"/>
     </linearGradient>
     <mask id="${id}" maskUnits="userSpaceOnUse">${drawExtent(`url(#${id}-gradient)`)}</mask>`;
-  const drawFaded = (layers) =>
+  const drawFadedLayers = (layers) =>
     `<g mask="url(#fade-x)"><g mask="url(#fade-y)">${drawLayers(tile, layers)}</g></g>`;
 
   return `${defineFade('fade-x', 1, 0, right - left)}${defineFade('fade-y', 0, 1, bottom - top)}
-    ${drawExtent(tile.colors.land)}${drawFaded(LANDUSE_LAYERS)}
-    ${drawLayers(tile, WATER_LAYERS)}${drawFaded(ROAD_LAYERS)}`;
+    ${drawExtent(tile.colors.land)}${drawFadedLayers(LANDUSE_LAYERS)}
+    ${drawLayers(tile, WATER_LAYERS)}${drawFadedLayers(ROAD_LAYERS)}`;
 }
 
 function drawLabel({ colors, left, top }, { text, style, center: [x, y], angle }) {

@@ -16,7 +16,7 @@ const HISTORY_DAYS = 150;
 const FULL_SIZE = { listingCount: 300, otherCityCount: 8 };
 
 /**
- * Fills the empty database of `stack` with the demo content. The demo accounts' history is played
+ * Fills the empty database of `stack` with the demo content. The demo accounts' history is created
  * through the real API with the clock set back, so their payments, chats and notices agree.
  *
  * Resolves to `{ accounts, staff, hostListings, nearbyListings, hostRentals, renterRentals }`. The

@@ -5,7 +5,7 @@ import { startHttpServer } from '../stack/servers.js';
 
 const PORT_RULE = { min: 1, max: 65_535, isInteger: true };
 
-export async function assertDatabaseServerAnswers(databaseUrl) {
+export async function assertDatabaseIsReachable(databaseUrl) {
   if (!URL.canParse(databaseUrl)) {
     throw new UsageError('DATABASE_URL must look like postgres://user:password@host:5432/name.');
   }

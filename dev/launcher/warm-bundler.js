@@ -12,7 +12,7 @@ export function waitForBundler(bundlerUrl) {
   return pWaitFor(isListening, { interval: POLL_INTERVAL_MS });
 }
 
-/** Metro builds on the first request. Making it here spares the first visitor a blank page. */
+/** Metro builds on the first request. Requesting the bundle here avoids a blank first page load. */
 export async function warmWebBundle(bundlerUrl) {
   await waitForBundler(bundlerUrl);
   const page = await fetch(bundlerUrl);

@@ -85,7 +85,7 @@ export function renderItemPhoto({ itemCategory, seed }) {
 
 function drawSoakedCarton(painter) {
   const size = 2.6;
-  const floor = painter.layFlat();
+  const floor = painter.createHorizontalFrame();
   const puddle = [
     buildEllipse([1.3, 0.6], 2.9, 1.9),
     buildEllipse([3.4, -0.4], 1.6, 1),
@@ -113,7 +113,7 @@ function drawSoakedCarton(painter) {
     [painter, painter.moveTo([size, 0, 0], 90)].map(
       (face) => face.isFrontVisible && drawStain(face),
     ),
-    painter.layFlat(2.1).drawCircle([1.7, 1.1], 0.7, '#4d2f1a', { opacity: 0.35 }),
+    painter.createHorizontalFrame(2.1).drawCircle([1.7, 1.1], 0.7, '#4d2f1a', { opacity: 0.35 }),
     [2.6, 3.4, 4.3].map((y) =>
       painter.drawSprite(
         [1.7, y, 1.1],

@@ -35,7 +35,7 @@ export function allowsVehicles({ allowedItems }) {
 }
 
 /** Returns a question for the host when an allowed item is odd for the space, else undefined. */
-export function questionAllowedItems({ spaceType, allowedItems, features }) {
+export function findAllowedItemsWarning({ spaceType, allowedItems, features }) {
   const oversizedItems = allowedItems.filter((category) => isOversized(category, spaceType));
   if (oversizedItems.length > 0) {
     const spaceName = SPACE_TYPE_LABELS[spaceType].toLowerCase();

@@ -12,7 +12,7 @@ const BOOKING = {
   planCoverageCents: 500_000,
   claims: [],
 };
-const renterClaim = (approvedCents) => ({ kind: 'renter_protection', approvedCents });
+const buildRenterClaim = (approvedCents) => ({ kind: 'renter_protection', approvedCents });
 
 test.each([
   ['the day before the start', {}, '2027-01-10', 'rental_not_started'],
@@ -22,7 +22,7 @@ test.each([
   ['a rental with no end date', { status: 'active', endDate: null }, '2030-01-01', undefined],
   ['a cancelled booking', { status: 'cancelled' }, '2027-01-11', 'booking_not_claimable'],
   ['a booking with no plan', { planCoverageCents: 0 }, '2027-01-11', 'no_protection_plan'],
-  ['used-up coverage', { claims: [renterClaim(500_000)] }, '2027-01-11', 'coverage_exhausted'],
+  ['used-up coverage', { claims: [buildRenterClaim(500_000)] }, '2027-01-11', 'coverage_exhausted'],
 ])('finds the blocker, if any, for %s', (_name, overrides, today, expectedCode) => {
   const { blocker } = computeClaimTerms({ ...BOOKING, ...overrides }, 'renter_protection', today);
 
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('a renter’s approved claims leave the host guarantee whole', () => {
-  const booking = { ...BOOKING, claims: [renterClaim(500_000)] };
+  const booking = { ...BOOKING, claims: [buildRenterClaim(500_000)] };
 
   expect(computeClaimTerms(booking, 'host_guarantee', '2027-01-11').remainingCents).toBe(
     HOST_GUARANTEE_CENTS,
@@ -38,7 +38,7 @@ test('a renter’s approved claims leave the host guarantee whole', () => {
 });
 
 test('an agent’s limit counts the approved claims of both parties', () => {
-  const booking = { ...BOOKING, claims: [renterClaim(400_000)] };
+  const booking = { ...BOOKING, claims: [buildRenterClaim(400_000)] };
 
   expect(computeApprovalLimits(booking, { kind: 'host_guarantee', amountCents: 900_000 })).toEqual({
     admin: 900_000,

@@ -88,13 +88,14 @@ describe('assessFit on generated sizes', () => {
 
   /** In whole hundredths of a foot, so that the expected verdict is exact. */
   function measureClearances(item, space) {
-    const subtract = (limitFt, sizeFt) => Math.round(limitFt * 100) - Math.round(sizeFt * 100);
+    const computeClearance = (limitFt, sizeFt) =>
+      Math.round(limitFt * 100) - Math.round(sizeFt * 100);
     return {
-      length: subtract(space.lengthFt, item.itemLengthFt),
-      width: subtract(space.widthFt, item.itemWidthFt),
-      height: subtract(space.heightFt, item.itemHeightFt),
-      entranceWidth: subtract(space.entranceWidthFt, item.itemWidthFt),
-      entranceHeight: subtract(space.entranceHeightFt, item.itemHeightFt),
+      length: computeClearance(space.lengthFt, item.itemLengthFt),
+      width: computeClearance(space.widthFt, item.itemWidthFt),
+      height: computeClearance(space.heightFt, item.itemHeightFt),
+      entranceWidth: computeClearance(space.entranceWidthFt, item.itemWidthFt),
+      entranceHeight: computeClearance(space.entranceHeightFt, item.itemHeightFt),
     };
   }
 

@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-/** An error that the client receives as `{ code, message, fields? }`. `message` is fit to show. */
+/** An error that the client receives as `{ code, message, fields? }`. `message` is safe to display. */
 export class ApiError extends Error {
   constructor(status, code, message, fields) {
     super(message);

@@ -22,6 +22,6 @@ export class IdempotencyInterceptor {
       route: `${request.method} ${request.originalUrl}`,
       body: request.body,
     };
-    return from(this.idempotency.executeOnce(scope, () => lastValueFrom(next.handle())));
+    return from(this.idempotency.executeRequestOnce(scope, () => lastValueFrom(next.handle())));
   }
 }

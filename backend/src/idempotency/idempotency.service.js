@@ -21,7 +21,7 @@ export class IdempotencyService {
   }
 
   /** Calls `handleRequest` once for equal requests, and gives each of them its outcome. */
-  async executeOnce({ userId, key, route, body }, handleRequest) {
+  async executeRequestOnce({ userId, key, route, body }, handleRequest) {
     const scopeHash = this.keyring.computeHash('idempotency-scope', userId, key, route, body);
     const isFirstRequest = await this.#claimScope(scopeHash, userId);
     const outcome = isFirstRequest

@@ -24,7 +24,7 @@ const secret = makeValidator((value) => {
 });
 
 // envalid's url() echoes an invalid value, and these URLs hold passwords.
-function secretUrl({ placeholders = [], ...spec }) {
+function defineSecretUrl({ placeholders = [], ...spec }) {
   return makeValidator((value) => {
     if (!URL.canParse(value)) throw new Error('must be a URL');
     const missing = placeholders.filter((placeholder) => !value.includes(placeholder));
@@ -37,7 +37,7 @@ const list = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
 const origin = makeValidator((value) => new URL(value).origin);
 
 const SETTING_SPECS = {
-  DATABASE_URL: secretUrl({ desc: 'PostgreSQL connection URL' }),
+  DATABASE_URL: defineSecretUrl({ desc: 'PostgreSQL connection URL' }),
   DATABASE_POOL_SIZE: num({ default: 10 }),
   APP_SECRET: secret({ desc: 'root of the signing, hashing and encryption keys' }),
   HOST: host({ default: '127.0.0.1' }),
@@ -50,10 +50,13 @@ const SETTING_SPECS = {
   CORS_ORIGINS: list({ default: [] }),
   TRUSTED_PROXIES: list({ default: [] }),
   PHOTO_DIRECTORY: str({ desc: 'directory for uploaded images' }),
-  SMTP_URL: secretUrl({ desc: 'smtp:// or smtps:// URL of the mail server' }),
+  SMTP_URL: defineSecretUrl({ desc: 'smtp:// or smtps:// URL of the mail server' }),
   MAIL_FROM: str({ desc: 'From header of outgoing mail' }),
   SUPPORT_EMAIL: email({ desc: 'address at which members reach support' }),
-  SMS_URL_TEMPLATE: secretUrl({ desc: 'URL of the SMS gateway', placeholders: ['{to}', '{text}'] }),
+  SMS_URL_TEMPLATE: defineSecretUrl({
+    desc: 'URL of the SMS gateway',
+    placeholders: ['{to}', '{text}'],
+  }),
   SMS_COUNTRIES: list({ default: ['US', 'CA'] }),
   GATEWAY_URL: url({ desc: 'base URL of the payment gateway' }),
   GATEWAY_API_KEY: secret({ desc: 'bearer token for the payment gateway' }),

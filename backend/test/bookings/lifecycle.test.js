@@ -290,12 +290,12 @@ describe('a completed rental', () => {
   });
 
   test('cannot be read by a third member', async () => {
-    const stranger = await createMember(stack);
+    const otherMember = await createMember(stack);
 
-    expect((await stranger.api.get(`/bookings/${booking.id}`)).status).toBe(404);
-    expect((await stranger.api.get(`/bookings?listingId=${booking.listingId}`)).body.items).toEqual(
-      [],
-    );
+    expect((await otherMember.api.get(`/bookings/${booking.id}`)).status).toBe(404);
+    expect(
+      (await otherMember.api.get(`/bookings?listingId=${booking.listingId}`)).body.items,
+    ).toEqual([]);
   });
 
   test.each(['approve', 'decline', 'cancel', 'end', 'pay'])(

@@ -29,11 +29,14 @@ function listSortedStatuses(responses) {
   return responses.map(({ status }) => status).sort();
 }
 
-async function raceApproval({ host, renter, listing, booking }, startRival) {
-  const [approval, rival] = await Promise.all([postAction(host, booking, 'approve'), startRival()]);
+async function raceApproval({ host, renter, listing, booking }, startConcurrentCall) {
+  const [approval, concurrentResponse] = await Promise.all([
+    postAction(host, booking, 'approve'),
+    startConcurrentCall(),
+  ]);
   return {
     approvalStatus: approval.status,
-    rivalStatus: rival?.status,
+    concurrentStatus: concurrentResponse?.status,
     status: (await fetchBooking(host, booking)).status,
     chargeCount: listGatewayCharges(stack, renter).length,
     takenSpotCount: await countTakenSpots(stack, listing),
@@ -78,8 +81,8 @@ test('approval against withdrawal has one consistent result', async () => {
   );
 
   expect([
-    { ...APPROVAL_WON, rivalStatus: 409 },
-    { ...APPROVAL_LOST, rivalStatus: 200, status: 'cancelled' },
+    { ...APPROVAL_WON, concurrentStatus: 409 },
+    { ...APPROVAL_LOST, concurrentStatus: 200, status: 'cancelled' },
   ]).toContainEqual(outcome);
 });
 
@@ -91,8 +94,8 @@ test('approval against a pause has one consistent result', async () => {
   );
 
   expect([
-    { ...APPROVAL_WON, rivalStatus: 409 },
-    { ...APPROVAL_LOST, rivalStatus: 200, status: 'declined' },
+    { ...APPROVAL_WON, concurrentStatus: 409 },
+    { ...APPROVAL_LOST, concurrentStatus: 200, status: 'declined' },
   ]).toContainEqual(outcome);
 });
 

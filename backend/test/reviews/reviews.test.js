@@ -94,10 +94,10 @@ describe('a completed rental', () => {
   });
 
   test('is not found for a third member', async () => {
-    const stranger = await createMember(stack);
+    const otherMember = await createMember(stack);
 
-    expect((await submitReview(stranger, booking)).status).toBe(404);
-    expect((await fetchBookingReviews(stranger)).code).toBe('not_found');
+    expect((await submitReview(otherMember, booking)).status).toBe(404);
+    expect((await fetchBookingReviews(otherMember)).code).toBe('not_found');
   });
 
   test('refuses stars that are not a whole number from 1 to 5', async () => {

@@ -11,7 +11,7 @@ export function scheduleBackgroundWork({ stack, timeline }, dayCount) {
       if (await hasDueDeadline(stack)) await runDueWorkWithoutMail(stack);
     });
   }
-  timeline.scheduleAction(timeline.getTimeHoursAgo(UNREAD_HOURS), () => markEverythingRead(stack));
+  timeline.scheduleAction(timeline.getTimeHoursAgo(UNREAD_HOURS), () => markInboxesRead(stack));
   timeline.scheduleAction(timeline.presentTime, () => runDueWorkWithoutMail(stack));
 }
 
@@ -45,7 +45,7 @@ async function discardPendingMail(stack) {
     ))`;
 }
 
-async function markEverythingRead({ prisma }) {
+async function markInboxesRead({ prisma }) {
   await prisma.$executeRaw`UPDATE "Notification" SET "readAt" = "createdAt" WHERE "readAt" IS NULL`;
   await prisma.$executeRaw`UPDATE "Message" SET "readAt" = "sentAt" WHERE "readAt" IS NULL`;
   await prisma.$executeRaw`

@@ -26,17 +26,18 @@ export function generatePastRentals({ otherListings, renters, timeline }) {
     const rentalsOfRenter = Math.floor(index / renters.length);
     return {
       ...rental,
-      renter: selectCyclically(renters, index),
+      renter: getItemAtWrappedIndex(renters, index),
       item: isForGoods ? STORED_ITEMS.boxes : STORED_ITEMS.car,
-      renterReview: selectCyclically(
+      renterReview: getItemAtWrappedIndex(
         isForGoods ? SPACE_REVIEWS.goods : SPACE_REVIEWS.vehicles,
         index,
       ),
-      hostReview: rentalsOfRenter < REVIEWS_PER_RENTER && selectCyclically(RENTER_REVIEWS, index),
+      hostReview:
+        rentalsOfRenter < REVIEWS_PER_RENTER && getItemAtWrappedIndex(RENTER_REVIEWS, index),
     };
   });
 }
 
-function selectCyclically(values, index) {
+function getItemAtWrappedIndex(values, index) {
   return values[index % values.length];
 }

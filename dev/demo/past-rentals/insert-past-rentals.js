@@ -5,7 +5,7 @@ import { buildRentalRows } from './build-rental-rows.js';
 
 /**
  * Stores the completed rentals behind the listings' reviews, with their money in the sandbox and the
- * ledger. It inserts in bulk, because playing hundreds of them through the API would take minutes.
+ * ledger. It inserts in bulk, because creating hundreds of them through the API would take minutes.
  */
 export async function insertPastRentals({ prisma, sandbox }, rentals) {
   const rowSets = rentals.map((rental) => buildRentalRows(sandbox, rental));

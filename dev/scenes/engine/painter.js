@@ -62,7 +62,7 @@ export class Painter {
   }
 
   /** A frame whose flat shapes lie level at `height`, with their y along this frame's z. */
-  layFlat(height = 0) {
+  createHorizontalFrame(height = 0) {
     const [right, up, back] = this.basis;
     return new Painter(this.scene, this.toWorld([0, height, 0]), [right, back, up]);
   }

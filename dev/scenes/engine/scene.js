@@ -43,7 +43,7 @@ export class Scene {
       isMirrored: this.random.boolean(),
     });
     this.painter = new Painter(this);
-    this.ground = this.painter.layFlat();
+    this.ground = this.painter.createHorizontalFrame();
   }
 
   createId() {

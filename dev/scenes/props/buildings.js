@@ -179,7 +179,9 @@ function drawGarageInterior(painter, width) {
   return [
     painter.drawRectangle([0, 0, width, 9], '#c9b08f', { isEmissive: true }),
     backWall.drawRectangle([0, 0, width, 9], '#e9d5b2', { isEmissive: true }),
-    painter.layFlat().drawRectangle([0, 0, width, 11], '#aaa5a6', { isEmissive: true }),
+    painter
+      .createHorizontalFrame()
+      .drawRectangle([0, 0, width, 11], '#aaa5a6', { isEmissive: true }),
     drawPegboard(backWall, [9.5, 3.7, 5, 2.5]),
     drawShelving(painter.moveTo([1.5, 0, 9.3]), { width: 6.5 }),
     drawWorkbench(painter.moveTo([9.5, 0, 9])),
@@ -198,7 +200,7 @@ export function drawGarage(painter, { style, isOpen }) {
     drawGarageDoor(painter, isOpen ? [2.7, 6.2, 12.6, 1.4] : doorway, doorColor),
     [1.3, 16.7].map((x) => drawLantern(painter, [x, 6.3])),
     painter.light.hasLampsOn &&
-      painter.layFlat().drawPolygon(
+      painter.createHorizontalFrame().drawPolygon(
         [
           [2.7, 0],
           [15.3, 0],

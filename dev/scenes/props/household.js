@@ -118,7 +118,7 @@ export function drawPottedPlant(painter, { size = 1 }) {
       ],
       random.pick(['#d37b56', WHITE, ACCENTS[1]]),
     ),
-    painter.layFlat(1.1 * size).drawCircle([0, 0], 0.52 * size, '#5a4034'),
+    painter.createHorizontalFrame(1.1 * size).drawCircle([0, 0], 0.52 * size, '#5a4034'),
     painter.drawSprite([0, 1.1 * size, 0], leaves, size),
   ];
 }
@@ -181,7 +181,7 @@ export function drawBicycle(painter) {
     ];
   };
   return [
-    painter.layFlat().drawPolygon(buildEllipse([2.8, 0], 3.2, 0.7), 'url(#stain)'),
+    painter.createHorizontalFrame().drawPolygon(buildEllipse([2.8, 0], 3.2, 0.7), 'url(#stain)'),
     [rearHub, frontHub].map(drawWheel),
     painter.drawPolyline(
       [
@@ -213,7 +213,7 @@ export function drawTireStack(painter) {
       ],
       '#444859',
     ),
-    painter.layFlat(y + 0.65).drawCircle([0, 0], 0.55, '#222433'),
+    painter.createHorizontalFrame(y + 0.65).drawCircle([0, 0], 0.55, '#222433'),
   ]);
 }
 

@@ -33,7 +33,7 @@ export function addRoomShell(scene, room) {
     ceiling.drawRectangle(area, color, { isEmissive: true });
   const surfaces = [
     [
-      painter.layFlat(height),
+      painter.createHorizontalFrame(height),
       floorArea,
       drawCeiling,
       joistColor ? lightenColor(joistColor, -0.16) : '#efe9e2',

@@ -12,7 +12,9 @@ export function drawCarton(painter, box) {
   return [
     painter.drawBox(box, color),
     painter.eye[1] > y + height &&
-      front.layFlat(height).drawRectangle([width * 0.44, 0, width * 0.12, depth], tapeColor),
+      front
+        .createHorizontalFrame(height)
+        .drawRectangle([width * 0.44, 0, width * 0.12, depth], tapeColor),
     front.isFrontVisible && [
       front.drawRectangle([0, 0, width, height], 'url(#falloff)'),
       front.drawRectangle(scaleArea([0.44, 0.68, 0.12, 0.32]), tapeColor),

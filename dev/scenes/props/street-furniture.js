@@ -44,7 +44,8 @@ export function drawWireFence(painter, { length }) {
 export function drawStreetLamp(painter) {
   const { hasLampsOn } = painter.light;
   return [
-    hasLampsOn && painter.layFlat().drawCircle([0, -3], 11, 'url(#glow)', { opacity: 0.7 }),
+    hasLampsOn &&
+      painter.createHorizontalFrame().drawCircle([0, -3], 11, 'url(#glow)', { opacity: 0.7 }),
     painter.drawLathe(
       [
         [0.45, 0],

@@ -23,7 +23,7 @@ function drawTires(painter, axles, { width, radius }) {
   ]);
   const contactPatches = positions.map(([x, z]) => buildEllipse([x, z + 0.4], radius * 1.3, 0.75));
   return [
-    painter.layFlat().drawPolygons(contactPatches, SHADOW_COLOR, { opacity: 0.3 }),
+    painter.createHorizontalFrame().drawPolygons(contactPatches, SHADOW_COLOR, { opacity: 0.3 }),
     positions.map(([x, z]) =>
       painter.drawPrism(buildEllipse([x, radius], radius), [z, z + 0.8], '#272938'),
     ),
@@ -67,7 +67,7 @@ export function drawCar(painter) {
   const buildBodySection = (z, shoulder) =>
     body.map(([x, y]) => [x, y > beltline - 0.7 ? y - shoulder : y, z]);
   // The cabin's sides lean inward. `isNear` picks the side at z = 0.
-  const leanInward =
+  const createCabinSideMapper =
     (isNear) =>
     ([x, y]) => {
       const inset = 0.3 + (y - beltline) * 0.28;
@@ -105,7 +105,9 @@ export function drawCar(painter) {
   const isSideVisible = painter.eye[2] < 0 || painter.eye[2] > width;
 
   return [
-    painter.layFlat().drawRectangle([0.4, 0, length - 0.8, width], SHADOW_COLOR, { opacity: 0.25 }),
+    painter
+      .createHorizontalFrame()
+      .drawRectangle([0.4, 0, length - 0.8, width], SHADOW_COLOR, { opacity: 0.25 }),
     drawTires(painter, axles, { width, radius: 1.15 }),
     painter.drawSolid(
       [
@@ -117,20 +119,23 @@ export function drawCar(painter) {
       color,
     ),
     painter.drawSolid(
-      [cabinOutline.map(leanInward(true)), cabinOutline.map(leanInward(false))],
+      [
+        cabinOutline.map(createCabinSideMapper(true)),
+        cabinOutline.map(createCabinSideMapper(false)),
+      ],
       color,
     ),
     painter.eye[0] < roofStart &&
       painter.drawPolygon(
         [
-          ...windshieldEdge.map(leanInward(true)),
-          ...windshieldEdge.map(leanInward(false)).reverse(),
+          ...windshieldEdge.map(createCabinSideMapper(true)),
+          ...windshieldEdge.map(createCabinSideMapper(false)).reverse(),
         ],
         GLASS,
       ),
     isSideVisible && [
       painter.drawPolygons(
-        sideWindows.map((outline) => outline.map(leanInward(painter.isFrontVisible))),
+        sideWindows.map((outline) => outline.map(createCabinSideMapper(painter.isFrontVisible))),
         GLASS,
       ),
       side.drawRectangles(

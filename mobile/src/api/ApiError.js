@@ -1,7 +1,7 @@
 const NETWORK_ERROR_MESSAGE = 'We couldn’t reach Stowhood. Check your connection and try again.';
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
-/** A failed API call. `message` is fit to show. `status` is 0 when no response arrived. */
+/** A failed API call. `message` is safe to display. `status` is 0 when no response arrived. */
 export class ApiError extends Error {
   constructor({ status, code, message, fields, details }) {
     super(message);

@@ -17,7 +17,7 @@ export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...m
   const queryClient = useQueryClient();
   const unresolvedAttempt = useRef(undefined);
 
-  async function sendIdempotently(variables) {
+  async function sendIdempotentRequest(variables) {
     const request = buildRequest(variables);
     const fingerprint = JSON.stringify(request);
     const isRetry = unresolvedAttempt.current?.fingerprint === fingerprint;
@@ -32,7 +32,7 @@ export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...m
   }
 
   return useMutation({
-    mutationFn: sendIdempotently,
+    mutationFn: sendIdempotentRequest,
     onSettled(data, error, ...rest) {
       // A refusal such as 402 or 409 also means that the cached state is out of date.
       if (!error?.isNetworkError) invalidateResources(queryClient, invalidates);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { showToast } from '../../components/overlay/Toast';
 import { useDialog } from '../../components/overlay/useDialog';
 
-const REMEDY_BY_ERROR_CODE = {
+const ACTION_BY_ERROR_CODE = {
   listing_has_rentals: {
     title: 'This space is rented',
     label: 'View rental',
@@ -26,18 +26,18 @@ const REMEDY_BY_ERROR_CODE = {
   },
 };
 
-/** Returns `explainRefusal(error)`, which shows why an action failed and links to the remedy. */
+/** Returns `explainRefusal(error)`, which shows why an action failed and links to the screen that resolves it. */
 export function useRefusalDialog() {
   const navigation = useNavigation();
   const dialog = useDialog();
 
   return async function explainRefusal({ code, message, details }) {
-    const remedy = REMEDY_BY_ERROR_CODE[code];
-    if (!remedy) {
+    const action = ACTION_BY_ERROR_CODE[code];
+    if (!action) {
       showToast(message, { tone: 'bad' });
       return;
     }
-    const { title, label, routeName, params = details } = remedy;
+    const { title, label, routeName, params = details } = action;
     const isConfirmed = await dialog.confirm({
       title,
       message,

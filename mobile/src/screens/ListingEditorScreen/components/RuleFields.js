@@ -1,4 +1,4 @@
-import { allowsVehicles, questionAllowedItems } from '@stowhood/domain/item-suggestions';
+import { allowsVehicles, findAllowedItemsWarning } from '@stowhood/domain/item-suggestions';
 import {
   ITEM_CATEGORIES,
   ITEM_CATEGORY_LABELS,
@@ -19,7 +19,7 @@ const ITEM_OPTIONS = ITEM_CATEGORIES.map((value) => ({
 
 export function RuleFields({ editor }) {
   const { values, setValues } = editor;
-  const question = questionAllowedItems(values);
+  const question = findAllowedItemsWarning(values);
 
   return (
     <>
