@@ -11,7 +11,7 @@ export const DOCUMENT_FIELDS = {
 };
 
 /** Creates ID checks at each stage, without running the slow document reader. */
-export async function createIdentityRecords(stack) {
+export async function createIdentityRecords(stack, { agent }) {
   const imageBytes = await createPlainImage({ width: 320, height: 240 }).jpeg().toBuffer();
 
   const createApplicant = () => createMember(stack, { idVerified: false });
