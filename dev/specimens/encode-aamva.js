@@ -24,9 +24,9 @@ export function encodeAamva(holder, version) {
   ];
   const subfile = `DL${elements.join('\n')}\r`;
 
-  const pad = (number, length) => String(number).padStart(length, '0');
+  const padNumber = (number, length) => String(number).padStart(length, '0');
   const jurisdictionVersion = version === 1 ? '' : '00';
-  const header = `@\n\x1e\rANSI ${ISSUER_NUMBER}${pad(version, 2)}${jurisdictionVersion}01`;
+  const header = `@\n\x1e\rANSI ${ISSUER_NUMBER}${padNumber(version, 2)}${jurisdictionVersion}01`;
   const subfileOffset = header.length + 'DL00000000'.length;
-  return `${header}DL${pad(subfileOffset, 4)}${pad(subfile.length, 4)}${subfile}`;
+  return `${header}DL${padNumber(subfileOffset, 4)}${padNumber(subfile.length, 4)}${subfile}`;
 }

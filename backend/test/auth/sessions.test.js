@@ -79,9 +79,11 @@ describe('signed-in devices', () => {
   });
 
   test('cannot be signed out by another member', async () => {
-    const stranger = await createMember(stack);
+    const otherMember = await createMember(stack);
 
-    const { status } = await stranger.api.delete(`/auth/sessions/${(await findOtherSession()).id}`);
+    const { status } = await otherMember.api.delete(
+      `/auth/sessions/${(await findOtherSession()).id}`,
+    );
 
     expect(status).toBe(404);
   });

@@ -58,10 +58,10 @@ describe('a link', () => {
 
   test('is useless with another member’s token and cookie', async () => {
     const flow = await openIdentityFlow(member);
-    const stranger = await createUnverifiedMember(stack);
-    const { cookieHeaders } = await openIdentityFlow(stranger);
+    const otherMember = await createUnverifiedMember(stack);
+    const { cookieHeaders } = await openIdentityFlow(otherMember);
 
-    const { status } = await createApiClient(flow.url, stranger.token).post(
+    const { status } = await createApiClient(flow.url, otherMember.token).post(
       '/consent',
       {},
       cookieHeaders,

@@ -10,8 +10,8 @@ export function estimateTiltDegrees(pixels, { width, height }) {
   for (let row = 1; row < height - 1; row += SAMPLING_STEP) {
     for (let column = 1; column < width - 1; column += SAMPLING_STEP) {
       const index = row * width + column;
-      const gradientX = pixels[index + 1] - pixels[index - 1];
-      const gradientY = pixels[index + width] - pixels[index - width];
+      const gradientX = computeGradient(pixels, index, 1, width);
+      const gradientY = computeGradient(pixels, index, width, 1);
       const weight = gradientX ** 2 + gradientY ** 2;
       // Multiplying by 4 gives edges that are a quarter turn apart the same direction.
       const angle = 4 * Math.atan2(gradientY, gradientX);
@@ -20,4 +20,14 @@ export function estimateTiltDegrees(pixels, { width, height }) {
     }
   }
   return (Math.atan2(sineSum, cosineSum) / 4) * (180 / Math.PI);
+}
+
+// The Scharr operator. A plain difference overstates the tilt of a barcode's thin bars.
+function computeGradient(pixels, index, stride, crossStride) {
+  const computeDifference = (center) => pixels[center + stride] - pixels[center - stride];
+  return (
+    3 * computeDifference(index - crossStride) +
+    10 * computeDifference(index) +
+    3 * computeDifference(index + crossStride)
+  );
 }

@@ -28,11 +28,11 @@ export function extractLine(image, { start, end }, pitch) {
 function sampleBrightness({ pixels, background, width, height }, x, y) {
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return 1;
   const index = Math.floor(y) * width + Math.floor(x);
-  const upper = interpolate(pixels[index], pixels[index + 1], x % 1);
-  const lower = interpolate(pixels[index + width], pixels[index + width + 1], x % 1);
-  return interpolate(upper, lower, y % 1) / background[index];
+  const upper = interpolateValue(pixels[index], pixels[index + 1], x % 1);
+  const lower = interpolateValue(pixels[index + width], pixels[index + width + 1], x % 1);
+  return interpolateValue(upper, lower, y % 1) / background[index];
 }
 
-function interpolate(from, to, fraction) {
+function interpolateValue(from, to, fraction) {
   return from + (to - from) * fraction;
 }
