@@ -17,10 +17,15 @@ import { serveWebBuild } from '../support/web-build.js';
 
 const EMPTY_PROFILE = { displayName: '', city: '', termsAcceptedAt: null, termsVersion: null };
 
+// The seed's last step changes each authSubject, so the rows that it returns are stale.
+async function signInMember(stack, { id }) {
+  return startMemberSession(stack, await stack.prisma.user.findUniqueOrThrow({ where: { id } }));
+}
+
 async function signInAccounts(stack, { accounts, staff }) {
   return {
-    renter: await startMemberSession(stack, accounts.renter),
-    host: await startMemberSession(stack, accounts.host),
+    renter: await signInMember(stack, accounts.renter),
+    host: await signInMember(stack, accounts.host),
     staff: await startStaffSession(stack, staff),
     unverified: await createUnverifiedMember(stack, { displayName: 'Alex Sample' }),
     withoutProfile: await createUnverifiedMember(stack, EMPTY_PROFILE),
