@@ -8,7 +8,7 @@ export function Facts({ items }) {
       component="dl"
       sx={{
         display: 'grid',
-        gridTemplateColumns: 'minmax(96px, max-content) minmax(0, 1fr)',
+        gridTemplateColumns: 'max-content minmax(0, 1fr)',
         columnGap: 2,
         rowGap: 1,
         m: 0,

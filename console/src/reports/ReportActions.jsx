@@ -44,8 +44,21 @@ export function ReportActions({ report: { id, subject, targetType }, onDone }) {
       {hasAccount && targetType === 'listing' && (
         <TakeDownButton shortcut="t" {...buildOutcomeProps('listing_taken_down')} />
       )}
-      {hasAccount && (
+      {subject.status === 'active' && (
         <SuspendButton member={subject} shortcut="s" {...buildOutcomeProps('member_suspended')} />
+      )}
+      {subject.status === 'suspended' && (
+        <ActionButton
+          label="Keep suspended"
+          shortcut="s"
+          color="error"
+          title="Close under the current suspension"
+          description="The member isn’t told again. The reporter is told that we took action."
+          successMessage="Report closed."
+          {...buildOutcomeProps('member_suspended')}
+        >
+          <ReasonInput suggestions={VIOLATION_REASONS} />
+        </ActionButton>
       )}
     </>
   );

@@ -86,9 +86,7 @@ function SubjectPanels({ report }) {
         <Panel
           title="Other reports"
           action={
-            <Typography color="textSecondary">
-              {formatCappedCount(totalCount)} with this one
-            </Typography>
+            <Typography color="textSecondary">{formatCappedCount(totalCount)} in all</Typography>
           }
         >
           {otherReports.map((other) => (
