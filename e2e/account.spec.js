@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createActiveBooking, performBookingAction } from '@stowhood/dev/fixtures/bookings.js';
+import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember, createUnverifiedMember } from '@stowhood/dev/fixtures/members.js';
 import { PERIOD_DAYS } from '@stowhood/domain/booking-rules';
 import { findAccessibilityViolations } from './support/accessibility.js';
+import { completeHostedSetup, pressButton } from './support/rental-steps.js';
 import { expect, test } from './support/test.js';
 
 test('deletion is blocked under a running rental and works after it', async ({
@@ -27,6 +29,24 @@ test('deletion is blocked under a running rental and works after it', async ({
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   const hostPage = await openApp(host, { path: `/rentals/${booking.id}` });
   await expect(hostPage.getByText('Former member').first()).toBeVisible();
+});
+
+test('a claimant sets up payouts before they can delete their account', async ({
+  stack,
+  openApp,
+}) => {
+  const { renter, booking } = await createProtectedBooking(stack);
+  await fileClaim(renter, booking);
+  await performBookingAction(renter, booking, 'end');
+  stack.clock.advanceTime({ days: PERIOD_DAYS + 1 });
+  await stack.runDueWork();
+  const page = await openApp(renter, { path: '/delete-account' });
+
+  await pressButton(page, 'Add a bank account');
+  await completeHostedSetup(page, () => pressButton(page, 'Set up payouts'), 'Receives payouts');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeVisible();
 });
 
 test('a public profile shows the badges and active listings', async ({ stack, openApp }) => {

@@ -10,17 +10,9 @@ import { createPlainImage } from '@stowhood/dev/fixtures/photos.js';
 import { createStaff, generateTotp } from '@stowhood/dev/fixtures/staff.js';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import { openMessageActions } from './support/chat.js';
-import { pressButton } from './support/rental-steps.js';
+import { performAction } from './support/console-steps.js';
+import { completeHostedSetup, pressButton } from './support/rental-steps.js';
 import { expect, test } from './support/test.js';
-
-/** Opens an action's dialog, fills the inputs named by the keys of `values`, and submits it. */
-async function performAction(page, name, values) {
-  await pressButton(page, name);
-  const dialog = page.getByRole('dialog');
-  for (const [label, value] of Object.entries(values))
-    await dialog.getByRole('textbox', { name: label }).fill(value);
-  await pressButton(dialog, name);
-}
 
 test('staff sign in with an e-mail code and a TOTP, loading nothing from elsewhere', async ({
   stack,
@@ -95,6 +87,22 @@ test('a renter files a claim with photos, staff approve part, and the renter see
   await expect(app.getByText('Sent to your bank')).toBeVisible();
   await expect(app.getByRole('heading', { name: '$450', exact: true })).toBeVisible();
   await expect(app.getByText('Approved in part, of the $1,200 you claimed.')).toBeVisible();
+});
+
+test('a renter with no payout account sets one up from the claim and is paid', async ({
+  stack,
+  openApp,
+}) => {
+  const { renter, booking } = await createProtectedBooking(stack);
+  const claim = await fileClaim(renter, booking);
+  await postClaimApproval(await createStaff(stack), claim);
+  const app = await openApp(renter, { path: `/claims/${claim.id}` });
+
+  await completeHostedSetup(app, () => pressButton(app, 'Set up payouts'), 'Receives payouts');
+  stack.clock.advanceTime({ hours: 1 });
+  await stack.runDueWork();
+
+  await expect(app.getByText('Sent to your bank')).toBeVisible();
 });
 
 test('a filer answers staff’s question', async ({ stack, openApp, openConsole }) => {

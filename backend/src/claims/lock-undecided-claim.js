@@ -7,7 +7,11 @@ export async function lockUndecidedClaim(transaction, where) {
   if (!match) throw new NotFoundError('claim');
   await lockRow(transaction, 'Booking', match.bookingId);
 
-  const claim = await transaction.claim.findUniqueOrThrow({ where, include: { booking: { include: { claims: true } } } });
-  if (claim.decidedAt) throw new ConflictError('claim_decided', 'This claim has already been decided.');
+  const claim = await transaction.claim.findUniqueOrThrow({
+    where,
+    include: { booking: { include: { claims: true } } },
+  });
+  if (claim.decidedAt)
+    throw new ConflictError('claim_decided', 'This claim has already been decided.');
   return claim;
 }

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { createApiClient, requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { suspendMember } from '@stowhood/dev/fixtures/reports.js';
 import { createStaff, generateTotp } from '@stowhood/dev/fixtures/staff.js';
 import { setUpTestStack } from '../support/test-stack.js';
 
@@ -144,8 +145,12 @@ test.each(['/staff/team', '/staff/audit-log'])('an agent cannot read %s', async 
 
 test.each([
   `UPDATE "AuditEntry" SET reason = ''`,
+  `UPDATE "AuditEntry" SET reason = '[removed] Rewritten.'`,
+  'UPDATE "AuditEntry" SET "staffId" = NULL',
   'DELETE FROM "AuditEntry"',
   'TRUNCATE "AuditEntry"',
 ])('the database rejects %s', async (statement) => {
+  await suspendMember(await createStaff(stack), await createMember(stack));
+
   await expect(stack.prisma.$executeRawUnsafe(statement)).rejects.toThrow('append-only');
 });
