@@ -66,8 +66,8 @@ test('a member blocked on their profile is unblocked in Blocked users', async ({
   stack,
   openApp,
 }) => {
-  const stranger = await createMember(stack, { displayName: 'Rex Dunn' });
-  const page = await openApp(await createMember(stack), { path: `/users/${stranger.id}` });
+  const otherMember = await createMember(stack, { displayName: 'Rex Dunn' });
+  const page = await openApp(await createMember(stack), { path: `/users/${otherMember.id}` });
   await page.getByRole('button', { name: 'Block this member' }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Unblock this member' })).toBeVisible();
@@ -115,11 +115,11 @@ test('a suspended member sees why, and where to appeal', async ({ stack, openApp
 });
 
 test('the terms open from Profile setup, which keeps its input', async ({ stack, openApp }) => {
-  const newcomer = await createUnverifiedMember(stack, {
+  const unverifiedMember = await createUnverifiedMember(stack, {
     termsAcceptedAt: null,
     termsVersion: null,
   });
-  const page = await openApp(newcomer);
+  const page = await openApp(unverifiedMember);
   await page.getByRole('textbox', { name: 'Name' }).fill('Noor Haddad');
 
   await page.getByRole('link', { name: 'Terms of service' }).click();

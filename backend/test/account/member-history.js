@@ -93,10 +93,10 @@ async function addSupportHistory(stack, member, { host, booking, listing }) {
 }
 
 async function addPrivateRecords(stack, member, listing) {
-  const stranger = await createMember(stack);
+  const otherMember = await createMember(stack);
   await requireSuccess(member.api.put(`/saved-spaces/${listing.id}`));
-  await requireSuccess(member.api.post(`/users/${stranger.id}/block`));
-  await requireSuccess(stranger.api.post(`/users/${member.id}/block`));
+  await requireSuccess(member.api.post(`/users/${otherMember.id}/block`));
+  await requireSuccess(otherMember.api.post(`/users/${member.id}/block`));
   const preference = { topic: 'reviews', email: false };
   const headers = { 'Idempotency-Key': 'mute-reviews' };
   await requireSuccess(member.api.patch('/notifications/preferences', preference, headers));

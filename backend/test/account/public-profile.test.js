@@ -5,15 +5,15 @@ import { setUpTestStack } from '../support/test-stack.js';
 
 const stack = setUpTestStack();
 
-async function getProfileAsStranger(member) {
-  const stranger = await createMember(stack);
-  return stranger.api.get(`/users/${member.id}`);
+async function getProfileAsOtherMember(member) {
+  const otherMember = await createMember(stack);
+  return otherMember.api.get(`/users/${member.id}`);
 }
 
 test('holds the public fields and nothing else', async () => {
   const member = await createMember(stack, { bio: 'I restore canoes.' });
 
-  expect(await requireSuccess(getProfileAsStranger(member))).toEqual({
+  expect(await requireSuccess(getProfileAsOtherMember(member))).toEqual({
     id: member.id,
     displayName: 'Jordan Lee',
     photoUrl: null,
@@ -34,7 +34,7 @@ test('counts only completed rentals', async () => {
   const { host } = await createCompletedBooking(stack);
   await createRequestedBooking(stack, { host });
 
-  expect((await getProfileAsStranger(host)).body.completedRentalCount).toBe(1);
+  expect((await getProfileAsOtherMember(host)).body.completedRentalCount).toBe(1);
 });
 
 test('shows a suspended member as unavailable, without the reason or their bio', async () => {
@@ -44,7 +44,7 @@ test('shows a suspended member as unavailable, without the reason or their bio',
     bio: 'Pay me in cash.',
   });
 
-  const profile = await requireSuccess(getProfileAsStranger(member));
+  const profile = await requireSuccess(getProfileAsOtherMember(member));
 
   expect(profile.isAvailable).toBe(false);
   expect(JSON.stringify(profile)).not.toContain('cash');
@@ -53,5 +53,5 @@ test('shows a suspended member as unavailable, without the reason or their bio',
 test('does not exist before Profile setup', async () => {
   const member = await createMember(stack, { termsAcceptedAt: null, termsVersion: null });
 
-  expect((await getProfileAsStranger(member)).status).toBe(404);
+  expect((await getProfileAsOtherMember(member)).status).toBe(404);
 });

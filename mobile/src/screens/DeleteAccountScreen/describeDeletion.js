@@ -77,7 +77,7 @@ export function describePayoutProblem({ payoutProblem, owedCents }) {
       : 'If your claim is approved, we’ll have nowhere to send the money.';
   return {
     title: 'Set up payouts first',
-    message: `${problem} Add a bank account, and then you can delete your account.`,
+    message: `${problem} Add a bank account, then come back.`,
     actionLabel: 'Add a bank account',
   };
 }
