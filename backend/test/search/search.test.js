@@ -149,6 +149,14 @@ describe('boxes', () => {
     },
   );
 
+  test('spread puts the most recently created listing first', async () => {
+    // Without an id, each row gets a version 7 UUID, as in production.
+    await insertListings(stack, host, Array(200).fill({ id: undefined }));
+    const newestListing = await createListing(stack, host);
+
+    expect((await searchIds({ sort: 'spread' }))[0]).toBe(newestListing.id);
+  });
+
   test('a page past the last match still reports the count', async () => {
     const listings = await insertListings(
       stack,

@@ -11,7 +11,7 @@ const PROBE_LIMIT = 2;
 /**
  * Selects `limit` matches spread over the box: one from each occupied grid cell, then a second from
  * each, and so on. An incomplete sample may miss cells, so an index probe in every cell adds to it.
- * Ranking by a hash of the id favors no host, and keeps the same pins while the map pans.
+ * Version 7 UUIDs sort by creation time, so a new listing gets a pin, and pins stay fixed on a pan.
  */
 export function buildSpreadQuery({ bounds, origin, filters }, { limit }) {
   const segments = splitIntoSegments(bounds, origin);
@@ -42,8 +42,8 @@ export function buildSpreadQuery({ bounds, origin, filters }, { limit }) {
     ORDER BY
       row_number() OVER (
         PARTITION BY floor(x / ${cellSize}), floor(y / ${cellSize})
-        ORDER BY uuid_hash("listingId")
+        ORDER BY "listingId" DESC
       ),
-      uuid_hash("listingId")
+      "listingId" DESC
     LIMIT ${limit}`;
 }
