@@ -40,7 +40,8 @@ export function takePendingPath() {
 }
 
 export const linking = {
-  prefixes: [Linking.createURL('')],
+  // In Expo Go, only a non-empty path makes the prefix end with "/--/", as every link's does.
+  prefixes: [Linking.createURL('/')],
   config: SIGNED_IN_CONFIG,
   filter: () => !isHostedPageOpen(),
   getStateFromPath: resolvePath,
