@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/closeHostedPagePopup.js';
 import './browser/ignoreNativeOnlyLogs.js';
 import './browser/isolateFrameHistory.js';
 import './browser/page.css';
