@@ -19,8 +19,9 @@ const ALEUTIANS = { lat: 51.8, lng: 180 };
 
 const stack = setUpTestStack();
 
-const halfFeet = (min, max) => fc.integer({ min: min * 2, max: max * 2 }).map((count) => count / 2);
-const subset = (values, minLength) => fc.subarray(values, { minLength });
+const generateHalfFeet = (min, max) =>
+  fc.integer({ min: min * 2, max: max * 2 }).map((count) => count / 2);
+const generateSubset = (values, minLength) => fc.subarray(values, { minLength });
 
 // The lattice is coarse, so that many listings share a point and many lie on a box's edge.
 const latticeOffset = fc.integer({ min: -15, max: 15 }).map((step) => step / 64 + 1 / 128);
@@ -38,15 +39,15 @@ const listingColumns = fc
     status: fc.oneof({ arbitrary: fc.constant('active'), weight: 19 }, fc.constant('paused')),
     spaceType: fc.constantFrom(...SPACE_TYPES),
     accessType: fc.constantFrom(...ACCESS_TYPES),
-    features: subset(SPACE_FEATURES, 0),
-    allowedItems: subset(ITEM_CATEGORIES, 3),
+    features: generateSubset(SPACE_FEATURES, 0),
+    allowedItems: generateSubset(ITEM_CATEGORIES, 3),
     climateControlled: fc.boolean(),
     monthlyPriceCents: fc.integer({ min: 1, max: 40 }).map((count) => count * 500),
-    widthFt: halfFeet(4, 30),
-    lengthFt: halfFeet(4, 40),
-    heightFt: fc.option(halfFeet(5, 14)),
-    entranceWidthFt: fc.option(halfFeet(2, 12), { freq: 2 }),
-    entranceHeightFt: fc.option(halfFeet(5, 12), { freq: 2 }),
+    widthFt: generateHalfFeet(4, 30),
+    lengthFt: generateHalfFeet(4, 40),
+    heightFt: fc.option(generateHalfFeet(5, 14)),
+    entranceWidthFt: fc.option(generateHalfFeet(2, 12), { freq: 2 }),
+    entranceHeightFt: fc.option(generateHalfFeet(5, 12), { freq: 2 }),
   })
   .map(({ point: { lat, lng }, ...columns }) => ({ ...columns, approxLat: lat, approxLng: lng }));
 
@@ -64,9 +65,9 @@ const bounds = fc.oneof(
 );
 
 const filter = fc.oneof(
-  fc.record({ spaceType: subset(SPACE_TYPES, 1) }),
-  fc.record({ accessType: subset(ACCESS_TYPES, 1) }),
-  fc.record({ features: subset(SPACE_FEATURES, 1) }),
+  fc.record({ spaceType: generateSubset(SPACE_TYPES, 1) }),
+  fc.record({ accessType: generateSubset(ACCESS_TYPES, 1) }),
+  fc.record({ features: generateSubset(SPACE_FEATURES, 1) }),
   fc.record({ climateControlled: fc.boolean() }),
   fc.record({ minAreaSqFt: fc.integer({ min: 0, max: 500 }) }),
   fc.record({ maxPriceCents: fc.integer({ min: 0, max: 40 }).map((count) => count * 500) }),
@@ -74,9 +75,9 @@ const filter = fc.oneof(
   fc.record(
     {
       itemType: fc.constantFrom(...ITEM_CATEGORIES),
-      itemLengthFt: halfFeet(2, 30),
-      itemWidthFt: halfFeet(2, 10),
-      itemHeightFt: halfFeet(2, 12),
+      itemLengthFt: generateHalfFeet(2, 30),
+      itemWidthFt: generateHalfFeet(2, 10),
+      itemHeightFt: generateHalfFeet(2, 12),
     },
     { requiredKeys: ['itemType'] },
   ),

@@ -8,7 +8,7 @@ export function SaveButton({ listingId, ...buttonProps }) {
   const isSaved = useSavedListingIds().includes(listingId);
   const setSaved = useSetSaved();
 
-  function toggleSaved() {
+  function toggleSavedState() {
     Haptics.selectionAsync();
     setSaved.mutate(
       { listingId, isSaved: !isSaved },
@@ -22,7 +22,7 @@ export function SaveButton({ listingId, ...buttonProps }) {
       label={isSaved ? 'Remove from saved spaces' : 'Save this space'}
       tone={isSaved ? 'bad' : 'default'}
       variant="floating"
-      onPress={toggleSaved}
+      onPress={toggleSavedState}
       {...buttonProps}
     />
   );
