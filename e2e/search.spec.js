@@ -162,3 +162,15 @@ test('offline after a restart, the last results show under the banner', async ({
   await pressButton(page, 'Show list');
   await expect(page.getByRole('link', { name: GARAGE.title })).toBeVisible();
 });
+
+test('a map that starts behind a linked screen shows its area on return', async ({
+  stack,
+  openApp,
+}) => {
+  const { renter, listings } = await createSearchArea(stack, 'Minot, ND', [GARAGE, SHED]);
+  const page = await openApp(renter, { path: '/saved' });
+
+  await pressButton(page, 'Back');
+
+  await expect(getPin(page, listings[1])).toBeInViewport();
+});

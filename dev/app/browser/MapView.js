@@ -2,7 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 import { getLongitudeSpan, normalizeBounds } from '@stowhood/domain/geo';
 import { divIcon } from 'leaflet';
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Circle, MapContainer, Marker, TileLayer, useMapEvents } from 'react-leaflet';
 
@@ -35,8 +35,9 @@ export function MapView({ initialBounds, colorScheme, isInteractive, markers, ci
         trackResize={false}
         worldCopyJump
       >
-        <TileLayer url={`${TILES_URL}/${colorScheme}/{z}/{x}/{y}.png`} />
-        <Camera {...camera} />
+        {/* On a change of `url` alone, Leaflet requests tiles at the fractional zoom. */}
+        <TileLayer key={colorScheme} url={`${TILES_URL}/${colorScheme}/{z}/{x}/{y}.png`} />
+        <Camera initialBounds={initialBounds} {...camera} />
         {circle && (
           <Circle
             center={[circle.lat, circle.lng]}
@@ -61,25 +62,38 @@ export function MapView({ initialBounds, colorScheme, isInteractive, markers, ci
   );
 }
 
-function Camera({ ref, insets, onBoundsChange, onPress }) {
+// While another screen covers the map, it has no size, so it can neither report nor fit bounds.
+function Camera({ ref, initialBounds, insets, onBoundsChange, onPress }) {
   const map = useMapEvents({
     click: ({ latlng }) => onPress?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
     moveend() {
       const { x: width, y: height } = map.getSize();
+      if (height === 0) return;
       const { lat: north, lng: west } = map.containerPointToLatLng([0, insets.top]);
       const { lat: south, lng: east } = map.containerPointToLatLng([width, height - insets.bottom]);
       onBoundsChange?.(normalizeBounds({ west, south, east, north }));
     },
   });
+  const pendingBoundsRef = useRef(initialBounds);
 
-  useImperativeHandle(ref, () => ({
-    showBounds: (bounds) => map.fitBounds(toCorners(bounds), toPaddingOptions(insets)),
-  }));
+  function showBounds(bounds) {
+    const hasSize = map.getSize().y > 0;
+    pendingBoundsRef.current = hasSize ? null : bounds;
+    if (hasSize) map.fitBounds(toCorners(bounds), toPaddingOptions(insets));
+  }
+
+  useImperativeHandle(ref, () => ({ showBounds }));
+
+  // This also reports the first bounds.
+  const handleResize = useEffectEvent(() => {
+    map.invalidateSize({ debounceMoveend: true });
+    if (pendingBoundsRef.current) showBounds(pendingBoundsRef.current);
+    map.fire('moveend');
+  });
 
   useEffect(() => {
-    // This also reports the first bounds. A screen that is covered by another one has no size.
     const observer = new ResizeObserver(([{ contentRect }]) => {
-      if (contentRect.height > 0) map.invalidateSize().fire('moveend');
+      if (contentRect.height > 0) handleResize();
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
