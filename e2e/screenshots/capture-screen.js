@@ -18,12 +18,19 @@ function isPageRendered() {
   );
 }
 
+// Runs in the page. Changes of viewport and color scheme take effect with the next frame.
+function waitForNextFrame() {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** Resolves once `page` is rendered and has sent no request for IDLE_INTERVAL_MS. */
 async function waitUntilIdle(page) {
   const requests = await page.requests();
   await Promise.all(requests.map((request) => request.response()));
   await page.waitForFunction(isPageRendered, undefined, { polling: 100 });
+  await page.evaluate(waitForNextFrame);
   await page.waitForTimeout(IDLE_INTERVAL_MS);
+  await page.evaluate(waitForNextFrame);
   if ((await page.requests()).at(-1) !== requests.at(-1)) await waitUntilIdle(page);
 }
 

@@ -7,6 +7,7 @@ import {
   startMemberSession,
 } from '@stowhood/dev/fixtures/members.js';
 import { startStaffSession } from '@stowhood/dev/fixtures/staff.js';
+import { warmTiles } from '@stowhood/dev/launcher/warm-tiles.js';
 import { ManualClock } from '@stowhood/dev/stack/clocks.js';
 import {
   createTemplateDatabase,
@@ -73,7 +74,7 @@ export default async function startDemoStack() {
   }
 
   try {
-    const demo = await seedDemo(stack);
+    const [demo] = await Promise.all([seedDemo(stack), warmTiles(stack)]);
     await stack.startWorker();
     process.env.DEMO_MANIFEST = JSON.stringify({
       urls: { apiUrl: stack.apiUrl, toolboxUrl: stack.toolboxUrl, appUrl: appServer.url },

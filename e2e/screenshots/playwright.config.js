@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import browserConfig from '../playwright.config.js';
 
-const { workers, expect, reporter, build, use } = browserConfig;
+const { workers, expect, reporter, build } = browserConfig;
 
 export default defineConfig({
   globalSetup: './global-setup.js',
@@ -11,5 +11,6 @@ export default defineConfig({
   expect,
   reporter,
   build,
-  use,
+  // The first request for a map tile renders it.
+  use: { actionTimeout: 60_000 },
 });

@@ -11,8 +11,6 @@ const DESKTOP_VIEWPORTS = [
   { width: 1280, height: 720 },
   { width: 1440, height: 900 },
 ];
-// Among the demo's listings, and inside the base map's street coverage.
-const DEVICE_LOCATION = { latitude: 41.915, longitude: -87.675 };
 
 const GROUPS = [
   { group: 'app', rows: APP_SCREENS, viewports: PHONE_VIEWPORTS },
@@ -42,7 +40,6 @@ for (const { group, rows, viewports } of GROUPS) {
       const openPage = group === 'console' ? openConsole : openApp;
       const page = await openPage(demo.accounts[account], {
         path: path.replace(/\{(\w+)\}/g, (_placeholder, key) => demo.pathParameters[key]),
-        geolocation: DEVICE_LOCATION,
       });
 
       for (const [name, steps] of Object.entries(screens)) {
