@@ -45,6 +45,7 @@ function Gallery({ photos, openedIndex, onClose }) {
         ref={listRef}
         data={photos}
         horizontal
+        tabIndex={0}
         pagingEnabled
         scrollEnabled={!isZoomed}
         windowSize={3}
