@@ -9,13 +9,13 @@ import {
   parseLocality,
 } from '@stowhood/backend/places/place-rows';
 import { containsPoint } from '@stowhood/domain/geo';
+import Flatbush from 'flatbush';
 import { readChicagoFeatures } from './chicago-features.js';
 import {
   computeBox,
   createSpatialIndex,
   isInPolygon,
   interpolateLine,
-  measureDistance,
   measureLine,
   projectPoint,
   unprojectPosition,
@@ -112,6 +112,7 @@ export async function sampleChicagoAddresses(
   const neighborhoods = listNeighborhoods().filter(({ name }) =>
     WELL_KNOWN_NEIGHBORHOODS.includes(name),
   );
+  const findNearestNeighborhood = createNearestLookup(neighborhoods);
   const weightedStreets = listStreets(['streetName'])
     .filter(({ name, length }) => GRID_STREET_PATTERN.test(name) && length > MIN_STREET_LENGTH)
     .filter(({ line }) =>
@@ -140,7 +141,7 @@ export async function sampleChicagoAddresses(
       address: `${houseNumber} ${name}, ${location.city}, ${location.stateCode} ${location.zipCode}`,
       houseNumber,
       street: name,
-      neighborhood: findNearest(neighborhoods, position).name,
+      neighborhood: findNearestNeighborhood(position).name,
     });
   }
   return addresses;
@@ -184,15 +185,20 @@ async function createLocator({ prisma }) {
   const places = await prisma.place.findMany({
     where: { precision: 'zip', searchKey: { startsWith: '60' } },
     orderBy: { searchKey: 'asc' },
+    distinct: ['lat', 'lng'],
   });
   const zips = places.map((place) => ({ ...place, position: projectPoint(place) }));
+  const findNearestZip = createNearestLookup(zips);
   return (position) => {
-    const { locality, searchKey } = findNearest(zips, position);
+    const { locality, searchKey } = findNearestZip(position);
     return { ...unprojectPosition(position), ...parseLocality(locality), zipCode: searchKey };
   };
 }
 
-function findNearest(items, position) {
-  const distances = items.map((item) => measureDistance(item.position, position));
-  return items[distances.indexOf(Math.min(...distances))];
+/** Returns a function that finds the one of `items` whose `position` is nearest to its argument. */
+function createNearestLookup(items) {
+  const index = new Flatbush(items.length);
+  for (const { position } of items) index.add(...position);
+  index.finish();
+  return ([x, y]) => items[index.neighbors(x, y, 1)[0]];
 }

@@ -13,7 +13,10 @@ import { createHost, createListing, GARAGE_FIELDS } from '../fixtures/listings.j
 import { createMember } from '../fixtures/members.js';
 import { FINAL_CHECKS, findViolations } from '../simulation/money-invariants.js';
 
-// Rasterizing takes most of the seed's time, and scenes.test.js covers it.
+// Drawing and rasterizing take most of the seed's time, and scenes.test.js covers both.
+jest.mock('../scenes/render-scene.js', () => ({
+  renderScene: () => require('../scenes/engine/svg.js').encodeJpeg(),
+}));
 jest.mock('../scenes/engine/svg.js', () => ({
   ...jest.requireActual('../scenes/engine/svg.js'),
   encodeJpeg: () => require('../fixtures/photos.js').createPlainImage().jpeg().toBuffer(),
