@@ -54,15 +54,15 @@ test('acceptance check 8: a reaction shows for both users, and repeating it remo
 }) => {
   const { renterPage, hostPage } = await openChat({ stack, openApp });
   const getHeart = (page) => getThread(page).getByText('❤️');
-  async function pickHeart() {
+  async function toggleHeartReaction() {
     await (await openMessageActions(hostPage, GREETING)).getByText('❤️').click();
   }
 
-  await pickHeart();
+  await toggleHeartReaction();
   await expect(getHeart(hostPage)).toBeVisible();
   await expect(getHeart(renterPage)).toBeVisible();
 
-  await pickHeart();
+  await toggleHeartReaction();
   await expect(getHeart(renterPage)).toHaveCount(0);
   await expect(getHeart(hostPage)).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 /**
  * Who may make the example request of each route. The host and the renter are the parties to the
- * sample records; `member` is signed in and unrelated to them; `stranger` has no session.
+ * sample records; `member` is signed in and unrelated to them; `anonymous` has no session.
  */
 const HOST = ['host', 'suspendedHost'];
 const RENTER = ['renter', 'suspendedRenter'];
@@ -10,34 +10,34 @@ const UNSUSPENDED_PARTIES = ['host', 'renter'];
 const UNSUSPENDED_MEMBERS = [...UNSUSPENDED_PARTIES, 'member'];
 const ADMIN = ['admin'];
 const STAFF = [...ADMIN, 'agent'];
-const ANYONE = ['stranger', ...MEMBERS, ...STAFF];
+const ALL_CALLERS = ['anonymous', ...MEMBERS, ...STAFF];
 
-export const CALLER_GROUPS = { HOST, RENTER, PARTIES, STAFF, ANYONE };
+export const CALLER_GROUPS = { HOST, RENTER, PARTIES, STAFF, ALL_CALLERS };
 
 export const ALLOWED_CALLERS = {
-  'GET /health': ANYONE,
-  'GET /health/ready': ANYONE,
-  'GET /open': ANYONE,
-  'GET /privacy': ANYONE,
-  'GET /terms': ANYONE,
-  'GET /support-contact': ANYONE,
+  'GET /health': ALL_CALLERS,
+  'GET /health/ready': ALL_CALLERS,
+  'GET /open': ALL_CALLERS,
+  'GET /privacy': ALL_CALLERS,
+  'GET /terms': ALL_CALLERS,
+  'GET /support-contact': ALL_CALLERS,
 
   // A code, signature or link in the request authorizes these, whatever the session.
-  'POST /auth/code': ANYONE,
-  'POST /auth/session': ANYONE,
-  'POST /staff/auth/code': ANYONE,
-  'POST /staff/auth/challenge': ANYONE,
-  'POST /staff/auth/session': ANYONE,
-  'POST /gateway/events': ANYONE,
-  'GET /payment-methods/setup/{id}/return': ANYONE,
-  'GET /payouts/onboarding/{id}/return': ANYONE,
-  'GET /photos/{id}/{variant}': ANYONE,
-  'GET /identity/{token}': ANYONE,
-  'GET /identity/{token}/state': ANYONE,
-  'POST /identity/{token}/consent': ANYONE,
-  'POST /identity/{token}/document-type': ANYONE,
-  'POST /identity/{token}/images': ANYONE,
-  'POST /identity/{token}/skip-reading': ANYONE,
+  'POST /auth/code': ALL_CALLERS,
+  'POST /auth/session': ALL_CALLERS,
+  'POST /staff/auth/code': ALL_CALLERS,
+  'POST /staff/auth/challenge': ALL_CALLERS,
+  'POST /staff/auth/session': ALL_CALLERS,
+  'POST /gateway/events': ALL_CALLERS,
+  'GET /payment-methods/setup/{id}/return': ALL_CALLERS,
+  'GET /payouts/onboarding/{id}/return': ALL_CALLERS,
+  'GET /photos/{id}/{variant}': ALL_CALLERS,
+  'GET /identity/{token}': ALL_CALLERS,
+  'GET /identity/{token}/state': ALL_CALLERS,
+  'POST /identity/{token}/consent': ALL_CALLERS,
+  'POST /identity/{token}/document-type': ALL_CALLERS,
+  'POST /identity/{token}/images': ALL_CALLERS,
+  'POST /identity/{token}/skip-reading': ALL_CALLERS,
 
   // Account
   'DELETE /auth/session': MEMBERS,
@@ -112,7 +112,7 @@ export const ALLOWED_CALLERS = {
   'PUT /messages/{id}/reaction': UNSUSPENDED_PARTIES,
 
   // Bookings
-  'GET /protection-plans': ANYONE,
+  'GET /protection-plans': ALL_CALLERS,
   'GET /bookings': MEMBERS,
   'POST /bookings': ['renter', 'member'],
   'GET /bookings/{id}': PARTIES,

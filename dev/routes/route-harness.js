@@ -10,7 +10,7 @@ export async function createRouteHarness(stack) {
   const restoreSnapshot = await createDatabaseSnapshot(stack);
   const { host, renter, member, agent, admin } = records;
   const callers = {
-    stranger: { api: createApiClient(stack.apiUrl) },
+    anonymous: { api: createApiClient(stack.apiUrl) },
     member,
     host,
     renter,

@@ -8,7 +8,7 @@ import { extractCode } from '@stowhood/dev/inbox/inbox.js';
 import { createDeployment } from './deployment.js';
 import { completeGatewaySetup, enrollAdmin, signUpMember } from './onboarding-steps.js';
 
-// Each test continues the story of one deployment.
+// The tests run in order and share one deployment.
 test.describe.configure({ mode: 'serial' });
 
 let deployment, admin, host, renter, rental, logText, restoredStorage;

@@ -9,7 +9,7 @@ import { Clock } from '../integrations/clock.js';
 import { HOURLY, Sweep } from '../jobs/job.decorators.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 
-// lastUsedAt is written at most this often, so that reads stay reads.
+// lastUsedAt is written at most this often, so that most requests cause no write.
 const LAST_USED_RESOLUTION_MINUTES = 10;
 
 // Every request runs this, so it is a prepared statement that bypasses Prisma.

@@ -130,32 +130,35 @@ describe('reactions', () => {
 });
 
 describe('a third user', () => {
-  let outsider;
+  let otherMember;
 
   beforeAll(async () => {
-    outsider = await createMember(stack);
+    otherMember = await createMember(stack);
   });
 
   test.each([
     ['get', '', undefined],
     ['get', '/messages', undefined],
-    ['post', '/messages', { clientId: 'outsider', body: 'Hello' }],
+    ['post', '/messages', { clientId: 'other-member', body: 'Hello' }],
     ['post', '/read', {}],
   ])('gets a 404 for %s /conversations/:id%s', async (method, suffix, body) => {
-    const response = await outsider.api[method](`/conversations/${conversation.id}${suffix}`, body);
+    const response = await otherMember.api[method](
+      `/conversations/${conversation.id}${suffix}`,
+      body,
+    );
 
     expect(response.status).toBe(404);
   });
 
   test('cannot react', async () => {
-    expect((await putReaction(outsider, message, '👍')).status).toBe(404);
+    expect((await putReaction(otherMember, message, '👍')).status).toBe(404);
   });
 
   test('cannot download a chat photo by its id', async () => {
     const photo = await uploadPhoto(renter, 'message');
     await sendMessage(renter, conversation, '', { photoId: photo.id });
 
-    expect((await outsider.api.get(`/photos/${photo.id}/large`)).status).toBe(404);
+    expect((await otherMember.api.get(`/photos/${photo.id}/large`)).status).toBe(404);
   });
 
   test('cannot get a chat photo signed by attaching it to their own message', async () => {

@@ -84,14 +84,14 @@ test('a read mark reaches the sender', async () => {
 });
 
 test('a third user receives no event from a conversation', async () => {
-  const outsider = await createMember(stack);
-  const client = await connectMember(stack.apiUrl, outsider);
+  const otherMember = await createMember(stack);
+  const client = await connectMember(stack.apiUrl, otherMember);
 
   const message = await sendMessage(renter, conversation, 'Hello');
   await putReaction(host, message, '👍');
   await markRead(host, conversation);
 
-  expect(await listEarlierEventTypes(outsider, client)).toEqual([]);
+  expect(await listEarlierEventTypes(otherMember, client)).toEqual([]);
 });
 
 test('a transaction that rolls back publishes nothing', async () => {

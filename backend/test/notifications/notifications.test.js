@@ -28,7 +28,7 @@ async function listNotifications(user) {
   return (await user.api.get('/notifications')).body.items;
 }
 
-async function listDelivered(destination) {
+async function listDeliveredMessages(destination) {
   await stack.runDueWork();
   return stack.inbox.listMessages(destination);
 }
@@ -65,9 +65,9 @@ describe('the list', () => {
   test('lets only its owner mark a notice as read', async () => {
     await notifyUser(member);
     const [{ id }] = await listNotifications(member);
-    const outsider = await createMember(stack);
+    const otherMember = await createMember(stack);
 
-    expect((await outsider.api.post(`/notifications/${id}/read`)).status).toBe(404);
+    expect((await otherMember.api.post(`/notifications/${id}/read`)).status).toBe(404);
     expect((await member.api.post(`/notifications/${id}/read`)).status).toBe(204);
   });
 });
@@ -78,13 +78,13 @@ describe('e-mail', () => {
     await stack.runDueWork();
     stack.clock.advanceTime({ hours: 1 });
 
-    expect(await listDelivered(member.email)).toMatchObject([{ subject: NOTICE.title }]);
+    expect(await listDeliveredMessages(member.email)).toMatchObject([{ subject: NOTICE.title }]);
   });
 
   test('escapes users’ words in its HTML and keeps them in its text', async () => {
     await notifyUser(member, { body: '<b>Dry</b> & clean' });
 
-    const [{ html, text }] = await listDelivered(member.email);
+    const [{ html, text }] = await listDeliveredMessages(member.email);
 
     expect(html).toContain('&lt;b&gt;Dry&lt;/b&gt; &amp; clean');
     expect(html).not.toContain('<b>');
@@ -93,7 +93,7 @@ describe('e-mail', () => {
 
   test('links to a web page that opens the app', async () => {
     await notifyUser(member);
-    const [{ text }] = await listDelivered(member.email);
+    const [{ text }] = await listDeliveredMessages(member.email);
 
     const page = await (await fetch(text.match(/http\S+/)[0])).text();
 
@@ -110,7 +110,7 @@ describe('e-mail', () => {
     stack.inbox.isAvailable = true;
     stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
 
-    expect(await listDelivered(member.email)).toHaveLength(1);
+    expect(await listDeliveredMessages(member.email)).toHaveLength(1);
   });
 
   test('is recovered by the sweep when the worker that claimed it never finishes', async () => {
@@ -121,11 +121,11 @@ describe('e-mail', () => {
       sendMail.mockImplementationOnce(() => new Promise(() => onSendStarted()));
       stack.app.get(NotificationDeliveryService).deliverNotification({ notificationId: id });
     });
-    expect(await listDelivered(member.email)).toEqual([]);
+    expect(await listDeliveredMessages(member.email)).toEqual([]);
 
     stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
 
-    expect(await listDelivered(member.email)).toHaveLength(1);
+    expect(await listDeliveredMessages(member.email)).toHaveLength(1);
   });
 
   test('is not retried for a mailbox that does not exist', async () => {
@@ -136,7 +136,7 @@ describe('e-mail', () => {
 
     stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
 
-    expect(await listDelivered(member.email)).toEqual([]);
+    expect(await listDeliveredMessages(member.email)).toEqual([]);
   });
 
   test('is skipped only for a topic that the member turned off', async () => {
@@ -144,7 +144,7 @@ describe('e-mail', () => {
     await notifyUser(member);
     await notifyUser(member, { topic: 'payments', title: 'Payout sent' });
 
-    expect(await listDelivered(member.email)).toMatchObject([{ subject: 'Payout sent' }]);
+    expect(await listDeliveredMessages(member.email)).toMatchObject([{ subject: 'Payout sent' }]);
   });
 });
 
@@ -156,7 +156,7 @@ test.each([
   const phoneOnlyMember = await createMember(stack, { email: null });
   await notifyUser(phoneOnlyMember, { topic });
 
-  expect(await listDelivered(phoneOnlyMember.phone)).toHaveLength(expectedCount);
+  expect(await listDeliveredMessages(phoneOnlyMember.phone)).toHaveLength(expectedCount);
 });
 
 test('account notices cannot be turned off', async () => {

@@ -5,7 +5,7 @@ import openApiDocument from '../../../openapi/openapi.json';
 import { setUpTestStack } from '../support/test-stack.js';
 import { findLeakedValues } from './private-values.js';
 
-const { ANYONE, PARTIES } = CALLER_GROUPS;
+const { ALL_CALLERS, PARTIES } = CALLER_GROUPS;
 const ROUTES = listRoutes(openApiDocument);
 const REFUSAL_STATUSES = [401, 403, 404];
 // These reveal that the record exists and what state it is in.
@@ -38,7 +38,7 @@ test.each(ROUTES)('$name serves only its allowed callers and leaks nothing', asy
   const actual = {};
   const expected = {};
 
-  for (const callerName of ANYONE) {
+  for (const callerName of ALL_CALLERS) {
     const { example, sendRequest } = await harness.prepareCall(route, callerName);
     actual[callerName] = describeAccess(callerName, await sendRequest(example));
     expected[callerName] = ALLOWED_CALLERS[route.name]?.includes(callerName)
@@ -59,7 +59,7 @@ test.each([
     404,
   ]),
 ])('%s is refused without the credential in its %s', async (routeName, part, expectedStatus) => {
-  const { example, sendRequest } = await harness.prepareCall(findRoute(routeName), 'stranger');
+  const { example, sendRequest } = await harness.prepareCall(findRoute(routeName), 'anonymous');
 
   const { status } = await sendRequest({ ...example, [part]: undefined });
 
@@ -76,7 +76,7 @@ test.each([
 ])('%s leaks nothing of %s', async (routeName, recordName) => {
   const { records } = harness;
 
-  for (const callerName of ANYONE) {
+  for (const callerName of ALL_CALLERS) {
     const { sendRequest } = await harness.prepareCall(findRoute(routeName), callerName);
     const response = await sendRequest({ params: { id: records[recordName].id } });
 

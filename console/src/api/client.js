@@ -4,7 +4,7 @@ import { readSession } from './session';
 const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_MESSAGE = 'The server didn’t answer. Check your connection and try again.';
 
-/** `path` is relative to /staff/. Throws an HttpError whose message is fit to show. */
+/** `path` is relative to /staff/. Throws an HttpError whose message is safe to display. */
 async function sendRequest(path, { method, body, query = {} } = {}) {
   const token = readSession()?.token;
   const parameters = new URLSearchParams(Object.entries(query).filter(([, value]) => value));

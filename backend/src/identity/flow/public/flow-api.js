@@ -3,7 +3,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 /**
- * Resolves to the flow state in the response, or rejects with an error that is fit to show.
+ * Resolves to the flow state in the response, or rejects with an error that is safe to display.
  * It uses XMLHttpRequest because fetch does not report upload progress.
  */
 function sendRequest(method, route, { body, onProgress, timeoutMs = REQUEST_TIMEOUT_MS } = {}) {
