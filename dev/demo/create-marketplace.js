@@ -1,3 +1,4 @@
+import { SimpleFaker } from '@faker-js/faker';
 import pMap from 'p-map';
 import { loadChicagoPlaces, sampleChicagoAddresses } from '../base-map/chicago-places.js';
 import { OTHER_CITY_STREETS } from './content/other-cities.js';
@@ -90,11 +91,15 @@ export async function createMarketplace(stack, members, { listingCount, otherCit
     .flat()
     .sort((first, second) => first.neighborhood.localeCompare(second.neighborhood))
     .map((address) => generateListing(address));
+  const hostedCityDrafts = await assignHosts(members, cityDrafts, {
+    listingsPerHost: LISTINGS_PER_HOST,
+  });
 
   const listings = await insertListings(stack, [
     ...hostDrafts,
     ...(await assignHosts(members, nearbyDrafts, { listingsPerHost: 1 })),
-    ...(await assignHosts(members, cityDrafts, { listingsPerHost: LISTINGS_PER_HOST })),
+    // The map pins the newest listings, so creation order must not follow the neighborhoods.
+    ...new SimpleFaker({ seed: 1 }).helpers.shuffle(hostedCityDrafts),
     ...(await generateOtherCityDrafts(members, otherCityCount)),
   ]);
   const takeByName = (names) => Object.fromEntries(names.map((name) => [name, listings.shift()]));
