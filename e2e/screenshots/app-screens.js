@@ -34,7 +34,7 @@ export const APP_SCREENS = [
     path: '/search',
     screens: {
       'search-map': [],
-      'search-pin': [pressControl(/a month, /)],
+      'search-pin': [(page) => page.getByRole('button', { name: 'a month,' }).last().click()],
       'search-list': [pressControl('Close the card'), pressControl(/^Show list/)],
       'search-filters': [pressControl(/^Filters/)],
       'search-place': [pressControl(/^Show .* spaces?/), pressControl(/^Search for a place/)],

@@ -49,7 +49,7 @@ async function findSeriousViolations(page) {
 
 /**
  * Writes `<name>.<color scheme>.<width>x<height>.png` for each color scheme and viewport. Resolves
- * to the serious accessibility violations in both color schemes, at the last of `viewports`.
+ * to the serious accessibility violations in both color schemes, at the first of `viewports`.
  */
 export async function captureScreen(page, name, viewports) {
   const violations = new Set();
@@ -64,9 +64,10 @@ export async function captureScreen(page, name, viewports) {
         animations: 'disabled',
       });
 
-      if (viewport !== viewports.at(-1)) continue;
+      if (viewport !== viewports[0]) continue;
       for (const violation of await findSeriousViolations(page)) violations.add(violation);
     }
   }
+  await page.setViewportSize(viewports[0]);
   return [...violations];
 }

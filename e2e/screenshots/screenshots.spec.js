@@ -6,10 +6,10 @@ import { APP_SCREENS } from './app-screens.js';
 import { captureScreen } from './capture-screen.js';
 import { CONSOLE_SCREENS, HOSTED_SCREENS } from './web-screens.js';
 
-const PHONE_VIEWPORTS = [VIEWPORTS.small, VIEWPORTS.regular];
+const PHONE_VIEWPORTS = [VIEWPORTS.regular, VIEWPORTS.small];
 const DESKTOP_VIEWPORTS = [
-  { width: 1280, height: 720 },
   { width: 1440, height: 900 },
+  { width: 1280, height: 720 },
 ];
 
 const GROUPS = [
