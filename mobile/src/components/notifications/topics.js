@@ -13,7 +13,7 @@ export const TOPIC_PRESENTATION = {
   },
   payments: {
     icon: 'card',
-    tone: 'good',
+    tone: 'accent',
     title: 'Payments',
     summary: 'Charges, refunds and payouts',
   },
