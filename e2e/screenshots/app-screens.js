@@ -11,7 +11,8 @@ import {
 
 /**
  * Each row loads `path` once, signed in as `account`. `screens` maps a screen's name to the steps
- * that lead to it from the screen above it.
+ * that lead to it from the screen above it. `loadsPerViewport` is for a layout that depends on the
+ * safe area's frame, which a browser measures only at load.
  */
 export const APP_SCREENS = [
   {
@@ -54,14 +55,20 @@ export const APP_SCREENS = [
     screens: {
       'listing-detail': [],
       'booking-request': [pressControl('Request to book')],
-      'photo-viewer': [pressControl('Back'), pressControl(/^Open photo 1 /)],
     },
+  },
+  {
+    account: 'renter',
+    path: '/listings/{listingId}',
+    loadsPerViewport: true,
+    screens: { 'photo-viewer': [pressControl(/^Open photo 1 /)] },
   },
 
   { account: 'host', path: '/inbox', screens: { inbox: [] } },
   {
     account: 'renter',
     path: '/conversations/{activeConversationId}',
+    loadsPerViewport: true,
     screens: {
       conversation: [],
       'conversation-reactions': [(page) => openMessageActions(page, 'I’ve put it by the door')],

@@ -35,19 +35,24 @@ async function listConsoleErrors(page) {
 }
 
 for (const { group, rows, viewports } of GROUPS) {
-  for (const { account, path, screens, allowsConsoleErrors } of rows) {
+  for (const { account, path, screens, allowsConsoleErrors, loadsPerViewport } of rows) {
+    const viewportSets = loadsPerViewport ? viewports.map((viewport) => [viewport]) : [viewports];
+
     test(`${group}: ${Object.keys(screens).join(', ')}`, async ({ demo, openApp, openConsole }) => {
       const openPage = group === 'console' ? openConsole : openApp;
-      const page = await openPage(demo.accounts[account], {
-        path: path.replace(/\{(\w+)\}/g, (_placeholder, key) => demo.pathParameters[key]),
-      });
+      for (const viewportSet of viewportSets) {
+        const page = await openPage(demo.accounts[account], {
+          path: path.replace(/\{(\w+)\}/g, (_placeholder, key) => demo.pathParameters[key]),
+          viewport: viewportSet[0],
+        });
 
-      for (const [name, steps] of Object.entries(screens)) {
-        for (const runStep of steps) await runStep(page);
-        const violations = await captureScreen(page, `${group}/${name}`, viewports);
-        expect.soft(violations, `Accessibility violations on ${name}`).toEqual([]);
+        for (const [name, steps] of Object.entries(screens)) {
+          for (const runStep of steps) await runStep(page);
+          const violations = await captureScreen(page, `${group}/${name}`, viewportSet);
+          expect.soft(violations, `Accessibility violations on ${name}`).toEqual([]);
+        }
+        if (!allowsConsoleErrors) expect(await listConsoleErrors(page)).toEqual([]);
       }
-      if (!allowsConsoleErrors) expect(await listConsoleErrors(page)).toEqual([]);
     });
   }
 }
