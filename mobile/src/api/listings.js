@@ -5,6 +5,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 // Pausing or deleting a listing also declines its open requests.
 const AFFECTED_RESOURCES = ['listings', 'bookings'];
+const OWN_LISTINGS_KEY = ['listings', 'own'];
 
 function buildListingKey(listingId) {
   return ['listings', 'detail', listingId];
@@ -20,7 +21,19 @@ export function useListing(listingId, queryOptions) {
 
 /** Each item is a listing with its `takenSpotCount` and `openRequestCount`. */
 export function useOwnListings() {
-  return usePagedQuery({ queryKey: ['listings', 'own'], url: '/me/listings' });
+  return usePagedQuery({ queryKey: OWN_LISTINGS_KEY, url: '/me/listings' });
+}
+
+function cacheListing(queryClient, listing) {
+  const updatePage = (page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === listing.id ? { ...item, ...listing } : item)),
+  });
+  queryClient.setQueryData(buildListingKey(listing.id), listing);
+  queryClient.setQueryData(
+    OWN_LISTINGS_KEY,
+    (list) => list && { ...list, pages: list.pages.map(updatePage) },
+  );
 }
 
 function useListingMutation(buildRequest) {
@@ -28,7 +41,7 @@ function useListingMutation(buildRequest) {
   return useApiMutation({
     buildRequest,
     invalidates: AFFECTED_RESOURCES,
-    onSuccess: (listing) => queryClient.setQueryData(buildListingKey(listing.id), listing),
+    onSuccess: (listing) => cacheListing(queryClient, listing),
   });
 }
 

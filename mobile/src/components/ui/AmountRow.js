@@ -31,5 +31,5 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.lg },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
   labels: { flex: 1 },
-  value: { maxWidth: '60%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '72%', fontVariant: ['tabular-nums'] },
 }));
