@@ -12,7 +12,6 @@ import { GatewayModule } from './gateway/gateway.module.js';
 import { HealthModule } from './health/health.module.js';
 import { HelpModule } from './help/help.module.js';
 import { HostedPagesModule } from './hosted-pages/hosted-pages.module.js';
-import { LoggingModule } from './http/logging.module.js';
 import { IdempotencyModule } from './idempotency/idempotency.module.js';
 import { IdentityModule } from './identity/identity.module.js';
 import { IntegrationsModule } from './integrations/integrations.module.js';
@@ -55,7 +54,6 @@ import { VerificationModule } from './verification/verification.module.js';
     ListingsModule,
     LiveGatewayModule,
     LiveModule,
-    LoggingModule,
     MetricsModule,
     NotificationsModule,
     PhotosModule,

@@ -1,12 +1,12 @@
 import { NestFactory } from '@nestjs/core';
 import { WsAdapter } from '@nestjs/platform-ws';
 import helmet from 'helmet';
-import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
 import { DtoValidationPipe } from './http/dto-validation.pipe.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { createJsonBodyMiddleware } from './http/json-body.js';
 import { serveOpenApi } from './http/openapi.js';
+import { JsonLogger } from './logging/json-logger.js';
 import { MetricsService } from './metrics/metrics.service.js';
 
 const CORS_PREFLIGHT_TTL_SECONDS = 7200;
@@ -31,10 +31,12 @@ export async function createApi(integrations) {
     bufferLogs: true,
   });
 
-  app.useLogger(app.get(Logger));
+  const logger = new JsonLogger(settings);
+  app.useLogger(logger);
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.use(logger.createRequestMiddleware());
   app.use(app.get(MetricsService).createRequestMiddleware());
   app.use(helmet({ contentSecurityPolicy: { directives: buildCspDirectives(settings) } }));
   app.enableCors({ origin: settings.CORS_ORIGINS, maxAge: CORS_PREFLIGHT_TTL_SECONDS });

@@ -1,6 +1,6 @@
 import { NestFactory } from '@nestjs/core';
-import { Logger } from 'nestjs-pino';
 import { AppModule } from './app.module.js';
+import { JsonLogger } from './logging/json-logger.js';
 
 /** Builds the application's services around `integrations`, without an HTTP server. */
 export async function createWorker(integrations) {
@@ -8,6 +8,6 @@ export async function createWorker(integrations) {
     abortOnError: false,
     bufferLogs: true,
   });
-  app.useLogger(app.get(Logger));
+  app.useLogger(new JsonLogger(integrations.settings));
   return app;
 }
