@@ -1,7 +1,13 @@
 import which from 'which';
 import { WEB_BUILD_URLS } from './web-build.js';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens a page much faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Playwright launch options for the installed Chromium, with the web build routed to `stack`. */
 export function buildLaunchOptions(stack) {
