@@ -13,11 +13,7 @@ test.beforeEach(async ({ stack, page }) => {
   await page.goto((await member.api.post('/verification/start')).body.url);
 });
 
-test('camera photos that cannot be read can be sent for review anyway', async ({
-  page,
-  context,
-}) => {
-  await context.grantPermissions(['camera']);
+test('camera photos that cannot be read can be sent for review anyway', async ({ page }) => {
   await chooseDocument(page, 'Passport');
 
   await page.getByRole('button', { name: 'Take photo' }).click();

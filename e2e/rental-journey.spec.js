@@ -35,8 +35,7 @@ async function signUpMember({ stack, openApp }, name) {
   // Map tiles are slow to render, and no step reads them.
   await page.route('**/tiles/**', (route) => route.abort());
   await signUpBySms(page, stack, { name, city: 'Galesburg, IL' });
-  await submitLicense(page, stack, name);
-  return page;
+  return { page, name, documentNumber: await submitLicense(page, stack, name) };
 }
 
 async function openRental(page, segmentName) {
@@ -54,12 +53,13 @@ test('a new host and renter get from sign-up to a paid payout and two reviews', 
   test.slow();
   const address = await loadStreetAddress(stack, ADDRESS_FIELDS);
 
-  const [hostPage, renterPage] = await test.step('both sign up and submit an ID', () =>
+  const members = await test.step('both sign up and submit an ID', () =>
     Promise.all(MEMBER_NAMES.map((name) => signUpMember({ stack, openApp }, name))));
+  const [hostPage, renterPage] = members.map(({ page }) => page);
 
   await test.step('staff approve both IDs', async () => {
     const consolePage = await openConsole(await createStaff(stack), { path: '/identity-checks' });
-    for (const name of MEMBER_NAMES) await approveIdentityCheck(consolePage, name);
+    for (const member of members) await approveIdentityCheck(consolePage, member);
     await expect(renterPage.getByRole('button', { name: 'Verification' })).toContainText(
       'Verified',
     );

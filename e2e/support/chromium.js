@@ -21,6 +21,7 @@ export function buildLaunchOptions(stack) {
       '--disable-gpu',
       '--disable-quic',
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
     ],
   };
 }

@@ -25,6 +25,7 @@ export async function signUpBySms(page, stack, { name, city }) {
   await pressButton(page, 'Continue');
 }
 
+/** Resolves to the license's document number. */
 export async function submitLicense(page, stack, name) {
   const [givenName, familyName] = name.toUpperCase().split(' ');
   const holder = createHolder('good', stack.clock.now(), { givenName, familyName });
@@ -38,15 +39,15 @@ export async function submitLicense(page, stack, name) {
   await expect(page.getByRole('heading', { name: 'We’re checking your ID' })).toBeVisible();
   await hostedPage.close();
   await pressButton(page, 'Back');
+  return holder.documentNumber;
 }
 
-export async function approveIdentityCheck(consolePage, memberName) {
-  const queueRow = consolePage
-    .getByRole('region', { name: 'ID checks queue' })
-    .getByText(memberName);
+export async function approveIdentityCheck(consolePage, { name, documentNumber }) {
+  const queueRow = consolePage.getByRole('region', { name: 'ID checks queue' }).getByText(name);
   await queueRow.click();
-  await consolePage.getByText(memberName.toUpperCase(), { exact: true }).waitFor();
+  await consolePage.getByText(name.toUpperCase(), { exact: true }).waitFor();
   await consolePage.getByRole('button', { name: 'Approve' }).click();
+  await consolePage.getByLabel('Document number').fill(documentNumber);
   await consolePage.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
   await expect(consolePage.getByRole('dialog')).toHaveCount(0);
   await expect(queueRow).toHaveCount(0);
