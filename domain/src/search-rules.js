@@ -1,7 +1,7 @@
 export const SEARCH_PAGE_SIZE = 50;
 
-/** Matches are counted up to this number. More are reported as "1,000+". */
-export const MAX_MATCH_COUNT = 1000;
+/** Matches are counted up to this number. More are reported as "500+". */
+export const MAX_MATCH_COUNT = 500;
 
 export const MAX_SAVED_SPACES = 500;
 
@@ -24,7 +24,7 @@ export const PARAMETERS_BY_FILTER = {
   features: ['features'],
 };
 
-/** "1 space", "312 spaces" or "1,000+ spaces". */
+/** "1 space", "312 spaces" or "500+ spaces". */
 export function formatMatchCount({ matchCount, isCountCapped }) {
   const count = matchCount.toLocaleString('en-US') + (isCountCapped ? '+' : '');
   return `${count} ${matchCount === 1 ? 'space' : 'spaces'}`;

@@ -3,6 +3,8 @@ import pg from 'pg';
 import { SETTINGS } from '../settings/settings.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection starts with empty catalog caches and no prepared statements.
+const IDLE_TIMEOUT_MS = 600_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const DEFAULT_PARAMETERS = {
   // Prisma's adapter exchanges timestamps without an offset.
@@ -23,6 +25,7 @@ export class DatabasePool extends pg.Pool {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       options: Object.entries({ ...DEFAULT_PARAMETERS, ...parameters })
