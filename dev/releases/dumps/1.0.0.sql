@@ -1,4 +1,4 @@
-\restrict lUGxaGdTVxx1bslXRolS10GC9wXkkZcQJpA1S4t1WVcIlvtdt1lsxTJm8g7uL4x
+\restrict YUNgdbfKefYxN0bPmSSZIDpLHe1UDoCnmFHegdfYk8s5LXYwA91Xs8TiX8u67Du
 
 -- Dumped from database version 15.18 (Debian 15.18-0+deb12u1)
 -- Dumped by pg_dump version 15.18 (Debian 15.18-0+deb12u1)
@@ -635,6 +635,13 @@ BEGIN
 END $$;
 
 
+CREATE FUNCTION public.is_redaction(original text, redacted text) RETURNS boolean
+    LANGUAGE sql IMMUTABLE
+    AS $$
+  SELECT original LIKE replace(regexp_replace(redacted, '[\\%_]', '\\\&', 'g'), '[removed]', '%')
+$$;
+
+
 CREATE FUNCTION public.refresh_changed_listings() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -691,7 +698,7 @@ CREATE FUNCTION public.reject_handover_edit() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
 BEGIN
-  RAISE EXCEPTION 'Handover % is immutable except for confirmedAt', OLD.id;
+  RAISE EXCEPTION 'Handover % is immutable except for confirmedAt and a redaction of note', OLD.id;
 END $$;
 
 
@@ -1508,15 +1515,15 @@ COPY graphile_worker._private_job_queues (id, queue_name, locked_at, locked_by) 
 
 
 COPY graphile_worker._private_jobs (id, job_queue_id, task_id, payload, priority, run_at, attempts, max_attempts, last_error, created_at, updated_at, key, locked_at, locked_by, revision, flags) FROM stdin;
-45	\N	1	{"notificationId":"01a2f512-de86-746e-b187-862a8e354231"}	0	2027-01-08 11:33:04.166121+00	0	25	\N	2027-01-08 11:33:04.166121+00	2027-01-08 11:33:04.166121+00	\N	\N	\N	0	\N
-46	\N	1	{"notificationId":"01a2f512-de9a-72da-8eef-2b5e1b93defa"}	0	2027-01-08 11:33:04.166121+00	0	25	\N	2027-01-08 11:33:04.166121+00	2027-01-08 11:33:04.166121+00	\N	\N	\N	0	\N
-47	\N	1	{"notificationId":"01a2f512-e262-72df-808d-8121f3cc8f70"}	0	2027-01-08 11:33:05.150681+00	0	25	\N	2027-01-08 11:33:05.150681+00	2027-01-08 11:33:05.150681+00	\N	\N	\N	0	\N
-48	\N	1	{"notificationId":"01a2f512-e4e2-746e-b9bf-2d9ea213d69d"}	0	2027-01-08 11:33:05.816573+00	0	25	\N	2027-01-08 11:33:05.816573+00	2027-01-08 11:33:05.816573+00	\N	\N	\N	0	\N
-49	\N	1	{"notificationId":"01a2f512-e563-751a-9ed7-78ec912d5779"}	0	2027-01-08 11:33:05.945274+00	0	25	\N	2027-01-08 11:33:05.945274+00	2027-01-08 11:33:05.945274+00	\N	\N	\N	0	\N
-50	\N	48	{"imageId":"deaffa9f-4de6-4a64-aac6-dfffaa3f3146"}	0	2027-01-08 11:33:06.670117+00	0	25	\N	2027-01-08 11:33:06.670117+00	2027-01-08 11:33:06.670117+00	\N	\N	\N	0	\N
-51	\N	1	{"notificationId":"01a2f512-eb4d-746b-973c-0ce1c74b726c"}	0	2027-01-08 11:33:07.423489+00	0	25	\N	2027-01-08 11:33:07.423489+00	2027-01-08 11:33:07.423489+00	\N	\N	\N	0	\N
-52	\N	48	{"imageId":"1304f731-97da-4936-b884-a8656229dac4"}	0	2027-01-08 11:33:08.025191+00	0	25	\N	2027-01-08 11:33:08.025191+00	2027-01-08 11:33:08.025191+00	\N	\N	\N	0	\N
-53	\N	48	{"imageId":"0edf4738-041c-4f41-bdd4-92967c95b8cd"}	0	2027-01-08 11:33:09.443797+00	0	25	\N	2027-01-08 11:33:09.443797+00	2027-01-08 11:33:09.443797+00	\N	\N	\N	0	\N
+23	\N	1	{"notificationId":"01a2f538-7395-7498-aa81-3fa9c9cd2b80"}	0	2027-01-08 12:14:07.199347+00	0	25	\N	2027-01-08 12:14:07.199347+00	2027-01-08 12:14:07.199347+00	\N	\N	\N	0	\N
+24	\N	1	{"notificationId":"01a2f538-73a1-76c7-9665-e1dc30509bc7"}	0	2027-01-08 12:14:07.199347+00	0	25	\N	2027-01-08 12:14:07.199347+00	2027-01-08 12:14:07.199347+00	\N	\N	\N	0	\N
+25	\N	1	{"notificationId":"01a2f538-74c8-729a-a7cd-9178919e761c"}	0	2027-01-08 12:14:07.542878+00	0	25	\N	2027-01-08 12:14:07.542878+00	2027-01-08 12:14:07.542878+00	\N	\N	\N	0	\N
+26	\N	1	{"notificationId":"01a2f538-75d3-70c2-9395-c2a0ecea4c1a"}	0	2027-01-08 12:14:07.792512+00	0	25	\N	2027-01-08 12:14:07.792512+00	2027-01-08 12:14:07.792512+00	\N	\N	\N	0	\N
+27	\N	1	{"notificationId":"01a2f538-75f9-7589-9ced-a7bd4ad1afbd"}	0	2027-01-08 12:14:07.845273+00	0	25	\N	2027-01-08 12:14:07.845273+00	2027-01-08 12:14:07.845273+00	\N	\N	\N	0	\N
+28	\N	32	{"imageId":"4adbb9b5-be6a-4eb4-8b42-9dd803e59dc2"}	0	2027-01-08 12:14:08.167779+00	0	25	\N	2027-01-08 12:14:08.167779+00	2027-01-08 12:14:08.167779+00	\N	\N	\N	0	\N
+29	\N	1	{"notificationId":"01a2f538-77f5-76ad-a21e-011f8790d244"}	0	2027-01-08 12:14:08.350501+00	0	25	\N	2027-01-08 12:14:08.350501+00	2027-01-08 12:14:08.350501+00	\N	\N	\N	0	\N
+30	\N	32	{"imageId":"4d28955e-7a22-46d5-8a6c-4a53ecb99588"}	0	2027-01-08 12:14:08.508674+00	0	25	\N	2027-01-08 12:14:08.508674+00	2027-01-08 12:14:08.508674+00	\N	\N	\N	0	\N
+31	\N	32	{"imageId":"aa5fc6ce-9409-43f3-90e4-ecad25dca4a1"}	0	2027-01-08 12:14:08.904568+00	0	25	\N	2027-01-08 12:14:08.904568+00	2027-01-08 12:14:08.904568+00	\N	\N	\N	0	\N
 \.
 
 
@@ -1526,59 +1533,58 @@ COPY graphile_worker._private_known_crontabs (identifier, known_since, last_exec
 
 COPY graphile_worker._private_tasks (id, identifier) FROM stdin;
 1	notifications:deliver-notification
-33	accounts:erase-retained-data
-34	codes:delete-expired
-35	sessions:end-idle
-36	photos:delete-expired
-37	bookings:expire-requests
-38	bookings:remind-hosts
-39	bookings:announce-renewals
-40	bookings:complete-rentals
-41	billing:record-chargeback
-42	billing:collect-pending-payments
-43	billing:send-due-refunds
-44	billing:send-refund
-45	billing:renew-bookings
-46	payouts:send-due-payouts
-47	payouts:send-payout
-48	identity:read-document
-49	identity:delete-expired-images
-50	identity:retry-lost-readings
-51	staff:delete-expired-sessions
-52	payment-methods:delete-card
-53	verification:alert-previous-address
-54	ledger:update-daily-totals
-55	conversations:enqueue-unread-mail
-56	conversations:send-unread-mail
-57	gateway:sync-stale-setups
-58	gateway:sync-setup
-59	idempotency:delete-expired
-60	notifications:enqueue-due-deliveries
-62	rate-limits:delete-expired
-63	reviews:publish-due
+17	accounts:erase-retained-data
+18	codes:delete-expired
+19	sessions:end-idle
+20	photos:delete-expired
+21	bookings:expire-requests
+22	bookings:remind-hosts
+23	bookings:announce-renewals
+24	bookings:complete-rentals
+25	billing:record-chargeback
+26	billing:collect-pending-payments
+27	billing:send-due-refunds
+28	billing:send-refund
+29	billing:renew-bookings
+30	payouts:send-due-payouts
+31	payouts:send-payout
+32	identity:read-document
+33	identity:delete-expired-images
+34	identity:retry-lost-readings
+35	staff:delete-expired-sessions
+36	payment-methods:delete-card
+37	verification:alert-previous-address
+38	ledger:update-daily-totals
+39	conversations:send-unread-mail
+40	gateway:sync-stale-setups
+41	gateway:sync-setup
+42	idempotency:delete-expired
+43	notifications:deliver-due-notifications
+45	rate-limits:delete-expired
+46	reviews:publish-due
 \.
 
 
 COPY graphile_worker.migrations (id, ts, breaking) FROM stdin;
-1	2027-01-08 11:32:37.051358+00	t
-2	2027-01-08 11:32:37.130486+00	f
-3	2027-01-08 11:32:37.165682+00	t
-4	2027-01-08 11:32:37.183791+00	f
-5	2027-01-08 11:32:37.200358+00	f
-6	2027-01-08 11:32:37.209612+00	f
-7	2027-01-08 11:32:37.244489+00	f
-8	2027-01-08 11:32:37.2535+00	f
-9	2027-01-08 11:32:37.280124+00	f
-10	2027-01-08 11:32:37.293565+00	f
-11	2027-01-08 11:32:37.301311+00	t
-12	2027-01-08 11:32:37.491492+00	f
-13	2027-01-08 11:32:37.501721+00	t
-14	2027-01-08 11:32:37.51794+00	t
-15	2027-01-08 11:32:37.529327+00	f
-16	2027-01-08 11:32:37.545411+00	t
-17	2027-01-08 11:32:37.561547+00	f
-18	2027-01-08 11:32:37.581434+00	f
-19	2027-01-08 11:32:37.59147+00	t
+1	2027-01-08 12:13:57.756463+00	t
+2	2027-01-08 12:13:57.779819+00	f
+3	2027-01-08 12:13:57.789613+00	t
+4	2027-01-08 12:13:57.798772+00	f
+5	2027-01-08 12:13:57.803659+00	f
+6	2027-01-08 12:13:57.808767+00	f
+7	2027-01-08 12:13:57.816705+00	f
+8	2027-01-08 12:13:57.821508+00	f
+9	2027-01-08 12:13:57.829475+00	f
+10	2027-01-08 12:13:57.832666+00	f
+11	2027-01-08 12:13:57.834917+00	t
+12	2027-01-08 12:13:57.899037+00	f
+13	2027-01-08 12:13:57.903123+00	t
+14	2027-01-08 12:13:57.91145+00	t
+15	2027-01-08 12:13:57.914928+00	f
+16	2027-01-08 12:13:57.917306+00	t
+17	2027-01-08 12:13:57.923231+00	f
+18	2027-01-08 12:13:57.927366+00	f
+19	2027-01-08 12:13:57.931567+00	t
 \.
 
 
@@ -1587,13 +1593,13 @@ COPY public."Address" ("streetLabel", "houseNumber", "zipCode", lat, lng) FROM s
 
 
 COPY public."AuditEntry" (id, "staffId", action, "targetId", "userId", reason, details, "createdAt") FROM stdin;
-01a2f512-e44c-7504-9724-daed0d7ae98f	\N	add_staff	01a2f512-e445-7470-a34c-e02e7b6970ec	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
-01a2f512-e4db-75ef-a8a0-c53e7724b43f	01a2f512-e445-7470-a34c-e02e7b6970ec	suspend_member	01a2f512-e460-724f-9b2e-67800159de2e	01a2f512-e460-724f-9b2e-67800159de2e	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
-01a2f512-e554-71ad-aaa7-1a5161b6430f	01a2f512-e445-7470-a34c-e02e7b6970ec	take_down_listing	01a2f512-ba45-7436-a6a0-84ba5fa701cd	01a2f512-a55b-710a-92e6-03f4be4d791c	A duplicate.	{}	2027-02-11 06:00:00+00
-01a2f512-e5dc-74cd-a460-bcdd86119dd9	01a2f512-e445-7470-a34c-e02e7b6970ec	add_note	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-a55b-710a-92e6-03f4be4d791c	\N	{}	2027-02-11 06:00:00+00
-01a2f512-e5fc-74b3-8a3c-900c886536d4	\N	add_staff	01a2f512-e5f3-744c-b55a-09a659f1a4bc	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
-01a2f512-eac3-72b8-96b3-f9888025d4b1	01a2f512-e445-7470-a34c-e02e7b6970ec	transcribe_identity_check	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	{}	2027-02-11 06:00:00+00
-01a2f512-eb6a-730e-9652-0a233ff16d4d	01a2f512-e445-7470-a34c-e02e7b6970ec	approve_identity_check	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	{}	2027-02-11 06:00:00+00
+01a2f538-7579-7649-8fd6-e146ff6a6e55	\N	add_staff	01a2f538-7574-751d-bc22-2bbcf678c646	\N	\N	{"role": "agent"}	2027-02-11 06:00:00+00
+01a2f538-75d0-777a-81e2-69ebc3a407ad	01a2f538-7574-751d-bc22-2bbcf678c646	suspend_member	01a2f538-7589-74be-9309-50fa441e4209	01a2f538-7589-74be-9309-50fa441e4209	Asked for payment outside Stowhood.	{}	2027-02-11 06:00:00+00
+01a2f538-75f6-741c-907a-c2e8f626bfa1	01a2f538-7574-751d-bc22-2bbcf678c646	take_down_listing	01a2f538-68f5-70f6-a30e-63b875df2a8a	01a2f538-6454-723e-b329-df7a840d4135	A duplicate.	{}	2027-02-11 06:00:00+00
+01a2f538-7629-74cb-b563-22cae677fb35	01a2f538-7574-751d-bc22-2bbcf678c646	add_note	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6454-723e-b329-df7a840d4135	\N	{}	2027-02-11 06:00:00+00
+01a2f538-7636-734f-ba5f-bf2c1c26297c	\N	add_staff	01a2f538-7634-762a-95eb-2a5fb9ecf566	\N	\N	{"role": "admin"}	2027-02-11 06:00:00+00
+01a2f538-77d4-762e-bdc1-e7545808b60c	01a2f538-7574-751d-bc22-2bbcf678c646	transcribe_identity_check	01a2f538-76a3-77ab-b7c9-560dee897b8c	01a2f538-765d-7585-83c5-2d07b51a6a7e	\N	{}	2027-02-11 06:00:00+00
+01a2f538-7801-75e3-a2a0-2aafc3b8c44a	01a2f538-7574-751d-bc22-2bbcf678c646	approve_identity_check	01a2f538-76a3-77ab-b7c9-560dee897b8c	01a2f538-765d-7585-83c5-2d07b51a6a7e	\N	{}	2027-02-11 06:00:00+00
 \.
 
 
@@ -1606,28 +1612,28 @@ COPY public."Block" (id, "blockerId", "blockedId", "createdAt") FROM stdin;
 
 
 COPY public."Booking" (id, "listingId", "renterId", "hostId", "conversationId", status, "startDate", "endDate", "paidThroughDate", "paymentFailureReason", "closeEvent", "closedBy", "closeReason", "completedAt", "createdAt", "itemCategory", "itemDescription", "itemValueCents", "itemLengthFt", "itemWidthFt", "itemHeightFt", "itemAreaSqFt", "remindAt", "expiresAt", "renewalNoticeAt", "nextChargeAt", "completesAt", "listingTitle", "monthlyPriceCents", "renterFeeCents", "planId", "planName", "planCostCents", "planCoverageCents", address, lat, lng, "timeZone", "vehicleConditions", "houseRules", space, access) FROM stdin;
-01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bc77-73df-b43f-0ccaed22d258	completed	2027-01-11	2027-02-09	2027-02-09	\N	end	renter	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c70e-709d-aceb-64eb3bed0d8c	active	2027-02-10	\N	2027-03-11	\N	\N	\N	\N	\N	2027-02-10 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	2027-03-09 06:00:00+00	2027-03-12 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	9a5b527c-42be-4f7a-a1e0-1b662d5552c4	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f512-c72a-73da-8494-aeb7fa3dba77	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c70e-709d-aceb-64eb3bed0d8c	active	2027-01-11	\N	2027-02-09	The card was declined by the bank.	\N	\N	\N	\N	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	2027-02-13 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
-01a2f512-de5a-74db-935d-c7a65a7f60c7	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-de51-7588-8d68-00a62a8740bf	requested	2027-02-11	\N	\N	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	2027-02-12 06:00:00+00	2027-02-13 06:00:00+00	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f538-6980-72b1-904b-19278c22e943	01a2f538-6815-728e-8aff-ef73e65fa5ff	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6967-77ce-bf8f-803839075945	completed	2027-01-11	2027-02-09	2027-02-09	\N	end	renter	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f538-7081-775c-90d7-85cf25abf2c9	01a2f538-668c-779a-a8ee-557665566806	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	active	2027-02-10	\N	2027-03-11	\N	\N	\N	\N	\N	2027-02-10 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	2027-03-09 06:00:00+00	2027-03-12 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	9aa85ba2-4354-4e67-8836-64551544e195	Basic	900	500000	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f538-6b43-719a-8a0c-0948dcc8c6dd	01a2f538-668c-779a-a8ee-557665566806	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	active	2027-01-11	\N	2027-02-09	The card was declined by the bank.	\N	\N	\N	\N	2027-01-11 15:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	\N	\N	\N	2027-02-13 06:00:00+00	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
+01a2f538-737e-73af-a4c5-03abe49340e2	01a2f538-67ab-71f8-974b-d279b8f33739	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-7377-71bd-9ae3-8383ef26957d	requested	2027-02-11	\N	\N	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	boxes	Twelve moving boxes of books and winter clothes.	150000	\N	\N	\N	\N	2027-02-12 06:00:00+00	2027-02-13 06:00:00+00	\N	\N	\N	Dry garage in Bucktown	10000	1000	\N	\N	0	0	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	America/Chicago	{}		{"widthFt": 10, "areaSqFt": 200, "features": [], "heightFt": 8, "lengthFt": 20, "spaceType": "garage", "entranceWidthFt": null, "entranceHeightFt": null, "climateControlled": false}	{"accessType": "anytime", "accessHours": [], "accessNotes": "Enter from the alley.", "accessMethod": "code"}
 \.
 
 
 COPY public."BookingEvent" (id, "bookingId", event, actor, reason, "createdAt") FROM stdin;
-1	01a2f512-bd4a-73ec-9319-8f6740514724	request	renter	\N	2027-01-11 15:00:00+00
-2	01a2f512-bd4a-73ec-9319-8f6740514724	approve	host	\N	2027-01-11 15:00:00+00
-3	01a2f512-bd4a-73ec-9319-8f6740514724	activate	system	\N	2027-01-11 15:00:00+00
-4	01a2f512-bd4a-73ec-9319-8f6740514724	end	renter	\N	2027-01-11 15:00:00+00
-5	01a2f512-c72a-73da-8494-aeb7fa3dba77	request	renter	\N	2027-01-11 15:00:00+00
-6	01a2f512-c72a-73da-8494-aeb7fa3dba77	approve	host	\N	2027-01-11 15:00:00+00
-7	01a2f512-c72a-73da-8494-aeb7fa3dba77	activate	system	\N	2027-01-11 15:00:00+00
-8	01a2f512-bd4a-73ec-9319-8f6740514724	complete	system	\N	2027-02-10 06:00:00+00
-9	01a2f512-c72a-73da-8494-aeb7fa3dba77	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
-10	01a2f512-d750-7137-8b38-93c553cb1246	request	renter	\N	2027-02-10 06:00:00+00
-11	01a2f512-d750-7137-8b38-93c553cb1246	approve	host	\N	2027-02-10 06:00:00+00
-12	01a2f512-d750-7137-8b38-93c553cb1246	activate	system	\N	2027-02-10 06:00:00+00
-13	01a2f512-c72a-73da-8494-aeb7fa3dba77	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
-14	01a2f512-de5a-74db-935d-c7a65a7f60c7	request	renter	\N	2027-02-11 06:00:00+00
+1	01a2f538-6980-72b1-904b-19278c22e943	request	renter	\N	2027-01-11 15:00:00+00
+2	01a2f538-6980-72b1-904b-19278c22e943	approve	host	\N	2027-01-11 15:00:00+00
+3	01a2f538-6980-72b1-904b-19278c22e943	activate	system	\N	2027-01-11 15:00:00+00
+4	01a2f538-6980-72b1-904b-19278c22e943	end	renter	\N	2027-01-11 15:00:00+00
+5	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	request	renter	\N	2027-01-11 15:00:00+00
+6	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	approve	host	\N	2027-01-11 15:00:00+00
+7	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	activate	system	\N	2027-01-11 15:00:00+00
+8	01a2f538-6980-72b1-904b-19278c22e943	complete	system	\N	2027-02-10 06:00:00+00
+9	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	fail_renewal	system	The card was declined by the bank.	2027-02-10 06:00:00+00
+10	01a2f538-7081-775c-90d7-85cf25abf2c9	request	renter	\N	2027-02-10 06:00:00+00
+11	01a2f538-7081-775c-90d7-85cf25abf2c9	approve	host	\N	2027-02-10 06:00:00+00
+12	01a2f538-7081-775c-90d7-85cf25abf2c9	activate	system	\N	2027-02-10 06:00:00+00
+13	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	fail_renewal	system	The card was declined by the bank.	2027-02-11 06:00:00+00
+14	01a2f538-737e-73af-a4c5-03abe49340e2	request	renter	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1636,8 +1642,8 @@ COPY public."BookingItemPhoto" ("bookingId", "photoId", "position") FROM stdin;
 
 
 COPY public."Claim" (id, "bookingId", "filerId", kind, description, "amountCents", status, "isAwaitingAnswer", "approvedCents", "decisionReason", "decidedAt", "createdAt") FROM stdin;
-01a2f512-e338-74e8-8dcd-6702250adcdb	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-a55b-710a-92e6-03f4be4d791c	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
-01a2f512-e403-7726-86b5-d28edaa0bda0	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-a5dc-71ed-b732-3bc3adb65194	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f538-74ff-7193-807f-1796d5316288	01a2f538-6980-72b1-904b-19278c22e943	01a2f538-6454-723e-b329-df7a840d4135	host_guarantee	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f538-754a-7046-80c1-0fddf1204cc2	01a2f538-7081-775c-90d7-85cf25abf2c9	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	renter_protection	Water came in under the door and soaked three boxes of books.	60000	open	f	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1650,19 +1656,19 @@ COPY public."ClaimPhoto" (id, "claimId", "messageId", "photoId") FROM stdin;
 
 
 COPY public."Conversation" (id, "listingId", "renterId", "hostId", "bookingId", "lastMessageId", "lastMessageAt", "lastSequence") FROM stdin;
-01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-cafb-70aa-bd95-a66230695a58	2027-02-10 06:00:00+00	4
-01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-de5a-74db-935d-c7a65a7f60c7	01a2f512-de6a-755f-be87-2893eabcfdb5	2027-02-11 06:00:00+00	1
-01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a5dc-71ed-b732-3bc3adb65194	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-e01b-77d1-800c-5347de146a7a	2027-02-11 06:00:00+00	5
+01a2f538-6967-77ce-bf8f-803839075945	01a2f538-6815-728e-8aff-ef73e65fa5ff	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6980-72b1-904b-19278c22e943	01a2f538-6c1d-7682-bffa-6f3741b21293	2027-02-10 06:00:00+00	4
+01a2f538-7377-71bd-9ae3-8383ef26957d	01a2f538-67ab-71f8-974b-d279b8f33739	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-737e-73af-a4c5-03abe49340e2	01a2f538-738c-7640-8093-af3e125f677e	2027-02-11 06:00:00+00	1
+01a2f538-6b3e-72c7-85f4-49f89f69cc9d	01a2f538-668c-779a-a8ee-557665566806	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-7081-775c-90d7-85cf25abf2c9	01a2f538-7433-7744-b5b5-d6e0bfe1a8d9	2027-02-11 06:00:00+00	5
 \.
 
 
 COPY public."ConversationParticipant" (id, "conversationId", "userId", "lastMessageAt", "readSequence", "unreadCount", "mailedSequence", "mailDueAt") FROM stdin;
-01a2f512-bc96-774e-89a2-60255b579237	01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-10 06:00:00+00	0	2	0	\N
-01a2f512-bc96-774e-89a2-66438ec2b9b5	01a2f512-bc77-73df-b43f-0ccaed22d258	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-10 06:00:00+00	0	4	0	\N
-01a2f512-de55-77af-b62d-cb6f0b2c4fa4	01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-11 06:00:00+00	0	0	0	\N
-01a2f512-de55-77af-b62d-cfee195c2af2	01a2f512-de51-7588-8d68-00a62a8740bf	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-11 06:00:00+00	0	1	0	\N
-01a2f512-c711-753a-b184-f61847333025	01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-a5dc-71ed-b732-3bc3adb65194	2027-02-11 06:00:00+00	0	2	0	\N
-01a2f512-c711-753a-b184-f9ab395d9d35	01a2f512-c70e-709d-aceb-64eb3bed0d8c	01a2f512-a55b-710a-92e6-03f4be4d791c	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
+01a2f538-696a-744b-a43c-a11c1b9cdfdc	01a2f538-6967-77ce-bf8f-803839075945	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	2027-02-10 06:00:00+00	0	2	0	\N
+01a2f538-696a-744b-a43c-a680f79c1c7d	01a2f538-6967-77ce-bf8f-803839075945	01a2f538-6454-723e-b329-df7a840d4135	2027-02-10 06:00:00+00	0	4	0	\N
+01a2f538-737b-71f0-b68a-f964de7faea0	01a2f538-7377-71bd-9ae3-8383ef26957d	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	2027-02-11 06:00:00+00	0	0	0	\N
+01a2f538-737b-71f0-b68a-fe58a49a983a	01a2f538-7377-71bd-9ae3-8383ef26957d	01a2f538-6454-723e-b329-df7a840d4135	2027-02-11 06:00:00+00	0	1	0	\N
+01a2f538-6b41-741e-acb3-23204757d33c	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	2027-02-11 06:00:00+00	0	2	0	\N
+01a2f538-6b41-741e-acb3-278ab1832b28	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	01a2f538-6454-723e-b329-df7a840d4135	2027-02-11 06:00:00+00	0	5	0	2027-02-11 06:15:00+00
 \.
 
 
@@ -1671,7 +1677,7 @@ COPY public."GatewaySetup" (id, "userId", kind, "providerRef", "createdAt") FROM
 
 
 COPY public."Handover" (id, "bookingId", "authorId", kind, note, "createdAt", "confirmedAt") FROM stdin;
-01a2f512-e256-731e-96b8-8cf8052f3e96	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-a55b-710a-92e6-03f4be4d791c	move_in	Swept.	2027-02-11 06:00:00+00	\N
+01a2f538-74c4-7132-ac5a-7241958df645	01a2f538-7081-775c-90d7-85cf25abf2c9	01a2f538-6454-723e-b329-df7a840d4135	move_in	Swept.	2027-02-11 06:00:00+00	\N
 \.
 
 
@@ -1684,20 +1690,20 @@ COPY public."IdempotentRequest" ("scopeHash", "userId", outcome, "createdAt") FR
 
 
 COPY public."IdentityCheck" (id, "userId", status, "linkTokenHash", "browserTokenHash", "expiresAt", "consentedAt", "documentType", "readingStatus", "readingAttemptCount", "readingRetryAt", "encryptedFields", "documentHash", "rejectionReason", "rejectionNote", "createdAt", "submittedAt", "decidedAt", "deleteImagesAt") FROM stdin;
-01a2f512-e6d2-725c-8bee-4cf9b7eeb459	01a2f512-e663-759f-b90b-8bf4aa8ffce1	verified	Ml8c_JBea15NMRThE345nRWNzzOCQg8Gn7gxfCcfcHI	WRuA_uqSDn6jOqsK1q5p_k1gm8kSltuifbaepkBdXwA	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	transcribed	1	\N	\\x8a2033fc37026d2476f64e00eafa02fd0b0fb794757cb60059b36dc006fa9fa41fbfe9ec370e1b3ca6440108828a8def4e18bfc86fa65ede4ef5dc0bd69704fd5b15a718cd6205f7d16d76c8c570f827fb9ad61e859ddfb412b115dc45557539194940324c04f938	NxxNKxDi1FbudGpZ7GWTa0syybGd-U04Yln28Vm8Ko4	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-03-13 06:00:00+00
-01a2f512-ebc1-7714-9505-162afd8e1b07	01a2f512-eb74-7079-b6e0-4918e4e0a8cb	in_review	vAJ9ZVUEEm1gcMphLUvndrTUuFUqx7m2UD_8113Dclw	A-Ob1rq8wKHcmGS48bpTSyreAN1cd83ygtg1iohEgBw	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-01a2f512-ef43-756e-af16-1ac58ac1aa81	01a2f512-eed1-74d3-ae3f-bbab375fef2e	in_progress	bWdVhR6K1pIm1XONBTYxKT5w4bgvMonsRh0N9IiA8qA	7HcqvOKuR2iFp9lO3X8dZ6Cg2Lss23U1g7q-5GfEHak	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f512-f046-7558-a360-fc80b7c4cc23	01a2f512-efd4-764c-a9a0-f763b98b73dd	in_progress	tqljn1B9rnDsQ__51Rkyw8V8z5y2lgYTHlq0nBA-lzo	j69KvU83lcfQd8FKSJiWoiVwOm9ZDsSJFmKyz8Q5DS8	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
-01a2f512-f1d0-72ea-8d6f-bdd2e157b45c	01a2f512-f176-733f-b148-6081a23b4b2c	in_progress	BEc1ufBPXVDjo4puTuRX3XIf7W29TY4OAApDuuvnVA8	GcvwZKdRziktueH1t6Ts3fTfGYf2LQ03k8LRQ_f8snY	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f538-76a3-77ab-b7c9-560dee897b8c	01a2f538-765d-7585-83c5-2d07b51a6a7e	verified	mMmp-iVPcRnAkIbgNWZT4kxI7ktGu-c1VtB1qVTJxwA	OfOorXiOGHWzXtx0HzeRkdL_lyj9NCiczt8jea2PUcU	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	transcribed	1	\N	\\xed71cbc3426b0125d12b24adb7085f940a3f0be1c7e57fb578c14f556cec53bfdada5a197d64a431bc76b26d56aa2cf93f32efab928f05c8d857adac068ffd21dba61f77040419107758bf1357a703468490cbcb68e5bb76a403fd17774a4a725b47cd8c96f04110	NxxNKxDi1FbudGpZ7GWTa0syybGd-U04Yln28Vm8Ko4	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	2027-03-13 06:00:00+00
+01a2f538-7825-753f-8641-bdd10bc8e9c5	01a2f538-780a-7309-acbc-9266450c7db1	in_review	vKqX6AKE3hHYIWbnGDjQryS-Tvghfx-GfAZwtFwjwCI	0QvIbdboxpqQZMB5Xo1J3quaM4PtPFtEwOwoqsYWhZU	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	skipped	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+01a2f538-78fe-717e-8d67-35ab765cf604	01a2f538-78e1-71bd-b666-325af7c18e58	in_progress	JqbOl1Q74Kp2FlqpMKl9D9V2i_Ynga5teuhui-SS5Z4	zS9LaB3xVM0ETDTxvms7LU5BZVRLgggbf_6LEQWQ8Fw	2027-02-11 06:30:00+00	\N	\N	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f538-792c-70b4-8ee7-6b8c69537429	01a2f538-7911-757f-ba06-30d29b0f25ea	in_progress	6RMd6MYpYw4-Olox4spOtsgLANifEiPeWFuX3UVv5G0	c4p8EwjDVOYRm4siQj553ga3NBuozFsVaGC7ObF9A-g	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	\N	0	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
+01a2f538-79ae-707a-af81-5178408d2022	01a2f538-7971-77a4-a227-b688ab5e100c	in_progress	DKOJ03c6E3L5v1EwlLV9lpgvPaUC06aT_lQ1rdYsy7o	BQW6g4Uwz7FqzHyD6w56xGHzYGIxs6DDPTP7djp1XHc	2027-02-11 06:30:00+00	2027-02-11 06:00:00+00	passport	unreadable	1	\N	\N	\N	\N	\N	2027-02-11 06:00:00+00	\N	\N	\N
 \.
 
 
 COPY public."IdentityImage" (id, "checkId", kind) FROM stdin;
-deaffa9f-4de6-4a64-aac6-dfffaa3f3146	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	photo_page
-dc59fd76-8875-45bd-ad84-899e92b35dfb	01a2f512-e6d2-725c-8bee-4cf9b7eeb459	selfie
-1304f731-97da-4936-b884-a8656229dac4	01a2f512-ebc1-7714-9505-162afd8e1b07	photo_page
-5a34a2f2-49f0-4fb7-869d-ba5d38c7da3e	01a2f512-ebc1-7714-9505-162afd8e1b07	selfie
-0edf4738-041c-4f41-bdd4-92967c95b8cd	01a2f512-f1d0-72ea-8d6f-bdd2e157b45c	photo_page
+4adbb9b5-be6a-4eb4-8b42-9dd803e59dc2	01a2f538-76a3-77ab-b7c9-560dee897b8c	photo_page
+3e0d9347-1576-4000-b09c-c6f3319bb4b7	01a2f538-76a3-77ab-b7c9-560dee897b8c	selfie
+4d28955e-7a22-46d5-8a6c-4a53ecb99588	01a2f538-7825-753f-8641-bdd10bc8e9c5	photo_page
+75ce1fff-3e69-4a69-8dd8-3b5772abf264	01a2f538-7825-753f-8641-bdd10bc8e9c5	selfie
+aa5fc6ce-9409-43f3-90e4-ecad25dca4a1	01a2f538-79ae-707a-af81-5178408d2022	photo_page
 \.
 
 
@@ -1715,11 +1721,11 @@ COPY public."LedgerDailyTotal" (date, kind, account, "amountCents") FROM stdin;
 
 
 COPY public."LedgerEntry" (id, kind, "sourceId", "createdAt") FROM stdin;
-1	charge	01a2f512-c34c-74ee-86ab-b2b4b1473b3b	2027-01-11 15:00:00+00
-2	charge	01a2f512-c810-736e-9d2c-83e4e8b084fb	2027-01-11 15:00:00+00
-3	transfer	01a2f512-c3f4-773b-85d9-e776dc39585e	2027-02-10 06:00:00+00
-4	transfer	01a2f512-c87a-74b1-8673-c5104b6d3b61	2027-02-10 06:00:00+00
-5	charge	01a2f512-d84c-772d-808d-e3ddd40c5c4a	2027-02-10 06:00:00+00
+1	charge	01a2f538-6a57-7775-a3c0-0e152be9c4e2	2027-01-11 15:00:00+00
+2	charge	01a2f538-6b74-74fc-88c4-5bd90d6050c6	2027-01-11 15:00:00+00
+3	transfer	01a2f538-6a83-77ed-82c8-ba1a54976122	2027-02-10 06:00:00+00
+4	transfer	01a2f538-6b90-731c-818d-283044958390	2027-02-10 06:00:00+00
+5	charge	01a2f538-7104-76ad-9853-dd445c4a42ce	2027-02-10 06:00:00+00
 \.
 
 
@@ -1742,66 +1748,66 @@ COPY public."LedgerLine" ("entryId", account, "amountCents") FROM stdin;
 
 
 COPY public."Listing" (id, "hostId", status, title, description, "spaceType", "widthFt", "lengthFt", "heightFt", "areaSqFt", "entranceWidthFt", "entranceHeightFt", "spotCount", "takenSpotCount", "monthlyPriceCents", currency, address, lat, lng, "approxLat", "approxLng", locality, "timeZone", "accessType", "accessMethod", "accessHours", "accessNotes", "accessInstructions", "allowedItems", "vehicleConditions", "houseRules", features, "climateControlled", "takedownReason", "takedownLat", "takedownLng", "coverPhotoId", "coverBlurhash", rating, "reviewCount", "createdAt") FROM stdin;
-01a2f512-ae37-71be-a005-98a26265c4dd	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.923301837741704	-87.66969717900672	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	073bd018-280c-4b77-90f8-c4214a8098fa	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f512-ba45-7436-a6a0-84ba5fa701cd	01a2f512-a55b-710a-92e6-03f4be4d791c	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.92586255021036	-87.67211702306648	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	A duplicate.	41.92586255021036	-87.67211702306648	6a92852d-c29c-470f-a252-3d85a80090d6	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f512-b4fa-771d-bfc3-4d07fd19d97b	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.92466934642559	-87.66993473996033	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	4c88ea15-da19-45f9-aea1-f98186fd1973	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f512-b85e-759e-a98c-cc16b741c0e5	01a2f512-a55b-710a-92e6-03f4be4d791c	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.92439559209356	-87.67612119933338	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	9319db9b-8a8c-43f5-8845-62626ea57d9f	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
-01a2f512-b6af-728b-adf4-d544d4d1ef3c	01a2f512-a55b-710a-92e6-03f4be4d791c	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.925841187514386	-87.6729791176256	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	148e5204-5dec-4fda-94cc-034adc6f02dd	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f538-668c-779a-a8ee-557665566806	01a2f538-6454-723e-b329-df7a840d4135	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	2	10000	USD	2141 N Damen Ave, Chicago, IL 60647	41.920917	-87.670043	41.91790462155166	-87.66981649627567	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4820.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	b7139068-26b7-453c-bcb0-5749d05c3f02	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f538-67ab-71f8-974b-d279b8f33739	01a2f538-6454-723e-b329-df7a840d4135	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2142 N Damen Ave, Chicago, IL 60647	41.921917	-87.671043	41.92017203657932	-87.66802493216962	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4821.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	95f554ea-5359-43e3-9e5b-4a9b7daddefe	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f538-688f-7612-9c49-e06432c96fe8	01a2f538-6454-723e-b329-df7a840d4135	draft	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2144 N Damen Ave, Chicago, IL 60647	41.923917	-87.673043	41.9258841916891	-87.67368416579319	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4823.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	e1377ec7-6517-4f45-a22e-97d145b4d7b8	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f538-6815-728e-8aff-ef73e65fa5ff	01a2f538-6454-723e-b329-df7a840d4135	active	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2143 N Damen Ave, Chicago, IL 60647	41.922917	-87.672043	41.92360751695752	-87.67478423314283	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4822.	{vehicle,furniture,boxes}	{}		{}	f	\N	\N	\N	3e75fa30-fe2d-4720-88bd-3ecbfec02198	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
+01a2f538-68f5-70f6-a30e-63b875df2a8a	01a2f538-6454-723e-b329-df7a840d4135	paused	Dry garage in Bucktown	A clean, dry single garage off a paved alley.	garage	10	20	8	200	\N	\N	3	0	10000	USD	2145 N Damen Ave, Chicago, IL 60647	41.924917	-87.674043	41.927109821371126	-87.6740331650206	Chicago, IL	America/Chicago	anytime	code	[]	Enter from the alley.	The keypad code is 4824.	{vehicle,furniture,boxes}	{}		{}	f	A duplicate.	41.927109821371126	-87.6740331650206	1f1a6bd2-3a4d-40d5-a055-12c81464043e	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	0	2027-01-11 15:00:00+00
 \.
 
 
 COPY public."ListingPhoto" (id, "listingId", "photoId", "position") FROM stdin;
-01a2f512-af21-766f-9f27-49898d7b2bdb	01a2f512-ae37-71be-a005-98a26265c4dd	073bd018-280c-4b77-90f8-c4214a8098fa	0
-01a2f512-b514-76f9-8921-02e003a9c81b	01a2f512-b4fa-771d-bfc3-4d07fd19d97b	4c88ea15-da19-45f9-aea1-f98186fd1973	0
-01a2f512-b6d1-76b8-98b9-14c5a1faa7f0	01a2f512-b6af-728b-adf4-d544d4d1ef3c	148e5204-5dec-4fda-94cc-034adc6f02dd	0
-01a2f512-b877-73fb-a409-ad666604ecbc	01a2f512-b85e-759e-a98c-cc16b741c0e5	9319db9b-8a8c-43f5-8845-62626ea57d9f	0
-01a2f512-ba63-71fe-9471-af224162a3c3	01a2f512-ba45-7436-a6a0-84ba5fa701cd	6a92852d-c29c-470f-a252-3d85a80090d6	0
+01a2f538-66c9-7342-8a88-71b27e7ab4fb	01a2f538-668c-779a-a8ee-557665566806	b7139068-26b7-453c-bcb0-5749d05c3f02	0
+01a2f538-67b7-7436-b472-0c774ec9ba74	01a2f538-67ab-71f8-974b-d279b8f33739	95f554ea-5359-43e3-9e5b-4a9b7daddefe	0
+01a2f538-681c-7378-9b18-3d0092609a2b	01a2f538-6815-728e-8aff-ef73e65fa5ff	3e75fa30-fe2d-4720-88bd-3ecbfec02198	0
+01a2f538-6898-728d-bb6c-f4bf710c0491	01a2f538-688f-7612-9c49-e06432c96fe8	e1377ec7-6517-4f45-a22e-97d145b4d7b8	0
+01a2f538-68fc-75e4-9a56-f7529b87376a	01a2f538-68f5-70f6-a30e-63b875df2a8a	1f1a6bd2-3a4d-40d5-a055-12c81464043e	0
 \.
 
 
 COPY public."Message" (id, "conversationId", sequence, "senderId", "clientId", "bookingStatus", body, "photoId", "sentAt", "readAt") FROM stdin;
-01a2f512-be6f-7759-9212-aa45df5bae38	01a2f512-bc77-73df-b43f-0ccaed22d258	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-01-11 15:00:00+00	\N
-01a2f512-c448-70b5-89c1-fe55e436d773	01a2f512-bc77-73df-b43f-0ccaed22d258	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
-01a2f512-c5f3-710e-a42e-4ca43a2607a9	01a2f512-bc77-73df-b43f-0ccaed22d258	3	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	ending		\N	2027-01-11 15:00:00+00	\N
-01a2f512-c741-7223-9a87-2ae94ff430b5	01a2f512-c70e-709d-aceb-64eb3bed0d8c	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-01-11 15:00:00+00	\N
-01a2f512-c8a4-728b-a239-13789b0cf027	01a2f512-c70e-709d-aceb-64eb3bed0d8c	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
-01a2f512-cafb-70aa-bd95-a66230695a58	01a2f512-bc77-73df-b43f-0ccaed22d258	4	\N	\N	completed		\N	2027-02-10 06:00:00+00	\N
-01a2f512-d766-7791-ab1f-b916026e9ea6	01a2f512-c70e-709d-aceb-64eb3bed0d8c	3	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-02-10 06:00:00+00	\N
-01a2f512-d89f-715e-bd61-ade2d7a20a29	01a2f512-c70e-709d-aceb-64eb3bed0d8c	4	\N	\N	active		\N	2027-02-10 06:00:00+00	\N
-01a2f512-de6a-755f-be87-2893eabcfdb5	01a2f512-de51-7588-8d68-00a62a8740bf	1	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	requested		\N	2027-02-11 06:00:00+00	\N
-01a2f512-e01b-77d1-800c-5347de146a7a	01a2f512-c70e-709d-aceb-64eb3bed0d8c	5	01a2f512-a5dc-71ed-b732-3bc3adb65194	e55a8e17-1961-4fae-81b2-9b75c94bc88c	\N	All moved in.	3943bdd8-712c-4a50-aa91-0eb066a53717	2027-02-11 06:00:00+00	\N
+01a2f538-6997-72aa-8c69-97884c1daf0b	01a2f538-6967-77ce-bf8f-803839075945	1	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f538-6a9a-703c-aa86-e5ba24bd663f	01a2f538-6967-77ce-bf8f-803839075945	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f538-6af1-712a-9fb2-6094e9619fc3	01a2f538-6967-77ce-bf8f-803839075945	3	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	ending		\N	2027-01-11 15:00:00+00	\N
+01a2f538-6b49-764e-b51c-eb3004c7489d	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	1	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	requested		\N	2027-01-11 15:00:00+00	\N
+01a2f538-6ba0-736c-b049-343250fe1858	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	2	\N	\N	active		\N	2027-01-11 15:00:00+00	\N
+01a2f538-6c1d-7682-bffa-6f3741b21293	01a2f538-6967-77ce-bf8f-803839075945	4	\N	\N	completed		\N	2027-02-10 06:00:00+00	\N
+01a2f538-7095-74c9-a2c5-96bce7c540c9	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	3	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	requested		\N	2027-02-10 06:00:00+00	\N
+01a2f538-7125-721f-857d-d52a19fbde45	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	4	\N	\N	active		\N	2027-02-10 06:00:00+00	\N
+01a2f538-738c-7640-8093-af3e125f677e	01a2f538-7377-71bd-9ae3-8383ef26957d	1	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	requested		\N	2027-02-11 06:00:00+00	\N
+01a2f538-7433-7744-b5b5-d6e0bfe1a8d9	01a2f538-6b3e-72c7-85f4-49f89f69cc9d	5	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	72c4964d-9aa9-46a5-8680-031293e6ae8e	\N	All moved in.	baf1189f-7f23-41ea-b39a-162a62a0f4a5	2027-02-11 06:00:00+00	\N
 \.
 
 
 COPY public."Notification" (id, "userId", topic, title, body, path, "createdAt", "readAt", "deliveryDueAt") FROM stdin;
-01a2f512-bf09-7759-b7ae-9d703264b421	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-cd07-7437-85ac-c0625af6b46c	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f512-c4be-75ac-9fed-a0c62af98ff0	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-c611-721b-9e97-2a76a0ce1c05	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-c622-7414-9151-6ea89d433d46	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-bf6a-7178-acc6-b119fa9bc945	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-c755-7069-8604-3c599b48da26	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
-01a2f512-c492-7389-b1de-ce3181fd0fc7	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-01-11 15:00:00+00	\N	\N
-01a2f512-cc53-77cc-990b-335fb83ece42	01a2f512-a5dc-71ed-b732-3bc3adb65194	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-10 06:00:00+00	\N	\N
-01a2f512-cd7a-77fa-8f51-cf47f82a00b1	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
-01a2f512-c8ca-71bc-9957-9470247202e0	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
-01a2f512-c762-7438-9d42-1e4c12b2f560	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
-01a2f512-cb47-754c-ade2-3b869a06cf83	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-02-10 06:00:00+00	\N	\N
-01a2f512-c8ee-7529-abe5-9fb3ab6be160	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-01-11 15:00:00+00	\N	\N
-01a2f512-cb64-76d7-b7f0-87740ac42d57	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f512-bd4a-73ec-9319-8f6740514724	2027-02-10 06:00:00+00	\N	\N
-01a2f512-cc72-7553-b45b-2c6d337c1843	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-10 06:00:00+00	\N	\N
-01a2f512-d783-74fa-817d-d1969652be55	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
-01a2f512-d7b6-70bf-92b9-2c3753a0872a	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
-01a2f512-d8e0-704b-8bf4-204e185899a9	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
-01a2f512-dade-7196-8fdc-f0a149a7e110	01a2f512-a55b-710a-92e6-03f4be4d791c	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
-01a2f512-d8cf-7768-bd10-b1b4edd4f7b3	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-10 06:00:00+00	\N	\N
-01a2f512-da4a-76ca-a033-1aace0681b51	01a2f512-a5dc-71ed-b732-3bc3adb65194	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f512-c72a-73da-8494-aeb7fa3dba77	2027-02-11 06:00:00+00	\N	\N
-01a2f512-de86-746e-b187-862a8e354231	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f512-de5a-74db-935d-c7a65a7f60c7	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f512-de9a-72da-8eef-2b5e1b93defa	01a2f512-a55b-710a-92e6-03f4be4d791c	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f512-de5a-74db-935d-c7a65a7f60c7	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f512-e262-72df-808d-8121f3cc8f70	01a2f512-a5dc-71ed-b732-3bc3adb65194	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f512-d750-7137-8b38-93c553cb1246	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f512-e4e2-746e-b9bf-2d9ea213d69d	01a2f512-e460-724f-9b2e-67800159de2e	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f512-e563-751a-9ed7-78ec912d5779	01a2f512-a55b-710a-92e6-03f4be4d791c	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
-01a2f512-eb4d-746b-973c-0ce1c74b726c	01a2f512-e663-759f-b90b-8bf4aa8ffce1	account	Your ID is verified	The badge now shows on your profile.	verification	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-69a4-700e-862b-183108e8c995	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6c85-721f-b84a-064a71c2c6b3	01a2f538-6454-723e-b329-df7a840d4135	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f538-69b5-7460-858c-87c452cbb64e	01a2f538-6454-723e-b329-df7a840d4135	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6c5e-744a-b01c-eb477aaf32bf	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 11, 2027. Reason: The card was declined by the bank.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-02-10 06:00:00+00	\N	\N
+01a2f538-6c28-77ed-8118-6a56b4e544fa	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	How was your rental?	Your rental of “Dry garage in Bucktown” is complete. Leave a review for your host.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-02-10 06:00:00+00	\N	\N
+01a2f538-6c2c-719b-9d41-6f5a25f3bf83	01a2f538-6454-723e-b329-df7a840d4135	bookings	How was your renter?	The rental of “Dry garage in Bucktown” is complete. Leave a review for your renter.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-02-10 06:00:00+00	\N	\N
+01a2f538-6c62-706b-a6b0-4a26aaa7707e	01a2f538-6454-723e-b329-df7a840d4135	payments	A payment is late	The renewal of “Dry garage in Bucktown” didn’t go through. We’ll try again on Feb 11, 2027.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-02-10 06:00:00+00	\N	\N
+01a2f538-6c9c-71e2-bec5-7edd51bd7468	01a2f538-6454-723e-b329-df7a840d4135	payments	Payout sent	$100 for “Dry garage in Bucktown” is on its way to your bank.	earnings	2027-02-10 06:00:00+00	\N	\N
+01a2f538-6af7-75bf-9964-a387183b16b7	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Your rental is ending	Your rental of “Dry garage in Bucktown” won’t renew. Please move out by Feb 9, 2027.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6aa6-768a-97ba-3ca54de124b6	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6bb3-743c-94db-b179cbd55daf	01a2f538-6454-723e-b329-df7a840d4135	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6b4d-725d-89ff-5eac43d620b0	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6b50-72bd-97a2-ae410341839f	01a2f538-6454-723e-b329-df7a840d4135	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Jan 11, 2027. Answer within 48 hours.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6afa-71da-afa8-3caf1d6542cc	01a2f538-6454-723e-b329-df7a840d4135	bookings	A rental is ending	The rental of “Dry garage in Bucktown” ends on Feb 9, 2027.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6ba9-77eb-a969-6245ae797a23	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	You’re booked	“Dry garage in Bucktown” is yours from Jan 11, 2027. We charged $110, and you can now see the address.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-01-11 15:00:00+00	\N	\N
+01a2f538-6aab-731c-83cf-638342fd6cdf	01a2f538-6454-723e-b329-df7a840d4135	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Jan 11, 2027. You earn $100 every 30 days.	rentals/01a2f538-6980-72b1-904b-19278c22e943	2027-01-11 15:00:00+00	\N	\N
+01a2f538-7395-7498-aa81-3fa9c9cd2b80	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f538-737e-73af-a4c5-03abe49340e2	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-73a1-76c7-9665-e1dc30509bc7	01a2f538-6454-723e-b329-df7a840d4135	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 11, 2027. Answer within 48 hours.	rentals/01a2f538-737e-73af-a4c5-03abe49340e2	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-74c8-729a-a7cd-9178919e761c	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Confirm the hand-over	A hand-over record was added for “Dry garage in Bucktown”. Check it and confirm.	rentals/01a2f538-7081-775c-90d7-85cf25abf2c9	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-75d3-70c2-9395-c2a0ecea4c1a	01a2f538-7589-74be-9309-50fa441e4209	account	Your account is suspended	Reason: Asked for payment outside Stowhood.\nYou can’t message, book or publish. Rentals that are under way go on. To appeal, write to support@stowhood.example.	account	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-75f9-7589-9ced-a7bd4ad1afbd	01a2f538-6454-723e-b329-df7a840d4135	account	We took down “Dry garage in Bucktown”	Reason: A duplicate.\nRentals that are under way go on. To appeal, write to support@stowhood.example.	my-listings	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-77f5-76ad-a21e-011f8790d244	01a2f538-765d-7585-83c5-2d07b51a6a7e	account	Your ID is verified	The badge now shows on your profile.	verification	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-709e-739d-bf69-de03e8b2cea6	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	Request sent	The host of “Dry garage in Bucktown” has 48 hours to answer. You pay only if they approve.	rentals/01a2f538-7081-775c-90d7-85cf25abf2c9	2027-02-10 06:00:00+00	\N	\N
+01a2f538-712b-75b3-85b0-ca918f4c76c4	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	bookings	You’re booked	“Dry garage in Bucktown” is yours from Feb 10, 2027. We charged $119, and you can now see the address.	rentals/01a2f538-7081-775c-90d7-85cf25abf2c9	2027-02-10 06:00:00+00	\N	\N
+01a2f538-71c7-76f5-82a9-1ed8e20029ba	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	payments	Payment failed	We couldn’t charge $110 for “Dry garage in Bucktown”. Pay now, or we’ll try again on Feb 13, 2027. Reason: The card was declined by the bank.	rentals/01a2f538-6b43-719a-8a0c-0948dcc8c6dd	2027-02-11 06:00:00+00	\N	\N
+01a2f538-712f-7751-87b7-ca48d144c009	01a2f538-6454-723e-b329-df7a840d4135	bookings	Booking confirmed	“Dry garage in Bucktown” is booked from Feb 10, 2027. You earn $100 every 30 days.	rentals/01a2f538-7081-775c-90d7-85cf25abf2c9	2027-02-10 06:00:00+00	\N	\N
+01a2f538-71df-779b-9fa0-107ec21d5019	01a2f538-6454-723e-b329-df7a840d4135	payments	Check your payout account	We couldn’t send $100 for “Dry garage in Bucktown”. It’s still yours, and we’ll try again every day. Reason: The bank reports this account as closed.	earnings	2027-02-11 06:00:00+00	\N	\N
+01a2f538-70a3-76ab-9989-113918854327	01a2f538-6454-723e-b329-df7a840d4135	bookings	New booking request	A neighbor would like “Dry garage in Bucktown” from Feb 10, 2027. Answer within 48 hours.	rentals/01a2f538-7081-775c-90d7-85cf25abf2c9	2027-02-10 06:00:00+00	\N	\N
 \.
 
 
@@ -1814,33 +1820,33 @@ COPY public."OneTimeCode" ("scopeHash", "codeHash", "attemptCount", "expiresAt")
 
 
 COPY public."Payment" (id, "bookingId", "amountCents", "periodStart", status, "providerRef", attempt, "cardRef", "cardBrand", "cardLast4", "failureReason", "nextCallAt", "settledAt", "chargedBackAt", "createdAt") FROM stdin;
-01a2f512-c34c-74ee-86ab-b2b4b1473b3b	01a2f512-bd4a-73ec-9319-8f6740514724	11000	2027-01-11	succeeded	4b1d7b51-dab9-4813-b0ed-6d5b53216547	1	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
-01a2f512-c810-736e-9d2c-83e4e8b084fb	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-01-11	succeeded	2ff349b2-438a-445f-bf60-0c91162926c6	1	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
-01a2f512-cbf2-73f8-bcd1-016f00e5103e	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-02-10	failed	\N	1	1546e358-2ddb-44b8-82ac-12c94587c2a1	visa	0002	The card was declined by the bank.	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
-01a2f512-d84c-772d-808d-e3ddd40c5c4a	01a2f512-d750-7137-8b38-93c553cb1246	11900	2027-02-10	succeeded	1765aea2-e39d-4567-acb0-2416118678c7	1	b24f95aa-7126-4d5c-b6b5-7b9760fcc37f	visa	4242	\N	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
-01a2f512-d9ff-70fd-aefd-d20a0978e5dc	01a2f512-c72a-73da-8494-aeb7fa3dba77	11000	2027-02-10	failed	\N	2	611bd76a-9e9e-48a5-adfb-a6723d236066	visa	0002	The card was declined by the bank.	\N	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
+01a2f538-6a57-7775-a3c0-0e152be9c4e2	01a2f538-6980-72b1-904b-19278c22e943	11000	2027-01-11	succeeded	409d19ed-a99e-45d0-a605-91518b21101e	1	e00fa716-6697-4bab-869d-d0228ab72658	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f538-6b74-74fc-88c4-5bd90d6050c6	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	11000	2027-01-11	succeeded	ae09f6b8-ef79-4dd9-a229-aa28b69fe020	1	e00fa716-6697-4bab-869d-d0228ab72658	visa	4242	\N	\N	2027-01-11 15:00:00+00	\N	2027-01-11 15:00:00+00
+01a2f538-6c48-759e-bda4-d465104c3f39	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	11000	2027-02-10	failed	\N	1	0b5cf325-f57b-4ccc-9fba-14eac332cf1d	visa	0002	The card was declined by the bank.	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f538-7104-76ad-9853-dd445c4a42ce	01a2f538-7081-775c-90d7-85cf25abf2c9	11900	2027-02-10	succeeded	6b10341b-651e-4c38-85ad-19fb605c49ea	1	f540f07f-1d8a-4210-b399-2fa27b0feb38	visa	4242	\N	\N	2027-02-10 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f538-71b1-743e-b5f7-652419a52ae2	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	11000	2027-02-10	failed	\N	2	550df4c7-36b4-4edc-8b70-5c704ef50f66	visa	0002	The card was declined by the bank.	\N	2027-02-11 06:00:00+00	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."PaymentMethod" (id, "userId", "providerRef", brand, last4, "expiryMonth", "expiryYear", "isDefault", "createdAt") FROM stdin;
-01a2f512-a62d-7782-802f-5e7a8b8c2809	01a2f512-a60c-72af-84a5-b01ac6716584	9f3c48a6-98ca-4899-ab4a-b64d35f96ae6	visa	4242	12	2030	t	2027-01-11 15:00:00+00
-01a2f512-a603-71a3-a497-c35bbab24df6	01a2f512-a5dc-71ed-b732-3bc3adb65194	01f3af72-d181-4050-b379-8e7e1944a602	visa	4242	12	2030	f	2027-01-11 15:00:00+00
-01a2f512-c95e-767f-9d71-b59938311376	01a2f512-a5dc-71ed-b732-3bc3adb65194	1546e358-2ddb-44b8-82ac-12c94587c2a1	visa	0002	12	2030	f	2027-01-11 15:00:00+00
-01a2f512-d6dd-74ec-8fe6-bf911fc60c8e	01a2f512-a5dc-71ed-b732-3bc3adb65194	b24f95aa-7126-4d5c-b6b5-7b9760fcc37f	visa	4242	12	2030	f	2027-02-10 06:00:00+00
-01a2f512-d98a-7128-8b59-fb90b3b573ec	01a2f512-a5dc-71ed-b732-3bc3adb65194	611bd76a-9e9e-48a5-adfb-a6723d236066	visa	0002	12	2030	f	2027-02-11 06:00:00+00
-01a2f512-de00-71e3-a738-9c5bfdd660ef	01a2f512-a5dc-71ed-b732-3bc3adb65194	4c3db4bb-9a8a-47a6-a025-d70610d9b4dd	visa	4242	12	2030	t	2027-02-11 06:00:00+00
+01a2f538-6512-76b3-84d7-89631bb1795f	01a2f538-64fa-7177-967a-86c10bb1e8c5	d9a65cdd-e288-4737-8062-08c45ccfccdf	visa	4242	12	2030	t	2027-01-11 15:00:00+00
+01a2f538-64f3-7193-8c3e-78c08fb81d55	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	e00fa716-6697-4bab-869d-d0228ab72658	visa	4242	12	2030	f	2027-01-11 15:00:00+00
+01a2f538-6bdb-73e0-84b7-4ec9b8ba466d	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	0b5cf325-f57b-4ccc-9fba-14eac332cf1d	visa	0002	12	2030	f	2027-01-11 15:00:00+00
+01a2f538-703b-739f-b27a-e9a361b7ce01	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	f540f07f-1d8a-4210-b399-2fa27b0feb38	visa	4242	12	2030	f	2027-02-10 06:00:00+00
+01a2f538-7175-760c-ba80-3155d4f1d985	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	550df4c7-36b4-4edc-8b70-5c704ef50f66	visa	0002	12	2030	f	2027-02-11 06:00:00+00
+01a2f538-733e-73e9-9c0b-6991c631d856	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	958c8c17-c978-44b0-8747-d3ecb360b3eb	visa	4242	12	2030	t	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."Payout" (id, "hostId", "bookingId", "paymentId", "claimId", "amountCents", status, "providerRef", attempt, "accountRef", "failureReason", "periodStart", "scheduledDate", "paidDate", "nextCallAt", "paidAt", "createdAt") FROM stdin;
-01a2f512-c3f4-773b-85d9-e776dc39585e	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-bd4a-73ec-9319-8f6740514724	01a2f512-c34c-74ee-86ab-b2b4b1473b3b	\N	10000	paid	95073455-7e61-4025-b41a-6b965a25d283	1	7118feb7-7b88-4e06-a8a7-884f1dee10c8	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
-01a2f512-c87a-74b1-8673-c5104b6d3b61	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-c72a-73da-8494-aeb7fa3dba77	01a2f512-c810-736e-9d2c-83e4e8b084fb	\N	10000	paid	c5557d79-7acd-46c0-af41-3912d1b3faf1	1	7118feb7-7b88-4e06-a8a7-884f1dee10c8	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
-01a2f512-d882-7644-a545-66edff4e8a9d	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-d750-7137-8b38-93c553cb1246	01a2f512-d84c-772d-808d-e3ddd40c5c4a	\N	10000	failed	\N	2	\N	The bank reports this account as closed.	2027-02-10	2027-02-11	\N	2027-02-12 06:00:00+00	\N	2027-02-10 06:00:00+00
+01a2f538-6a83-77ed-82c8-ba1a54976122	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6980-72b1-904b-19278c22e943	01a2f538-6a57-7775-a3c0-0e152be9c4e2	\N	10000	paid	9b892d30-8c22-4390-be3c-3e9eeacb989a	1	e57b9c1a-69ad-467c-8bd3-253ea2374022	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f538-6b90-731c-818d-283044958390	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6b43-719a-8a0c-0948dcc8c6dd	01a2f538-6b74-74fc-88c4-5bd90d6050c6	\N	10000	paid	76b86798-590f-4f6c-bfbf-3ff60b15cdf3	1	e57b9c1a-69ad-467c-8bd3-253ea2374022	\N	2027-01-11	2027-01-12	2027-02-10	\N	2027-02-10 06:00:00+00	2027-01-11 15:00:00+00
+01a2f538-711a-7378-b401-a0b6dd75a6db	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-7081-775c-90d7-85cf25abf2c9	01a2f538-7104-76ad-9853-dd445c4a42ce	\N	10000	failed	\N	2	\N	The bank reports this account as closed.	2027-02-10	2027-02-11	\N	2027-02-12 06:00:00+00	\N	2027-02-10 06:00:00+00
 \.
 
 
 COPY public."PayoutAccount" ("userId", status, "providerRef", "bankName", last4, "createdAt") FROM stdin;
-01a2f512-a55b-710a-92e6-03f4be4d791c	ready	e152ad00-bdd3-4952-ac58-2484ba8b859e	Prairie Credit Union	1116	2027-01-11 15:00:00+00
+01a2f538-6454-723e-b329-df7a840d4135	ready	869318fb-277a-434f-8fb9-d760d03177c4	Prairie Credit Union	1116	2027-01-11 15:00:00+00
 \.
 
 
@@ -1849,67 +1855,67 @@ COPY public."PendingLedgerLine" (id, date, kind, account, "amountCents") FROM st
 
 
 COPY public."Photo" (id, "ownerId", purpose, width, height, blurhash, "deleteAfter", "createdAt") FROM stdin;
-073bd018-280c-4b77-90f8-c4214a8098fa	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-4c88ea15-da19-45f9-aea1-f98186fd1973	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-148e5204-5dec-4fda-94cc-034adc6f02dd	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-9319db9b-8a8c-43f5-8845-62626ea57d9f	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-6a92852d-c29c-470f-a252-3d85a80090d6	01a2f512-a55b-710a-92e6-03f4be4d791c	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
-3943bdd8-712c-4a50-aa91-0eb066a53717	01a2f512-a5dc-71ed-b732-3bc3adb65194	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
+b7139068-26b7-453c-bcb0-5749d05c3f02	01a2f538-6454-723e-b329-df7a840d4135	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+95f554ea-5359-43e3-9e5b-4a9b7daddefe	01a2f538-6454-723e-b329-df7a840d4135	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+3e75fa30-fe2d-4720-88bd-3ecbfec02198	01a2f538-6454-723e-b329-df7a840d4135	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+e1377ec7-6517-4f45-a22e-97d145b4d7b8	01a2f538-6454-723e-b329-df7a840d4135	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+1f1a6bd2-3a4d-40d5-a055-12c81464043e	01a2f538-6454-723e-b329-df7a840d4135	listing	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-01-11 15:00:00+00
+baf1189f-7f23-41ea-b39a-162a62a0f4a5	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	message	64	48	L886%ct:fQt:t:kCfQkCfQfQfQfQ	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."ProtectionPlan" (id, name, "coverageCents", "monthlyCostCents") FROM stdin;
-9a5b527c-42be-4f7a-a1e0-1b662d5552c4	Basic	500000	900
-5cb6378b-0faf-45d8-817f-572e8a21b5be	Standard	1000000	1500
-816e6431-6999-438a-89b2-33e6831220a2	Premium	2500000	2900
+9aa85ba2-4354-4e67-8836-64551544e195	Basic	500000	900
+fb2daacf-2b8b-47eb-93cd-09bcf5bc008b	Standard	1000000	1500
+79f082ec-f428-4062-b1cb-97dea423b22b	Premium	2500000	2900
 \.
 
 
 COPY public."PublicPoint" (id, "hostId", "originLat", "originLng", lat, lng) FROM stdin;
-1	01a2f512-a55b-710a-92e6-03f4be4d791c	41.920917	-87.670043	41.923301837741704	-87.66969717900672
-2	01a2f512-a55b-710a-92e6-03f4be4d791c	41.921917	-87.671043	41.92466934642559	-87.66993473996033
-3	01a2f512-a55b-710a-92e6-03f4be4d791c	41.922917	-87.672043	41.925841187514386	-87.6729791176256
-4	01a2f512-a55b-710a-92e6-03f4be4d791c	41.923917	-87.673043	41.92439559209356	-87.67612119933338
-5	01a2f512-a55b-710a-92e6-03f4be4d791c	41.924917	-87.674043	41.92586255021036	-87.67211702306648
+1	01a2f538-6454-723e-b329-df7a840d4135	41.920917	-87.670043	41.91790462155166	-87.66981649627567
+2	01a2f538-6454-723e-b329-df7a840d4135	41.921917	-87.671043	41.92017203657932	-87.66802493216962
+3	01a2f538-6454-723e-b329-df7a840d4135	41.922917	-87.672043	41.92360751695752	-87.67478423314283
+4	01a2f538-6454-723e-b329-df7a840d4135	41.923917	-87.673043	41.9258841916891	-87.67368416579319
+5	01a2f538-6454-723e-b329-df7a840d4135	41.924917	-87.674043	41.927109821371126	-87.6740331650206
 \.
 
 
 COPY public."RateLimitWindow" ("keyHash", "hitCount", "endsAt") FROM stdin;
-8XdTSMinsSbpPDsnh6cBsjICPRxXkI-yFC93u_2k1D4	1	2027-02-11 07:00:00+00
-dkAVfpf1hz8AWNb9FVEEThS7SH62JkIcjKDSY-mWYDo	1	2027-02-12 06:00:00+00
-2perxokKb245EbotQuzRdBVMfSXrejdK962LXM1woRQ	1	2027-02-12 06:00:00+00
-bkcUsb4iqw_XvRfsgOzXF9qHuYn14xkuvQqeoLxWT1o	1	2027-02-12 06:00:00+00
-jSs37fuswwZvlTxESeTce8bzny_EzB88hbxQQdq42Lc	1	2027-02-11 06:01:00+00
-aRp7l8uj9pq5a00Pcqm8y14fA2VIYQYv3OnNnUGoHFI	1	2027-02-11 07:00:00+00
-9BxWzNzwy97LuthIMFDLTHfo9zK3uPTsX7RXguPpK8c	2	2027-02-11 07:00:00+00
-0TbMHYJwgbeSgCU15ZGroPxaIrFL2yG_aJ6-s0F0EVI	1	2027-02-11 06:01:00+00
-ZsVXlkkCO_5bCAmceoZYI-3QQTFeWKzQFbM1b5CDfVY	1	2027-02-11 07:00:00+00
-g88224U6CpgW4wAbmlGnRQ_gKCDab17Ne1jfbw3KmQg	2	2027-02-11 07:00:00+00
-YIyLW5Ck91hz6e5aEGBmCFITtVNsH0xy5Hp05UGUNvQ	1	2027-02-11 06:01:00+00
-18wPpR5euKMmBdtNfGmgXVnQ_kELUQ-wZSLnozbGfRE	1	2027-02-11 07:00:00+00
-CbtcEwqo5o4UE0IdylIOZcVC1YZVcNP-bzGH_btl67Q	1	2027-02-11 06:01:00+00
-I7gydGxTs7u_Q2hOCJWNvIpqj_jHH51vdfiYFBwasWA	1	2027-02-11 07:00:00+00
-Strk13DElDGyvWAwoZUJg8CladCiJy-XzO7P_GCWhjM	1	2027-02-11 06:01:00+00
-hRXY9RK9p4Pb_URiXmejf6kG6VrvwPBR5mFGKEdjbA8	1	2027-02-11 07:00:00+00
-3xx_rBAK1K5yqiSZ-h421yyy-HAidqteXpUcYziH_Ag	1	2027-02-11 07:00:00+00
+ZdqNUZWxfgw1ePvAOLs1U9FMlYzynoH6wEDL4xs738A	1	2027-02-11 07:00:00+00
+GZ3KJhdMAcktTxC3DbPnTqmZ-Ew-MX0eh9PkrxByd9g	1	2027-02-12 06:00:00+00
+3-0zPOZESkZSxf79bBXOazxC6yXQ9PPBEAHTDOBljo8	1	2027-02-12 06:00:00+00
+RHb9cvrG7re-4bgRF8VvlV98uDZyVMLrDQs9BQo3Snc	1	2027-02-12 06:00:00+00
+_KApWBTPO6nF_BtbGe7ZcciFYxikzsSHu_8xS3tAww0	1	2027-02-11 06:01:00+00
+MTA-VTFMEqapTK2W3gwzzP5f0p9L1uef18xXjYQIn7k	1	2027-02-11 07:00:00+00
+oeqFX-oTEz14zHZSh1oRW-CpNHkfImVCy4HQqyVQZQE	2	2027-02-11 07:00:00+00
+Z_gyrPjEv3WodKNP_MP4Eq5cuvgUzUqCQe6vXyQ8DQA	1	2027-02-11 06:01:00+00
+_Zhn58pnceZxFU6YwtdyhoEYQk3Kf7O3OMSKPoaLuSI	1	2027-02-11 07:00:00+00
+XwIZOvud98rhnjqhwNSzLOtqz7u61JhRQ7B3wTKjIH8	2	2027-02-11 07:00:00+00
+48_LlVl7eDFGtIpSu6Yl9l2vwn6QenzdzW_MBQ16YMw	1	2027-02-11 06:01:00+00
+BNrx3TQrT88uf3bMa-gKrxylDrDv3MzbKI8FyV_fOV4	1	2027-02-11 07:00:00+00
+wsCYWtJAdx08rJm6uzwExGqJUoP9bstjqY1YlrkUwFM	1	2027-02-11 06:01:00+00
+fx0N7IewNYS6ch20UqLi563f8bsVgWLs7atkE-2mGt0	1	2027-02-11 07:00:00+00
+3hYd8s-tC4eVKmQjJyNr44fGqv85jyfjVwV_dcnOnHM	1	2027-02-11 06:01:00+00
+cO9cUgoXW9yu0qyK3P6_JaPec7FMz2y694zwBA_BX40	1	2027-02-11 07:00:00+00
+E9x0O0DbWZht5j7VT4y9-aNQKRQthnuAFJHaAzO5ZBE	1	2027-02-11 07:00:00+00
 DGYPeksm4pYAsfz-4tx_luWql_PeMKpH1GfL3zU1eRM	1	2027-02-11 06:00:30+00
-SASNrRiDrcQJ06ze4qOg7rGddmFsd0lJAhcECnBMF9o	1	2027-02-11 07:00:00+00
+3opsU1K_KRo_aN-M6rZjzkt9SdRqBmlYSZC2PsKTFUs	1	2027-02-11 07:00:00+00
 xG_yR4AMsUZFBUGNTbjQP3RrxJUx8ywR_1tvnCB_CUg	1	2027-02-11 07:00:00+00
-aVxaCC6R6FbO9Ue4-RJOJzSiARZvCpXXLd1DOnjzhUQ	5	2027-02-11 06:01:00+00
+GlCZ6u0W4hXrfyn2InxLwclfS-1_G7IBFOHRg_8yTic	5	2027-02-11 06:01:00+00
 91hv6kP0CISmqqO4p9uOsNKwCFZSdtHFL_ohaIPbaN8	1	2027-02-11 06:00:30+00
-_EBxLC0JFO4sOWAMk2g6F0iDHK33ZN-wq32j4aQk03A	1	2027-02-11 07:00:00+00
+t13dmDwTZxgUsByvK3pzltwGH4oCBixRk4b6cR8MQVg	1	2027-02-11 07:00:00+00
 pQbOxUE1KBe6QPpB2aLaDcOIa5NyASwdeFWM-lmlAhc	1	2027-02-11 07:00:00+00
-4EZvxyCCCLXs3ok421QHJ4YlQCtqCEcfsooS6sn0z_E	7	2027-02-11 06:01:00+00
+f1G_FjEOJ6GjA8-BjIyKyCuKkbQObJQUVK7Tbg7e318	7	2027-02-11 06:01:00+00
 na9s6MOiJ9p6olGONGjdf1yPTEkDH8e9Olj3wx4iWgY	3	2027-02-11 07:00:00+00
 aSjoMjIxNX4vdkfEthyvI7AA3dUbY8cf5Mkwkzu2Nas	1	2027-02-11 06:00:30+00
-5XCG6zj8ixTHKaljhRjLyo7TVZ-FmUDr31KG7i2-3DM	1	2027-02-11 07:00:00+00
+RnJTewvAfCoe_LRbciN5kpNSMLYm3t_X5O3mL20NBwg	1	2027-02-11 07:00:00+00
 wIz4Gtiw8sCw1pdmUy5Ilt_QKA9R3jZPJ9EVC8MITik	1	2027-02-11 07:00:00+00
-wcxJIX0PfaRgxPDuz5Kzh1lvLpwUP_lfvbupAKvAwR4	3	2027-02-11 06:01:00+00
+N7FJugpayfdebDXo7J65rLnnNQmTabhCjdJ_dNsZ1qM	3	2027-02-11 06:01:00+00
 \.
 
 
 COPY public."Reaction" ("messageId", "userId", emoji, "createdAt") FROM stdin;
-01a2f512-e01b-77d1-800c-5347de146a7a	01a2f512-a55b-710a-92e6-03f4be4d791c	👍	2027-02-11 06:00:00+00
+01a2f538-7433-7744-b5b5-d6e0bfe1a8d9	01a2f538-6454-723e-b329-df7a840d4135	👍	2027-02-11 06:00:00+00
 \.
 
 
@@ -1918,7 +1924,7 @@ COPY public."Refund" (id, "paymentId", status, "providerRef", attempt, "failureR
 
 
 COPY public."Report" (id, "reporterId", "targetType", "targetId", "subjectId", reason, details, status, outcome, "closeReason", "closedAt", "createdAt") FROM stdin;
-01a2f512-e642-73bd-b7e1-66946923a93a	01a2f512-a5dc-71ed-b732-3bc3adb65194	user	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-a55b-710a-92e6-03f4be4d791c	Asked to pay outside Stowhood		open	\N	\N	\N	2027-02-11 06:00:00+00
+01a2f538-764e-770d-9680-f9e14ce537f9	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	user	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-6454-723e-b329-df7a840d4135	Asked to pay outside Stowhood		open	\N	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
@@ -1927,74 +1933,74 @@ COPY public."Review" (id, "bookingId", "authorId", "subjectId", "listingId", sta
 
 
 COPY public."SavedSpace" (id, "userId", "listingId", "createdAt") FROM stdin;
-01a2f512-e181-76f9-8ee9-b1b15e078d0b	01a2f512-a60c-72af-84a5-b01ac6716584	01a2f512-ae37-71be-a005-98a26265c4dd	2027-02-11 06:00:00+00
+01a2f538-7486-76bc-8e32-a88c09ceb4d8	01a2f538-64fa-7177-967a-86c10bb1e8c5	01a2f538-668c-779a-a8ee-557665566806	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."SearchableListing" ("listingId", x, y, "monthlyPriceCents", "spaceType", "accessType", "featureMask", "itemMask", "areaSqFt", "sizeClass", "widthFt", "lengthFt", "heightFt", "entranceWidthFt", "entranceHeightFt", "climateControlled") FROM stdin;
-01a2f512-b4fa-771d-bfc3-4d07fd19d97b	-87.66993473996033	46.26055968719457	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f512-b6af-728b-adf4-d544d4d1ef3c	-87.6729791176256	46.262134706218006	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
-01a2f512-ae37-71be-a005-98a26265c4dd	-87.66969717900672	46.25872171671317	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f538-67ab-71f8-974b-d279b8f33739	-87.66802493216962	46.25451532336989	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f538-6815-728e-8aff-ef73e65fa5ff	-87.67478423314283	46.259132554835865	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
+01a2f538-668c-779a-a8ee-557665566806	-87.66981649627567	46.251468089491034	10000	garage	anytime	0	25	200	4	10	20	8	\N	\N	f
 \.
 
 
 COPY public."Session" (id, "userId", "deviceName", "createdAt", "lastUsedAt", "steppedUpAt", "pendingPhone", "pendingEmail") FROM stdin;
-534565ab-2e61-413d-bd92-6783ee0a848c	01a2f512-e460-724f-9b2e-67800159de2e	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-dee7f5f4-a87a-4a16-85c4-1890b30bf17e	01a2f512-e663-759f-b90b-8bf4aa8ffce1	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-d83b4d33-3728-4160-9fa9-9903bd3afa95	01a2f512-eb74-7079-b6e0-4918e4e0a8cb	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-49a8eb18-2eeb-4cc4-93d2-2d5ed22cb554	01a2f512-eed1-74d3-ae3f-bbab375fef2e	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-2774d12c-fe30-4d7c-b546-6ae615ed8159	01a2f512-efd4-764c-a9a0-f763b98b73dd	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-0c602a9c-f2a9-4c9d-93b9-dbf885f8e545	01a2f512-f176-733f-b148-6081a23b4b2c	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
-6800a614-1a2b-4ef4-8ae0-7b430cd04a19	01a2f512-a55b-710a-92e6-03f4be4d791c	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-513a7b16-750f-4cc8-940d-6309acac9ce6	01a2f512-a5dc-71ed-b732-3bc3adb65194	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
-c05bab3e-b448-425f-9dfc-a24f846712da	01a2f512-a60c-72af-84a5-b01ac6716584	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+bf212976-f842-4578-8201-d602b13e7595	01a2f538-7589-74be-9309-50fa441e4209	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+43c01840-22ed-486a-95b4-e09bce3e3962	01a2f538-765d-7585-83c5-2d07b51a6a7e	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+01c16c6d-ce69-4724-bf1c-9bc3ed425053	01a2f538-780a-7309-acbc-9266450c7db1	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+3bab948a-cf7d-4b3d-af52-8523765a3977	01a2f538-78e1-71bd-b666-325af7c18e58	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+3a6378f8-f7d5-48a6-ba44-dacdd32c8724	01a2f538-7911-757f-ba06-30d29b0f25ea	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+e2df1197-9488-4add-9cde-d1e0c1c6cc19	01a2f538-7971-77a4-a227-b688ab5e100c	\N	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N	\N
+535bc8a8-ce12-4a9a-b28a-b81a46469057	01a2f538-6454-723e-b329-df7a840d4135	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+22c47bff-2407-4e3a-bde6-f21047ceeff6	01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
+c8b59fdb-5819-4cc3-89c8-8bf1a6332152	01a2f538-64fa-7177-967a-86c10bb1e8c5	\N	2027-01-11 15:00:00+00	2027-02-11 06:00:00+00	2027-02-11 06:00:00+00	\N	\N
 \.
 
 
 COPY public."StaffMember" (id, email, name, role, "isActive", "encryptedTotpSecret", "lastTotpStep", "createdAt") FROM stdin;
-01a2f512-e445-7470-a34c-e02e7b6970ec	staff.member7@example.com	Sam Okafor	agent	t	\\x4eaa29582bcaf174f17ae454403945873643422941ed505df24dd8ed332d2c5ccc7031a8ed462c0508b6e2aca7446660a39efdb0c0cea8ed4d818908	0	2027-02-11 06:00:00+00
-01a2f512-e5f3-744c-b55a-09a659f1a4bc	staff.member10@example.com	Sam Okafor	admin	t	\\xfa9bc5f79a3c17ef7a36d05c8bcff31323640d0235c704cea7a75a090b3939cd59412023a83f1d10fe6ebbda84ed66a8a7cfbbb4542d2def8dd40074	0	2027-02-11 06:00:00+00
+01a2f538-7574-751d-bc22-2bbcf678c646	staff.member7@example.com	Sam Okafor	agent	t	\\xd245b4e116b0e6e73361e86465effb74665dc7bb44bcba7963acde4a1ba6d6debfd37cf7f12f0d6474bc1d5f04d26214f9f658d8f513dd4558ad20f1	0	2027-02-11 06:00:00+00
+01a2f538-7634-762a-95eb-2a5fb9ecf566	staff.member10@example.com	Sam Okafor	admin	t	\\x6bfe4e761a464ae43a74498eaf55eeaa7091db9cc59159eba09f94840bbec153e27eb2350d25ceedee34d07c89dc31b49830d3b64ee5903a8a908c19	0	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffNote" (id, "userId", "staffId", text, "createdAt") FROM stdin;
-01a2f512-e5cc-729e-bc40-0da366c6c2f0	01a2f512-a55b-710a-92e6-03f4be4d791c	01a2f512-e445-7470-a34c-e02e7b6970ec	Called about a late payout.	2027-02-11 06:00:00+00
+01a2f538-761e-769c-81f4-79398dd80c4d	01a2f538-6454-723e-b329-df7a840d4135	01a2f538-7574-751d-bc22-2bbcf678c646	Called about a late payout.	2027-02-11 06:00:00+00
 \.
 
 
 COPY public."StaffSession" (id, "staffId", "isChallenge", "expiresAt") FROM stdin;
-48525be0-69db-44ab-be06-0f9ef5fca29a	01a2f512-e445-7470-a34c-e02e7b6970ec	f	2027-02-11 18:00:00+00
-2da1d300-6e88-4203-9915-9c9c9022b67d	01a2f512-e5f3-744c-b55a-09a659f1a4bc	f	2027-02-11 18:00:00+00
+7f7307aa-9fbd-4842-ba87-3c48a3388ab4	01a2f538-7574-751d-bc22-2bbcf678c646	f	2027-02-11 18:00:00+00
+0d1d24e7-6721-45f2-8c1c-a4312aaea7f2	01a2f538-7634-762a-95eb-2a5fb9ecf566	f	2027-02-11 18:00:00+00
 \.
 
 
 COPY public."User" (id, "authSubject", email, phone, "displayName", city, bio, "photoId", "idVerified", "phoneVerified", rating, "reviewCount", "termsAcceptedAt", "termsVersion", status, "suspensionReason", "retentionCheckAt", "createdAt") FROM stdin;
-01a2f512-a55b-710a-92e6-03f4be4d791c	0e041ce4-add1-484b-a46e-14569e5ff50a	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f512-a5dc-71ed-b732-3bc3adb65194	979c2a32-da12-404d-a162-d1b4b0c6db73	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f512-a60c-72af-84a5-b01ac6716584	2a73097b-8fec-4ef2-abb1-a59df681e89d	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
-01a2f512-e460-724f-9b2e-67800159de2e	f0711d6c-b1cc-45cc-a7de-637e58271d6c	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	\N	2027-02-11 06:00:00+00
-01a2f512-e663-759f-b90b-8bf4aa8ffce1	831bc80c-de50-4771-bf70-87e66b86f744	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f512-eb74-7079-b6e0-4918e4e0a8cb	b9ca9b1b-8dd3-430d-975f-508f7a286c86	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f512-eed1-74d3-ae3f-bbab375fef2e	1a24a275-568d-4929-8ec4-548ee5b35f6c	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f512-efd4-764c-a9a0-f763b98b73dd	2f6a8d39-fc33-4809-bffa-d57d59f8c542	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
-01a2f512-f176-733f-b148-6081a23b4b2c	dff574e3-ccf7-487d-bdeb-fae334a82394	member19@example.com	+17735550020	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f538-6454-723e-b329-df7a840d4135	9f9f7c4a-ffab-447b-a6c2-19fee5ea8043	member1@example.com	+17735550002	Maya Ortiz	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f538-64d3-725d-9ec0-9ee1b6e83ecf	dd063621-c9e2-4d4d-b18b-b8a7e44217ca	member3@example.com	+17735550004	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f538-64fa-7177-967a-86c10bb1e8c5	b060fe16-d678-44e9-b4e4-46e6319119d6	member5@example.com	+17735550006	Priya Shah	Chicago, IL	\N	\N	t	t	\N	0	2027-01-11 15:00:00+00	1	active	\N	\N	2027-01-11 15:00:00+00
+01a2f538-7589-74be-9309-50fa441e4209	21e314fe-42d5-4846-85e8-ee1a2fe90026	member8@example.com	+17735550009	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	suspended	Asked for payment outside Stowhood.	\N	2027-02-11 06:00:00+00
+01a2f538-765d-7585-83c5-2d07b51a6a7e	480f377a-fb5a-4efd-960f-3d89a532a986	member11@example.com	+17735550012	Jordan Lee	Chicago, IL	\N	\N	t	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f538-780a-7309-acbc-9266450c7db1	1810483d-f040-4bac-bfe4-d1b9e3ca7ee5	member13@example.com	+17735550014	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f538-78e1-71bd-b666-325af7c18e58	9b1cf427-ff6f-4f7b-bed1-8759da5e7f97	member15@example.com	+17735550016	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f538-7911-757f-ba06-30d29b0f25ea	9167e9fe-f57d-4783-bac7-af0c8f1edd56	member17@example.com	+17735550018	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
+01a2f538-7971-77a4-a227-b688ab5e100c	4ace99f7-79f4-4b6f-a36c-a692745c6331	member19@example.com	+17735550020	Jordan Lee	Chicago, IL	\N	\N	f	t	\N	0	2027-02-11 06:00:00+00	1	active	\N	\N	2027-02-11 06:00:00+00
 \.
 
 
 COPY public._prisma_migrations (id, checksum, finished_at, migration_name, logs, rolled_back_at, started_at, applied_steps_count) FROM stdin;
-9a45b173-1824-43ad-beaa-270c2fdff428	1cbcfe8ad3eab5ef61780b2de8eba1bd2baccd63219c78c198e61db53d420182	2027-01-08 11:32:36.564788+00	20270108000100_create_tables	\N	\N	2027-01-08 11:32:33.527827+00	1
-5239eb23-8379-41fe-8d01-a30afacebc26	9f4d936c7ec373d9520917ac1596e532f7fefdb59cd6df83b7decbd1b67818d1	2027-01-08 11:32:36.654146+00	20270108000200_add_plans_constraints_and_triggers	\N	\N	2027-01-08 11:32:36.57217+00	1
-510a385b-97c6-4aba-8963-19b49b3d5b18	c7fdf0a107f3e51e7cbb962f273201960b120f0ded551c4a49a62917d2b162dd	2027-01-08 11:32:36.755486+00	20270108000300_maintain_search_table	\N	\N	2027-01-08 11:32:36.656163+00	1
+28d9b69a-7d23-4dfe-9fcb-bdc79604b9f4	1cbcfe8ad3eab5ef61780b2de8eba1bd2baccd63219c78c198e61db53d420182	2027-01-08 12:13:57.553958+00	20270108000100_create_tables	\N	\N	2027-01-08 12:13:56.862307+00	1
+49931b19-4158-4b12-a7bd-e9fae4d13351	a329c75cff346b1e48e1a83e19b6efa8ef7098bc2488bfe39697124f1521ef2e	2027-01-08 12:13:57.590221+00	20270108000200_add_plans_constraints_and_triggers	\N	\N	2027-01-08 12:13:57.557079+00	1
+77db6866-79df-4a5a-82ae-f78eac91de09	c7fdf0a107f3e51e7cbb962f273201960b120f0ded551c4a49a62917d2b162dd	2027-01-08 12:13:57.625497+00	20270108000300_maintain_search_table	\N	\N	2027-01-08 12:13:57.591207+00	1
 \.
 
 
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 
 
-SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 53, true);
+SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 31, true);
 
 
-SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 146, true);
+SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 91, true);
 
 
 SELECT pg_catalog.setval('public."BookingEvent_id_seq"', 14, true);
@@ -2471,6 +2477,9 @@ CREATE UNIQUE INDEX "Payment_one_charge_per_period" ON public."Payment" USING bt
 CREATE UNIQUE INDEX "Payment_providerRef_key" ON public."Payment" USING btree ("providerRef");
 
 
+CREATE INDEX "Payment_receipt_number_idx" ON public."Payment" USING btree ("right"((id)::text, 12));
+
+
 CREATE INDEX "Payout_bookingId_idx" ON public."Payout" USING btree ("bookingId");
 
 
@@ -2624,10 +2633,16 @@ CREATE INDEX "User_retentionCheckAt_id_idx" ON public."User" USING btree ("reten
 CREATE INDEX "User_status_createdAt_id_idx" ON public."User" USING btree (status, "createdAt", id);
 
 
-CREATE TRIGGER "AuditEntry_append_only" BEFORE DELETE OR UPDATE OR TRUNCATE ON public."AuditEntry" FOR EACH STATEMENT EXECUTE FUNCTION public.reject_append_only_change();
+CREATE TRIGGER "AuditEntry_append_only" BEFORE DELETE OR UPDATE OF id, "staffId", action, "targetId", "userId", details, "createdAt" OR TRUNCATE ON public."AuditEntry" FOR EACH STATEMENT EXECUTE FUNCTION public.reject_append_only_change();
 
 
-CREATE TRIGGER "Handover_immutable" BEFORE UPDATE OF "bookingId", "authorId", kind, note, "createdAt" ON public."Handover" FOR EACH ROW EXECUTE FUNCTION public.reject_handover_edit();
+CREATE TRIGGER "AuditEntry_reason_redaction_only" BEFORE UPDATE OF reason ON public."AuditEntry" FOR EACH ROW WHEN ((public.is_redaction(old.reason, new.reason) IS NOT TRUE)) EXECUTE FUNCTION public.reject_append_only_change();
+
+
+CREATE TRIGGER "Handover_immutable" BEFORE UPDATE OF "bookingId", "authorId", kind, "createdAt" ON public."Handover" FOR EACH ROW EXECUTE FUNCTION public.reject_handover_edit();
+
+
+CREATE TRIGGER "Handover_note_redaction_only" BEFORE UPDATE OF note ON public."Handover" FOR EACH ROW WHEN ((public.is_redaction(old.note, new.note) IS NOT TRUE)) EXECUTE FUNCTION public.reject_handover_edit();
 
 
 CREATE TRIGGER "LedgerEntry_append_only" BEFORE DELETE OR UPDATE OR TRUNCATE ON public."LedgerEntry" FOR EACH STATEMENT EXECUTE FUNCTION public.reject_append_only_change();
@@ -2928,5 +2943,5 @@ ALTER TABLE graphile_worker._private_known_crontabs ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE graphile_worker._private_tasks ENABLE ROW LEVEL SECURITY;
 
-\unrestrict lUGxaGdTVxx1bslXRolS10GC9wXkkZcQJpA1S4t1WVcIlvtdt1lsxTJm8g7uL4x
+\unrestrict YUNgdbfKefYxN0bPmSSZIDpLHe1UDoCnmFHegdfYk8s5LXYwA91Xs8TiX8u67Du
 
