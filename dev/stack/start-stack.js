@@ -42,7 +42,7 @@ export async function startStack(options) {
     stateDirectory,
     prisma: app.get(PrismaService),
     startWorker: () => jobRunner.startWorker(),
-    runDueWork: () => jobRunner.runDueWork(),
+    runDueWork: (namePattern) => jobRunner.runDueWork(namePattern),
     async stop() {
       await app.close();
       await standIns.stop();

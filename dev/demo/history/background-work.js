@@ -1,5 +1,6 @@
 const DAILY_WORK_HOUR = 7;
 const UNREAD_HOURS = 24;
+const RENTAL_TASK_PATTERN = /^(billing|bookings|payouts|reviews):/;
 
 /** Schedules what the worker and the members' phones would have done in the last `dayCount` days. */
 export function scheduleBackgroundWork({ stack, timeline }, dayCount) {
@@ -8,10 +9,13 @@ export function scheduleBackgroundWork({ stack, timeline }, dayCount) {
     timeline.scheduleAction(time, async () => {
       // Keeps the scripted members' sessions from ending as idle.
       await stack.prisma.$executeRaw`UPDATE "Session" SET "lastUsedAt" = ${time}`;
-      if (await hasDueDeadline(stack)) await runDueWorkWithoutMail(stack);
+      if (await hasDueDeadline(stack)) await stack.runDueWork(RENTAL_TASK_PATTERN);
     });
   }
-  timeline.scheduleAction(timeline.getTimeHoursAgo(UNREAD_HOURS), () => markInboxesRead(stack));
+  timeline.scheduleAction(timeline.getTimeHoursAgo(UNREAD_HOURS), async () => {
+    await markInboxesRead(stack);
+    await discardPendingMail(stack);
+  });
   timeline.scheduleAction(timeline.presentTime, () => runDueWorkWithoutMail(stack));
 }
 
