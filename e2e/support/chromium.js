@@ -10,7 +10,7 @@ const EXECUTABLE_NAMES = [
 ];
 
 /** Playwright launch options for the installed Chromium, with the web build routed to `stack`. */
-export function buildLaunchOptions(stack) {
+export function buildLaunchOptions(stack, extraFlags = []) {
   const hostRules = Object.entries(WEB_BUILD_URLS).map(
     ([key, url]) => `MAP ${new URL(url).host} ${new URL(stack[key]).host}`,
   );
@@ -20,8 +20,7 @@ export function buildLaunchOptions(stack) {
       `--host-resolver-rules=${hostRules.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
-      '--use-fake-device-for-media-stream',
-      '--use-fake-ui-for-media-stream',
+      ...extraFlags,
     ],
   };
 }

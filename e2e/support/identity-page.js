@@ -14,6 +14,8 @@ export async function chooseDocument(page, name) {
 }
 
 export async function chooseFile(page, buffer) {
+  // The buttons move when the page learns that it has no camera.
+  await page.getByText('The live camera is off').waitFor();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a photo' }).click();
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
@@ -21,7 +23,6 @@ export async function chooseFile(page, buffer) {
 
 export async function uploadSpecimen(page, imageKind, holder) {
   await page.getByRole('heading', { name: TITLE_BY_IMAGE_KIND[imageKind] }).waitFor();
-  await page.getByText('The live camera is off').waitFor();
   await chooseFile(page, await renderSpecimenImage('good', imageKind, holder));
   await page.getByRole('button', { name: /Use this photo|Send for review/ }).click();
 }
