@@ -38,10 +38,15 @@ async function signUpMember({ stack, openApp }, name) {
   return { page, name, documentNumber: await submitLicense(page, stack, name) };
 }
 
+// A notification banner is also a button, and quotes the title inside a sentence.
+function getListingRow(page) {
+  return page.getByRole('button').filter({ has: page.getByText(TITLE, { exact: true }) });
+}
+
 async function openRental(page, segmentName) {
   await page.getByRole('tab', { name: 'Rentals' }).click();
   await page.getByRole('tab', { name: segmentName }).click();
-  await page.getByRole('button', { name: TITLE }).click();
+  await getListingRow(page).click();
 }
 
 // The address data and the staff accounts are an operator's setup. All else goes through screens.
@@ -108,6 +113,6 @@ test('a new host and renter get from sign-up to a paid payout and two reviews', 
   await test.step('the host has been paid the full price', async () => {
     await pressButton(hostPage, 'Back');
     await openAccountRow(hostPage, 'Earnings');
-    await expect(hostPage.getByRole('button', { name: TITLE })).toContainText(/Paid .*\$120\.00/);
+    await expect(getListingRow(hostPage)).toContainText(/Paid .*\$120\.00/);
   });
 });
