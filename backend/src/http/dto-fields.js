@@ -115,15 +115,6 @@ export function CalendarDateField(options) {
   return CustomField({ schema: { type: String, format: 'date' }, validate }, options);
 }
 
-export function ObjectField(dtoClass, options) {
-  const validate = requireThat(isObject, 'be an object');
-  return applyDecorators(
-    CustomField({ schema: { type: dtoClass }, validate }, options),
-    Type(() => dtoClass),
-    ValidateNested(),
-  );
-}
-
 export function ObjectListField(dtoClass, { maxCount }, options) {
   const validate = requireThat(
     (list) => Array.isArray(list) && list.length <= maxCount && list.every(isObject),

@@ -29,10 +29,3 @@ export function setUpTestStack(environment = {}) {
 
   return stack;
 }
-
-/** Runs failed jobs again without waiting out the queue's backoff, which is in real time. */
-export async function retryFailedJobs(stack) {
-  await stack.prisma.$executeRaw`
-    SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())`;
-  await stack.runDueWork();
-}
