@@ -3,13 +3,13 @@ import { BookingActionsService } from '@stowhood/backend/bookings/booking-action
 import { BookingRequestsService } from '@stowhood/backend/bookings/booking-requests.service';
 import { PrismaService } from '@stowhood/backend/database/prisma.service';
 import { ConflictError, PaymentDeclinedError } from '@stowhood/backend/http/api-errors';
-import { JobRunnerService } from '@stowhood/backend/jobs/job-runner.service';
+import { createJobControls } from '../stack/job-controls.js';
 
 const MONEY_TASK_PATTERN = /^(billing|bookings|gateway|ledger|payouts):/;
 
 /** Runs the due sweeps and jobs that move bookings or money, and no others. */
 export function runMoneyTasks(app) {
-  return app.get(JobRunnerService).runDueWork(MONEY_TASK_PATTERN);
+  return createJobControls(app).runDueWork(MONEY_TASK_PATTERN);
 }
 
 /** What the simulation has its child processes do with the services of `app`. */

@@ -1,8 +1,8 @@
 import { createApi } from '@stowhood/backend/create-api';
 import { PrismaService } from '@stowhood/backend/database/prisma.service';
 import { createIntegrations } from '@stowhood/backend/integrations/create-integrations';
-import { JobRunnerService } from '@stowhood/backend/jobs/job-runner.service';
 import { loadSettings } from '@stowhood/backend/settings/settings';
+import { createJobControls } from './job-controls.js';
 import { LOOPBACK_HOST, startHttpServer } from './servers.js';
 import { startStandIns } from './start-stand-ins.js';
 
@@ -31,9 +31,9 @@ export async function startStack(options) {
   await portReservation.stop();
   await app.listen(portReservation.port, host);
 
-  const jobRunner = app.get(JobRunnerService);
   return {
     ...standIns,
+    ...createJobControls(app),
     app,
     apiUrl,
     clock,
@@ -41,8 +41,6 @@ export async function startStack(options) {
     settings,
     stateDirectory,
     prisma: app.get(PrismaService),
-    startWorker: () => jobRunner.startWorker(),
-    runDueWork: (namePattern) => jobRunner.runDueWork(namePattern),
     async stop() {
       await app.close();
       await standIns.stop();

@@ -3,16 +3,16 @@ import { GCProfiler } from 'node:v8';
 import { RenewalsService } from '@stowhood/backend/billing/renewals.service';
 import { createWorker } from '@stowhood/backend/create-worker';
 import { createIntegrations } from '@stowhood/backend/integrations/create-integrations';
-import { JobRunnerService } from '@stowhood/backend/jobs/job-runner.service';
 import { loadSettings } from '@stowhood/backend/settings/settings';
 import { createSimulationCommands } from '../simulation/simulation-commands.js';
 import { ManualClock } from './clocks.js';
+import { createJobControls } from './job-controls.js';
 
 const clock = new ManualClock(0);
 const app = await createWorker({ ...createIntegrations(loadSettings(process.env)), clock });
 
 const COMMANDS = {
-  startWorker: () => app.get(JobRunnerService).startWorker(),
+  startWorker: createJobControls(app).startWorker,
   measureRenewals,
   ...createSimulationCommands(app),
 };

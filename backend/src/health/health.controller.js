@@ -4,6 +4,8 @@ import { Public } from '../auth/access.decorators.js';
 import { DatabasePool } from '../database/database-pool.js';
 import { UnavailableError } from '../http/api-errors.js';
 
+const READINESS_TIMEOUT_MS = 2000;
+
 @Controller('health')
 @Public()
 @Dependencies(DatabasePool)
@@ -22,7 +24,7 @@ export class HealthController {
   @ApiOperation({ summary: 'Readiness: the database responds' })
   async checkReadiness() {
     try {
-      await this.pool.query('SELECT 1');
+      await this.pool.query({ text: 'SELECT 1', query_timeout: READINESS_TIMEOUT_MS });
     } catch (error) {
       throw new UnavailableError('The database is unreachable.', error);
     }

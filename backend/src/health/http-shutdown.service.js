@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 
 // Process managers commonly send SIGKILL 30 seconds after SIGTERM.
-const GRACE_PERIOD_MS = 25_000;
+export const SHUTDOWN_GRACE_PERIOD_MS = 25_000;
 
 /** Nest waits for open connections to close, which a busy keep-alive connection never does. */
 @Injectable()
@@ -24,7 +24,10 @@ export class HttpShutdownService {
     });
     // Closes the connection of each request in flight soon after its response. 0 means no timeout.
     server.keepAliveTimeout = 1;
-    this.#gracePeriodTimer = setTimeout(() => server.closeAllConnections(), GRACE_PERIOD_MS);
+    this.#gracePeriodTimer = setTimeout(
+      () => server.closeAllConnections(),
+      SHUTDOWN_GRACE_PERIOD_MS,
+    );
   }
 
   onApplicationShutdown() {

@@ -8,6 +8,8 @@ const BATCH_SIZE = 200;
 @Injectable()
 @Dependencies(SETTINGS, Clock)
 export class DeadlinesService {
+  #isShuttingDown = false;
+
   constructor(settings, clock) {
     this.settings = settings;
     this.clock = clock;
@@ -28,13 +30,26 @@ export class DeadlinesService {
    */
   async processRows(rows, processRow) {
     const results = await pMap(
-      rows,
+      this.#takeUntilShutdown(rows),
       async (row) => {
         await processRow(row);
       },
       { concurrency: this.settings.WORKER_CONCURRENCY, stopOnError: false },
     );
     return results.length;
+  }
+
+  /** The first step of a shutdown. Running sweeps leave their remaining rows to the next ones. */
+  onModuleDestroy() {
+    this.#isShuttingDown = true;
+  }
+
+  async *#takeUntilShutdown(rows) {
+    if (this.#isShuttingDown) return;
+    for await (const row of rows) {
+      yield row;
+      if (this.#isShuttingDown) return;
+    }
   }
 }
 

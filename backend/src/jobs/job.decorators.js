@@ -4,7 +4,7 @@ export const TASK_METADATA = Symbol('task');
 export const EVERY_MINUTE = '* * * * *';
 export const HOURLY = '0 * * * *';
 
-/** Marks a provider method as the handler of the job `name`. It may run more than once. */
+/** Marks a provider method as the handler of the job `name`. It may run twice, even at once. */
 export function JobHandler(name) {
   return SetMetadata(TASK_METADATA, { name });
 }

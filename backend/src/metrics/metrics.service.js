@@ -4,8 +4,12 @@ import { DatabasePool } from '../database/database-pool.js';
 import { getRoutePattern } from '../http/get-route-pattern.js';
 import { Clock } from '../integrations/clock.js';
 
-const OLDEST_DUE_WORK_SQL = `
+// Half of Prometheus's default scrape timeout.
+const QUERY_TIMEOUT_MS = 5000;
+const QUEUE_STATE_SQL = `
   SELECT
+    (SELECT count(*)::int FROM graphile_worker.jobs
+     WHERE locked_at IS NULL AND attempts >= max_attempts) AS "failedJobCount",
     (SELECT min(run_at) FROM graphile_worker.jobs
      WHERE locked_at IS NULL AND attempts < max_attempts) AS jobs,
     (SELECT min("nextCallAt") FROM "Payment") AS charges,
@@ -45,6 +49,12 @@ export class MetricsService {
     registers: [this.registry],
   });
 
+  #failedJobs = new Gauge({
+    name: 'stowhood_failed_jobs',
+    help: 'Jobs that have used up their attempts',
+    registers: [this.registry],
+  });
+
   constructor(pool, clock) {
     this.pool = pool;
     this.clock = clock;
@@ -64,20 +74,26 @@ export class MetricsService {
   async renderMetrics() {
     this.#waitingQueries.set(this.pool.waitingCount);
     try {
-      await this.#updateQueueLag();
+      await this.#updateQueueGauges();
       this.#databaseUp.set(1);
     } catch (error) {
-      this.#logger.warn(`Queue lag query failed: ${error.message}`);
+      this.#logger.warn(`Queue state query failed: ${error.message}`);
       this.#queueLag.reset();
       this.#databaseUp.set(0);
     }
     return this.registry.metrics();
   }
 
-  async #updateQueueLag() {
-    const { rows } = await this.pool.query(OLDEST_DUE_WORK_SQL);
+  async #updateQueueGauges() {
+    const { rows } = await this.pool.query({
+      text: QUEUE_STATE_SQL,
+      query_timeout: QUERY_TIMEOUT_MS,
+    });
+    const { failedJobCount, ...dueTimesByQueue } = rows[0];
+    this.#failedJobs.set(failedJobCount);
+
     const now = this.clock.now();
-    for (const [queue, dueAt] of Object.entries(rows[0])) {
+    for (const [queue, dueAt] of Object.entries(dueTimesByQueue)) {
       this.#queueLag.set({ queue }, dueAt && dueAt < now ? (now - dueAt) / 1000 : 0);
     }
   }

@@ -4,7 +4,6 @@ import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { findFreeAddress } from '@stowhood/dev/stack/servers.js';
 import { startTcpProxy } from '@stowhood/dev/stack/tcp-proxy.js';
 import { Logger } from 'graphile-worker';
-import pWaitFor from 'p-wait-for';
 import { DatabasePool } from '../../src/database/database-pool.js';
 import { enqueueJob } from '../../src/jobs/enqueue-job.js';
 import { RestartingRunner } from '../../src/jobs/restarting-runner.js';
@@ -85,29 +84,61 @@ test('a write whose outcome is unknown is not repeated under its Idempotency-Key
   expect((await createDraft()).body.code).toBe('request_in_progress');
 });
 
-test('the job runner resumes after an outage keeps it from storing a result', async () => {
-  const recordRun = jest.fn();
-  const pgPool = server.app.get(DatabasePool);
-  const events = new EventEmitter();
-  const taskList = { 'cut-connections': () => proxy.setMode('reset'), 'record-run': recordRun };
-  const logger = new Logger(() => () => {});
-  const runner = new RestartingRunner({
-    pgPool,
-    events,
-    taskList,
-    logger,
-    noHandleSignals: true,
-    parsedCronItems: [],
+describe('the job runner', () => {
+  let events, runner;
+
+  beforeEach(() => {
+    events = new EventEmitter();
+    runner = new RestartingRunner({
+      pgPool: server.app.get(DatabasePool),
+      events,
+      taskList: {
+        'cut-connections': () => proxy.setMode('reset'),
+        'signal-recovery': () => void events.emit('recovered'),
+        'wait-for-recovery': async () => void (await once(events, 'recovered')),
+      },
+      concurrency: 2,
+      logger: new Logger(() => () => {}),
+      noHandleSignals: true,
+      parsedCronItems: [],
+    });
   });
-  await runner.start();
-  await Promise.all([once(events, 'stop'), enqueueJob(stack.prisma, 'cut-connections', {})]);
+  afterEach(() => runner.stop());
 
-  proxy.setMode('relay');
-  await enqueueJob(stack.prisma, 'record-run', {});
-  await pWaitFor(() => recordRun.mock.calls.length > 0);
-  await runner.stop();
+  async function startJob(name) {
+    await Promise.all([once(events, 'job:start'), enqueueJob(stack.prisma, name, {})]);
+  }
 
-  expect(recordRun).toHaveBeenCalledTimes(1);
+  /** Ends the outage, and resolves to the name of the next job that succeeds. */
+  async function runJobAfterOutage() {
+    proxy.setMode('relay');
+    const success = once(events, 'job:success');
+    await enqueueJob(stack.prisma, 'signal-recovery', {});
+    const [{ job }] = await success;
+    return job.task_identifier;
+  }
+
+  test('resumes after failing to store a result, without waiting for its other jobs', async () => {
+    await runner.start();
+    await startJob('wait-for-recovery');
+    await Promise.all([once(events, 'pool:fatalError'), startJob('cut-connections')]);
+
+    expect(await runJobAfterOutage()).toBe('signal-recovery');
+  });
+
+  test('resumes after an outage during its first fetch', async () => {
+    events.once('worker:getJob:start', () => proxy.setMode('reset'));
+    await Promise.all([once(events, 'worker:getJob:error'), runner.start()]);
+
+    expect(await runJobAfterOutage()).toBe('signal-recovery');
+  });
+});
+
+test('readiness fails while the database accepts queries without responding', async () => {
+  await api.get('/health/ready');
+  proxy.setMode('stall');
+
+  expect((await api.get('/health/ready')).status).toBe(503);
 });
 
 test('a refused connection gets a 503', async () => {

@@ -31,11 +31,11 @@ export class ReadingQueueService {
     await enqueueJob(transaction, READ_DOCUMENT_JOB, { imageId: image.id });
   }
 
-  /** The job of a killed worker stays locked for hours, far longer than a check's link lasts. */
+  /** The member waits on the page, so this retries and gives up sooner than the job queue would. */
   @Sweep('identity:retry-lost-readings')
   async retryLostReadings() {
     const checks = await this.prisma.identityCheck.findMany({
-      where: { ...PENDING_READING, readingRetryAt: { lte: this.clock.now() } },
+      where: this.#buildOverdueFilter(),
       select: { id: true, userId: true },
     });
     for (const check of checks) {
@@ -46,7 +46,9 @@ export class ReadingQueueService {
   }
 
   async #retryReading(transaction, check) {
-    if (check.readingStatus !== 'pending') return;
+    // Before the lock, another sweep may have retried the check, or its member may have left.
+    const where = { ...this.#buildOverdueFilter(), id: check.id };
+    if ((await transaction.identityCheck.count({ where })) === 0) return;
 
     if (check.readingAttemptCount >= MAX_READING_ATTEMPTS) {
       const data = { readingStatus: 'unreadable' };
@@ -56,5 +58,9 @@ export class ReadingQueueService {
     const { readableKind } = DOCUMENT_TYPES[check.documentType];
     const image = check.images.find(({ kind }) => kind === readableKind);
     await this.enqueueReading(transaction, image, check.readingAttemptCount + 1);
+  }
+
+  #buildOverdueFilter() {
+    return { ...PENDING_READING, readingRetryAt: { lte: this.clock.now() } };
   }
 }
