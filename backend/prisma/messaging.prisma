@@ -25,16 +25,18 @@ model Conversation {
 
 /// One user's side of a conversation, so that an inbox is one index range for both roles.
 model ConversationParticipant {
-  id             String    @id @default(uuid(7)) @db.Uuid
-  conversationId String    @db.Uuid
-  userId         String    @db.Uuid
+  id               String    @id @default(uuid(7)) @db.Uuid
+  conversationId   String    @db.Uuid
+  userId           String    @db.Uuid
   /// Null until the first message, which keeps an empty conversation out of the inbox.
-  lastMessageAt  DateTime? @db.Timestamptz(3)
-  readSequence   Int       @default(0)
-  unreadCount    Int       @default(0)
+  lastMessageAt    DateTime? @db.Timestamptz(3)
+  readSequence     Int       @default(0)
+  unreadCount      Int       @default(0)
   /// Messages up to this sequence have been covered by an e-mail.
-  mailedSequence Int       @default(0)
-  mailDueAt      DateTime? @db.Timestamptz(3)
+  mailedSequence   Int       @default(0)
+  mailDueAt        DateTime? @db.Timestamptz(3)
+  /// Attempts at the e-mail that is now due.
+  mailAttemptCount Int       @default(0)
 
   conversation Conversation @relation(fields: [conversationId], references: [id])
   user         User         @relation(fields: [userId], references: [id])

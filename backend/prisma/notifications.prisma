@@ -19,7 +19,8 @@ model Notification {
   readAt    DateTime?         @db.Timestamptz(3)
 
   /// When to try the e-mail or SMS next. Null once it is sent, or when none is owed.
-  deliveryDueAt DateTime? @db.Timestamptz(3)
+  deliveryDueAt        DateTime? @db.Timestamptz(3)
+  deliveryAttemptCount Int       @default(0)
 
   user User @relation(fields: [userId], references: [id])
 

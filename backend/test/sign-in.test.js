@@ -1,5 +1,5 @@
 import { createApiClient } from '@stowhood/dev/fixtures/api-client.js';
-import { createMember, generateEmail } from '@stowhood/dev/fixtures/members.js';
+import { createMember, generateEmail, generatePhone } from '@stowhood/dev/fixtures/members.js';
 import { setUpTestStack } from './support/test-stack.js';
 
 const stack = setUpTestStack({ CODES_PER_IP_PER_HOUR: '8', LOG_LEVEL: 'silent' });
@@ -72,6 +72,18 @@ describe('signing in', () => {
     const retried = await stack.api.post('/auth/code', { email });
 
     expect([failed.status, retried.status]).toEqual([503, 200]);
+  });
+
+  test.each([
+    ['email', generateEmail],
+    ['phone', generatePhone],
+  ])('a permanently refused %s is an error on its field', async (channel, generateDestination) => {
+    const destination = generateDestination();
+    stack.inbox.unknownRecipients.add(destination);
+
+    const { status, body } = await stack.api.post('/auth/code', { [channel]: destination });
+
+    expect([status, Object.keys(body.fields)]).toEqual([422, [channel]]);
   });
 });
 

@@ -1,5 +1,3 @@
-const MAX_MESSAGE_COUNT = 2000;
-
 /** Holds the mail and SMS that the backend sent: `{ channel, to, text, subject?, html? }`. */
 export class Inbox {
   #messages = [];
@@ -7,9 +5,14 @@ export class Inbox {
   /** While false, the SMTP server and the SMS endpoint answer with a temporary failure. */
   isAvailable = true;
 
+  /** Addresses and phone numbers that get a permanent refusal. */
+  unknownRecipients = new Set();
+
+  maxMessageCount = 2000;
+
   addMessage(message) {
     this.#messages.unshift({ id: crypto.randomUUID(), receivedAt: new Date(), ...message });
-    this.#messages.splice(MAX_MESSAGE_COUNT);
+    this.#messages.splice(this.maxMessageCount);
   }
 
   /** Newest first. Without `to`, lists every recipient's messages. */

@@ -5,11 +5,13 @@ import { SMTPServer } from 'smtp-server';
 import { LOOPBACK_HOST } from '../stack/servers.js';
 
 export async function startSmtpServer(inbox) {
+  async function checkRecipient({ address }) {
+    if (inbox.unknownRecipients.has(address)) throw buildSmtpError(550, '5.1.1 No such mailbox');
+  }
+
   async function receiveMail(stream, { envelope }) {
     const { subject, text, html } = await simpleParser(stream);
-    if (!inbox.isAvailable) {
-      throw Object.assign(new Error('Inbox unavailable'), { responseCode: 451 });
-    }
+    if (!inbox.isAvailable) throw buildSmtpError(451, '4.3.0 Inbox unavailable');
     for (const { address } of envelope.rcptTo) {
       inbox.addMessage({ channel: 'mail', to: address, subject, text, html });
     }
@@ -19,6 +21,7 @@ export async function startSmtpServer(inbox) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: callbackify(checkRecipient),
     onData: callbackify(receiveMail),
   });
   // A client that disconnects mid-message is the sender's failure, not this server's.
@@ -30,4 +33,8 @@ export async function startSmtpServer(inbox) {
     url: `smtp://${LOOPBACK_HOST}:${listener.address().port}`,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
+}
+
+function buildSmtpError(responseCode, message) {
+  return Object.assign(new Error(message), { responseCode });
 }

@@ -25,9 +25,7 @@ export class DeletionMailService {
     try {
       await this.mail.sendMail({ to, ...mail });
     } catch (error) {
-      // An SMTP error's message can quote the recipient's address.
-      const cause = error.responseCode ?? error.code ?? error.name;
-      this.#logger.warn(`Sending a deletion confirmation failed: ${cause}`);
+      this.#logger.warn(`Sending a deletion confirmation failed: ${error.message}`);
     }
   }
 }

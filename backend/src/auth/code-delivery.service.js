@@ -50,9 +50,17 @@ export class CodeDeliveryService {
       if (email) await this.mail.sendMail({ to: email, ...renderCodeMail(subject, code) });
       else await this.sms.sendSms({ to: phone, text });
     } catch (error) {
+      if (error.isPermanent) throw buildUndeliverableError(email);
       await this.rateLimits.refundHit(RESEND_LIMIT, [purpose, email ?? phone]);
       await this.rateLimits.refundHit(DESTINATION_LIMIT, email ?? phone);
       throw new UnavailableError('We couldn’t send your code. Please try again.', error);
     }
   }
+}
+
+function buildUndeliverableError(email) {
+  const fields = email
+    ? { email: 'We can’t send e-mail to that address. Check it for typos.' }
+    : { phone: 'We can’t send texts to that number. Check it, or use a mobile number.' };
+  return new ValidationError(fields, 'undeliverable');
 }

@@ -48,7 +48,7 @@ export class ReadMarksService {
         data: {
           readSequence: sequence,
           unreadCount,
-          ...(unreadCount === 0 && { mailDueAt: null }),
+          ...(unreadCount === 0 && { mailDueAt: null, mailAttemptCount: 0 }),
         },
       });
       await this.liveEvents.publishEvent(

@@ -5,7 +5,7 @@ import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { Sweep } from '../jobs/job.decorators.js';
-import { getRetryTime } from '../notifications/delivery-schedule.js';
+import { findRetryTime, getClaimExpiry } from '../notifications/delivery-schedule.js';
 import { NoticeSenderService } from '../notifications/notice-sender.service.js';
 import { getCounterpart } from './conversation-access.js';
 import { getUnreadMailTime } from './threads.service.js';
@@ -34,7 +34,7 @@ export class UnreadMailService {
     const now = this.clock.now();
     const [participant] = await this.prisma.conversationParticipant.updateManyAndReturn({
       where: { id: participantId, mailDueAt: { lte: now } },
-      data: { mailDueAt: getRetryTime(now) },
+      data: { mailDueAt: getClaimExpiry(now), mailAttemptCount: { increment: 1 } },
     });
     if (!participant) return;
 
@@ -44,7 +44,17 @@ export class UnreadMailService {
     });
     const notice = await this.#buildNotice(participant, conversation);
     const isSettled = !notice || (await this.noticeSender.sendNotice(participant.userId, notice));
-    if (isSettled) await this.#recordMail(participant, conversation.lastSequence);
+    const retryTime = isSettled ? null : findRetryTime(now, participant.mailAttemptCount);
+    if (retryTime) await this.#postponeMail(participant, retryTime);
+    else await this.#recordMail(participant, conversation.lastSequence);
+  }
+
+  // Reading the conversation during the SMTP call clears mailDueAt.
+  #postponeMail({ id }, mailDueAt) {
+    return this.prisma.conversationParticipant.updateMany({
+      where: { id, mailDueAt: { not: null } },
+      data: { mailDueAt },
+    });
   }
 
   async #buildNotice({ userId, readSequence, mailedSequence }, conversation) {
@@ -83,7 +93,7 @@ export class UnreadMailService {
       const mailDueAt = lastSequence > mailedSequence ? getUnreadMailTime(lastMessageAt) : null;
       await transaction.conversationParticipant.update({
         where: { id },
-        data: { mailedSequence, mailDueAt },
+        data: { mailedSequence, mailDueAt, mailAttemptCount: 0 },
       });
     });
   }

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { OPTIONAL_TOPICS, selectDeliveryChannel } from '@stowhood/domain/notifications';
 import { PrismaService } from '../database/prisma.service.js';
+import { DeliveryError } from '../integrations/delivery-error.js';
 import { MailClient } from '../integrations/mail-client.js';
 import { SmsClient } from '../integrations/sms-client.js';
 import { renderMail } from '../mail/render-mail.js';
@@ -46,10 +47,9 @@ export class NoticeSenderService {
       else await this.#sendSms(user.phone, notice);
       return true;
     } catch (error) {
-      // An SMTP error's message can quote the recipient's address.
-      const cause = error.responseCode ?? error.code ?? error.message;
-      this.#logger.warn(`Sending ${channel} to user ${userId} failed: ${cause}`);
-      return isUnknownMailbox(error);
+      if (!(error instanceof DeliveryError)) throw error;
+      this.#logger.warn(`Sending ${channel} to user ${userId} failed: ${error.message}`);
+      return error.isPermanent;
     }
   }
 
@@ -70,9 +70,4 @@ export class NoticeSenderService {
     const text = [`Stowhood: ${title}`, body, buildAppLinkUrl(this.settings, path)].join('\n');
     await this.sms.sendSms({ to, text });
   }
-}
-
-// A permanent refusal of the recipient. Status 5.7.x is the relay's policy, which an operator can fix.
-function isUnknownMailbox({ command, responseCode, response }) {
-  return command === 'RCPT TO' && responseCode >= 550 && !response.includes('5.7.');
 }

@@ -4,7 +4,7 @@ import { Clock } from '../integrations/clock.js';
 import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { JobHandler, Sweep } from '../jobs/job.decorators.js';
-import { getRetryTime } from './delivery-schedule.js';
+import { findRetryTime, getClaimExpiry } from './delivery-schedule.js';
 import { NoticeSenderService } from './notice-sender.service.js';
 
 const DELIVER_JOB = 'notifications:deliver-notification';
@@ -36,13 +36,12 @@ export class NotificationDeliveryService {
     const now = this.clock.now();
     const [notification] = await this.prisma.notification.updateManyAndReturn({
       where: { id, deliveryDueAt: { lte: now } },
-      data: { deliveryDueAt: getRetryTime(now) },
+      data: { deliveryDueAt: getClaimExpiry(now), deliveryAttemptCount: { increment: 1 } },
     });
     if (!notification) return;
 
     const isSettled = await this.noticeSender.sendNotice(notification.userId, notification);
-    if (isSettled) {
-      await this.prisma.notification.updateMany({ where: { id }, data: { deliveryDueAt: null } });
-    }
+    const deliveryDueAt = isSettled ? null : findRetryTime(now, notification.deliveryAttemptCount);
+    await this.prisma.notification.updateMany({ where: { id }, data: { deliveryDueAt } });
   }
 }

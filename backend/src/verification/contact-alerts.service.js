@@ -42,7 +42,12 @@ export class ContactAlertsService {
   @JobHandler(ALERT_PREVIOUS_ADDRESS_JOB)
   async alertPreviousAddress({ to }) {
     const { title, body } = this.#describeChange('email');
-    await this.mail.sendMail({ to, ...renderMail({ subject: title, paragraphs: [body] }) });
+    try {
+      await this.mail.sendMail({ to, ...renderMail({ subject: title, paragraphs: [body] }) });
+    } catch (error) {
+      // Members often change their address because its mailbox no longer exists.
+      if (!error.isPermanent) throw error;
+    }
   }
 
   #describeChange(channel) {

@@ -1,4 +1,7 @@
-import { RETRY_DELAY_MINUTES } from '@stowhood/backend/notifications/delivery-schedule';
+import {
+  MAX_DELIVERY_ATTEMPTS,
+  MIN_RETRY_DELAY_MINUTES,
+} from '@stowhood/backend/notifications/delivery-schedule';
 import { createChat, markRead, sendMessage } from '@stowhood/dev/fixtures/conversations.js';
 import { UNREAD_MAIL_DELAY_MINUTES } from '@stowhood/domain/messages';
 import { setUpTestStack } from '../support/test-stack.js';
@@ -51,5 +54,30 @@ test('the mail goes out after an SMTP outage', async () => {
   await listHostMailAfter(UNREAD_MAIL_DELAY_MINUTES);
   stack.inbox.isAvailable = true;
 
-  expect(await listHostMailAfter(RETRY_DELAY_MINUTES)).toHaveLength(1);
+  expect(await listHostMailAfter(MIN_RETRY_DELAY_MINUTES)).toHaveLength(1);
+});
+
+describe('after the last attempt fails', () => {
+  beforeEach(async () => {
+    await stack.prisma.conversationParticipant.updateMany({
+      where: { userId: host.id },
+      data: { mailAttemptCount: MAX_DELIVERY_ATTEMPTS - 1 },
+    });
+    stack.inbox.isAvailable = false;
+    await listHostMailAfter(UNREAD_MAIL_DELAY_MINUTES);
+    stack.inbox.isAvailable = true;
+  });
+
+  test('the mail is dropped', async () => {
+    expect(await listHostMailAfter(24 * 60)).toEqual([]);
+  });
+
+  test('the mail for a later message gets attempts of its own', async () => {
+    await sendMessage(renter, conversation, 'Still there?');
+    stack.inbox.isAvailable = false;
+    await listHostMailAfter(UNREAD_MAIL_DELAY_MINUTES);
+    stack.inbox.isAvailable = true;
+
+    expect(await listHostMailAfter(MIN_RETRY_DELAY_MINUTES)).toHaveLength(1);
+  });
 });

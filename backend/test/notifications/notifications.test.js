@@ -1,4 +1,9 @@
-import { RETRY_DELAY_MINUTES } from '@stowhood/backend/notifications/delivery-schedule';
+import {
+  findRetryTime,
+  MAX_DELIVERY_ATTEMPTS,
+  MAX_RETRY_DELAY_MINUTES,
+  MIN_RETRY_DELAY_MINUTES,
+} from '@stowhood/backend/notifications/delivery-schedule';
 import { NotificationDeliveryService } from '@stowhood/backend/notifications/notification-delivery.service';
 import { NotificationsService } from '@stowhood/backend/notifications/notifications.service';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
@@ -108,7 +113,7 @@ describe('e-mail', () => {
     await stack.runDueWork();
 
     stack.inbox.isAvailable = true;
-    stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
+    stack.clock.advanceTime({ minutes: MAX_RETRY_DELAY_MINUTES });
 
     expect(await listDeliveredMessages(member.email)).toHaveLength(1);
   });
@@ -123,18 +128,22 @@ describe('e-mail', () => {
     });
     expect(await listDeliveredMessages(member.email)).toEqual([]);
 
-    stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
+    stack.clock.advanceTime({ minutes: MIN_RETRY_DELAY_MINUTES });
 
     expect(await listDeliveredMessages(member.email)).toHaveLength(1);
   });
 
-  test('is not retried for a mailbox that does not exist', async () => {
-    const refusal = { command: 'RCPT TO', responseCode: 550, response: '550 5.1.1 No such user' };
-    jest.spyOn(stack.integrations.mail, 'sendMail').mockRejectedValueOnce(refusal);
+  test('is dropped when its last attempt fails', async () => {
+    stack.inbox.isAvailable = false;
     await notifyUser(member);
+    await stack.prisma.notification.updateMany({
+      where: { userId: member.id },
+      data: { deliveryAttemptCount: MAX_DELIVERY_ATTEMPTS - 1 },
+    });
     await stack.runDueWork();
 
-    stack.clock.advanceTime({ minutes: RETRY_DELAY_MINUTES });
+    stack.inbox.isAvailable = true;
+    stack.clock.advanceTime({ days: 1 });
 
     expect(await listDeliveredMessages(member.email)).toEqual([]);
   });
@@ -146,6 +155,31 @@ describe('e-mail', () => {
 
     expect(await listDeliveredMessages(member.email)).toMatchObject([{ subject: 'Payout sent' }]);
   });
+});
+
+test.each([
+  ['email', {}],
+  ['phone', { email: null }],
+])('a notice is not retried after its %s is permanently refused', async (channel, overrides) => {
+  const recipient = await createMember(stack, overrides);
+  stack.inbox.unknownRecipients.add(recipient[channel]);
+  await notifyUser(recipient);
+  await stack.runDueWork();
+
+  stack.inbox.unknownRecipients.clear();
+  stack.clock.advanceTime({ days: 1 });
+
+  expect(await listDeliveredMessages(recipient[channel])).toEqual([]);
+});
+
+test.each([
+  [1, 2],
+  [2, 4],
+  [5, 32],
+  [6, 60],
+  [99, 60],
+])('failed attempt %i is retried after %i minutes', (attemptCount, expectedMinutes) => {
+  expect(findRetryTime(new Date(0), attemptCount)).toEqual(new Date(expectedMinutes * 60_000));
 });
 
 test.each([

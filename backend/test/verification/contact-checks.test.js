@@ -165,6 +165,17 @@ test('the previous e-mail address is told of a change', async () => {
   expect(stack.inbox.listMessages(member.email)[0].subject).toBe('Your e-mail address was changed');
 });
 
+test('the alert to a previous address that no longer exists is not retried', async () => {
+  const member = await createMember(stack);
+  await completeStepUp(stack, member);
+  await confirmContact(stack, member, 'email', generateEmail());
+  stack.inbox.unknownRecipients.add(member.email);
+
+  await stack.runDueWork();
+
+  expect(await stack.prisma.$queryRaw`SELECT id FROM graphile_worker.jobs`).toEqual([]);
+});
+
 test('a suspended member cannot free their number by changing it', async () => {
   const member = await createMember(stack, { status: 'suspended' });
   await completeStepUp(stack, member);
