@@ -5,6 +5,10 @@ import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+const DATE_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' };
+
+const formatsByTimeZone = {};
+
 /** UTC midnight of `calendarDate`, which is how Prisma represents a DATE column. */
 export function toUtcDate(calendarDate) {
   return new Date(`${calendarDate}T00:00:00Z`);
@@ -26,10 +30,15 @@ export function fromLocalDate(date) {
 
 /** The date in `timeZone` at `instant`. */
 export function getCalendarDate(instant, timeZone) {
-  return fromLocalDate(new TZDateMini(new Date(instant).getTime(), timeZone));
+  formatsByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', { ...DATE_FIELDS, timeZone });
+  const [month, day, year] = formatsByTimeZone[timeZone].format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
 }
 
-/** The instant at which `calendarDate` begins in `timeZone`. */
+/**
+ * The instant at which `calendarDate` begins in `timeZone`. Not for the app: TZDate needs Intl's
+ * `timeZoneName: 'longOffset'`, which Hermes lacks.
+ */
 export function getStartOfDay(calendarDate, timeZone) {
   const [year, month, day] = calendarDate.split('-').map(Number);
   return new Date(new TZDateMini(year, month - 1, day, timeZone).getTime());

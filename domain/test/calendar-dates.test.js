@@ -31,6 +31,15 @@ test('a day starts one millisecond after the previous day’s last instant', () 
   );
 });
 
+test('a date is found without the timeZoneName option, which Hermes supports only in part', () => {
+  const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+  getCalendarDate('2027-03-15T05:00:00Z', 'America/Boise');
+
+  expect(createFormat.mock.lastCall[1]).not.toHaveProperty('timeZoneName');
+  createFormat.mockRestore();
+});
+
 test('counting days undoes adding them', () => {
   fc.assert(
     fc.property(dates, fc.integer({ min: -400, max: 400 }), (date, dayCount) => {
