@@ -1,4 +1,5 @@
 /** What each side is told, by event. No notice holds a member's name, which deletion must erase. */
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { PERIOD_DAYS, REQUEST_TTL_HOURS } from '@stowhood/domain/booking-rules';
 import { formatCalendarDate, fromUtcDate, getCalendarDate } from '@stowhood/domain/calendar-dates';
 import { formatPrice } from '@stowhood/domain/money';
@@ -138,7 +139,7 @@ export function buildBookingNotices(noticeName, booking, reason) {
     topic: PAYMENT_NOTICES.includes(noticeName) ? 'payments' : 'bookings',
     title,
     body: body.trim(),
-    path: `rentals/${booking.id}`,
+    path: buildAppPath('rental', booking.id),
   }));
 }
 

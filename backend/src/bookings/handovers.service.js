@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { listOpenHandoverKinds } from '@stowhood/domain/booking-rules';
 import { fromUtcDate, getCalendarDate } from '@stowhood/domain/calendar-dates';
 import { BookingEventsService } from '../booking-lifecycle/booking-events.service.js';
@@ -96,7 +97,7 @@ export class HandoversService {
       ...text,
       userId: actorId === booking.hostId ? booking.renterId : booking.hostId,
       topic: 'bookings',
-      path: `rentals/${booking.id}`,
+      path: buildAppPath('rental', booking.id),
     });
     await this.bookingEvents.publishChange(transaction, booking);
   }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import {
   AGENT_APPROVAL_LIMIT_CENTS,
   buildClaimAmountRule,
@@ -91,7 +92,7 @@ export class ClaimDecisionsService {
       ...notice,
       userId: filerId,
       topic: 'claims',
-      path: `claims/${id}`,
+      path: buildAppPath('claim', id),
     });
     await this.liveEvents.publishChange(transaction, [filerId], ['claims']);
   }

@@ -1,5 +1,6 @@
 import { Bind, Controller, Dependencies, Get, Post, Redirect } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { CurrentUser, Public } from '../auth/access.decorators.js';
 import { IdParam } from '../http/parameters.js';
 import { SETTINGS } from '../settings/settings.js';
@@ -28,7 +29,7 @@ export class SetupsController {
   @ApiOperation({ summary: 'Return from the hosted card page to the app' })
   @Bind(IdParam())
   returnFromCardSetup(setupId) {
-    return this.#returnToApp(setupId, 'payment-methods');
+    return this.#returnToApp(setupId, buildAppPath('paymentMethods'));
   }
 
   @Post('payouts/onboarding')
@@ -44,7 +45,7 @@ export class SetupsController {
   @ApiOperation({ summary: 'Return from the hosted payout page to the app' })
   @Bind(IdParam())
   returnFromPayoutOnboarding(setupId) {
-    return this.#returnToApp(setupId, 'earnings');
+    return this.#returnToApp(setupId, buildAppPath('earnings'));
   }
 
   async #returnToApp(setupId, appPath) {

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { IDENTITY_IMAGE_RETENTION_DAYS } from '@stowhood/domain/identity';
 import { addHours } from 'date-fns/addHours';
 import { Clock } from '../integrations/clock.js';
@@ -44,7 +45,7 @@ export class IdentityDecisionsService {
   }
 
   async #announceDecision(transaction, { userId }, text) {
-    const notification = { ...text, userId, topic: 'account', path: 'verification' };
+    const notification = { ...text, userId, topic: 'account', path: buildAppPath('verification') };
     await this.notifications.notifyUser(transaction, notification);
     await this.liveEvents.publishChange(transaction, [userId], ['me', 'users', 'verification']);
   }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { lockRow } from '../database/lock-row.js';
 import { ConflictError, NotFoundError } from '../http/api-errors.js';
@@ -67,7 +68,7 @@ export class ListingModerationService {
       topic: 'account',
       title,
       body,
-      path: 'my-listings',
+      path: buildAppPath('myListings'),
     });
     await this.liveEvents.publishChange(transaction, [hostId], ['listings']);
   }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { buildPartyFilter } from '../bookings/booking-access.js';
 import { lockRow } from '../database/lock-row.js';
@@ -92,7 +93,7 @@ export class MemberModerationService {
       topic: 'account',
       title,
       body,
-      path: 'account',
+      path: buildAppPath('account'),
     });
   }
 }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { LiveEventsService } from '../live/live-events.service.js';
@@ -55,7 +56,7 @@ export class PayoutAccountsService {
       ...notice,
       userId,
       topic: 'account',
-      path: 'earnings',
+      path: buildAppPath('earnings'),
     });
     await this.liveEvents.publishChange(transaction, [userId], ['payouts', 'listings']);
   }

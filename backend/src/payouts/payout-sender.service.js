@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { getCalendarDate, toUtcDate } from '@stowhood/domain/calendar-dates';
 import { formatPrice } from '@stowhood/domain/money';
 import { PrismaService } from '../database/prisma.service.js';
@@ -124,7 +125,12 @@ export class PayoutSenderService {
   }
 
   #notifyRecipient(transaction, payout, text) {
-    const notice = { ...text, userId: payout.hostId, topic: 'payments', path: 'earnings' };
+    const notice = {
+      ...text,
+      userId: payout.hostId,
+      topic: 'payments',
+      path: buildAppPath('earnings'),
+    };
     return this.notifications.notifyUser(transaction, notice);
   }
 }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError, NotFoundError, ValidationError } from '../http/api-errors.js';
@@ -72,7 +73,7 @@ export class ReportOutcomesService {
       topic: 'account',
       title: 'We reviewed your report',
       body: `${result} Thank you for telling us.`,
-      path: 'notifications',
+      path: buildAppPath('notifications'),
     });
   }
 }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { addStarsToRating } from '@stowhood/domain/review-rules';
 import { lockParties } from '../booking-lifecycle/lock-booking.js';
 import { lockRow } from '../database/lock-row.js';
@@ -60,7 +61,7 @@ export class ReviewPublishingService {
         topic: 'reviews',
         title: 'You have a new review',
         body: `See what your ${listingId ? 'renter' : 'host'} said about the rental of “${booking.listingTitle}”.`,
-        path: `rentals/${booking.id}`,
+        path: buildAppPath('rental', booking.id),
       });
     }
     await this.liveEvents.publishChange(

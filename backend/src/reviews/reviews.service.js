@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import {
   getReviewDeadline,
   isReviewWindowOpen,
@@ -120,7 +121,7 @@ export class ReviewsService {
       topic: 'reviews',
       title: `Your ${userId === booking.hostId ? 'renter' : 'host'} reviewed you`,
       body: `Write your own review of the rental of “${booking.listingTitle}” to read theirs.`,
-      path: `rentals/${booking.id}`,
+      path: buildAppPath('rental', booking.id),
     });
   }
 }

@@ -1,5 +1,6 @@
 import { Bind, Controller, Dependencies, Get, Header, Req, Res } from '@nestjs/common';
 import { ApiOperation, ApiParam } from '@nestjs/swagger';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { DOCUMENT_TYPES, IDENTITY_IMAGE_RETENTION_DAYS } from '@stowhood/domain/identity';
 import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE_MESSAGE } from '@stowhood/domain/photos';
 import { Public } from '../../auth/access.decorators.js';
@@ -22,7 +23,7 @@ const PAGE_CONSTANTS = {
 export class FlowPageController {
   constructor(links, settings) {
     this.links = links;
-    this.returnUrl = `${settings.APP_LINK_PREFIX}verification`;
+    this.returnUrl = settings.APP_LINK_PREFIX + buildAppPath('verification');
   }
 
   @Get(':token')

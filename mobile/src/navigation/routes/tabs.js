@@ -1,3 +1,4 @@
+import { APP_PATH_PATTERNS } from '@stowhood/domain/app-paths';
 import { AccountScreen } from '../../screens/AccountScreen';
 import { InboxScreen } from '../../screens/InboxScreen';
 import { RentalsScreen } from '../../screens/RentalsScreen';
@@ -7,5 +8,10 @@ export const TAB_ROUTES = [
   { name: 'Search', component: SearchScreen, path: 'search', icon: 'search' },
   { name: 'Inbox', component: InboxScreen, path: 'inbox', icon: 'chatbubbles' },
   { name: 'Rentals', component: RentalsScreen, path: 'rentals', icon: 'cube' },
-  { name: 'Account', component: AccountScreen, path: 'account', icon: 'person-circle' },
+  {
+    name: 'Account',
+    component: AccountScreen,
+    path: APP_PATH_PATTERNS.account,
+    icon: 'person-circle',
+  },
 ];
