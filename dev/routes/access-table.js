@@ -21,6 +21,7 @@ export const ALLOWED_CALLERS = {
   'GET /privacy': ALL_CALLERS,
   'GET /terms': ALL_CALLERS,
   'GET /support-contact': ALL_CALLERS,
+  'GET /sms-countries': ALL_CALLERS,
 
   // A code, signature or link in the request authorizes these, whatever the session.
   'POST /auth/code': ALL_CALLERS,

@@ -6,6 +6,7 @@ export const CODE_TTL_MINUTES = 10;
 export const CODE_MAX_ATTEMPTS = 5;
 export const CODE_RESEND_SECONDS = 30;
 export const SESSION_IDLE_DAYS = 90;
+export const DEFAULT_PHONE_COUNTRY = 'US';
 
 /** Raising it makes every member accept the terms and the privacy notice again. */
 export const TERMS_VERSION = 1;
@@ -40,7 +41,7 @@ export function normalizeEmail(text) {
 }
 
 /** Returns the E.164 form of `text`, or null when it is not a valid phone number. */
-export function normalizePhone(text, defaultCountry = 'US') {
+export function normalizePhone(text, defaultCountry = DEFAULT_PHONE_COUNTRY) {
   const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }

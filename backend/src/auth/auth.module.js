@@ -12,6 +12,7 @@ import { SessionsController } from './sessions.controller.js';
 import { SessionsService } from './sessions.service.js';
 import { SignInController } from './sign-in.controller.js';
 import { SignInService } from './sign-in.service.js';
+import { SmsCountriesController } from './sms-countries.controller.js';
 import { StepUpController } from './step-up.controller.js';
 import { StepUpService } from './step-up.service.js';
 
@@ -26,7 +27,7 @@ import { StepUpService } from './step-up.service.js';
       }),
     }),
   ],
-  controllers: [SessionsController, SignInController, StepUpController],
+  controllers: [SessionsController, SignInController, SmsCountriesController, StepUpController],
   providers: [
     BansService,
     CodeDeliveryService,

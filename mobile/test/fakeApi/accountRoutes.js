@@ -8,10 +8,16 @@ const NEW_PROFILE = {
   termsAcceptedAt: null,
   hasAcceptedCurrentTerms: false,
 };
+const SMS_COUNTRIES = [
+  { code: 'GB', name: 'United Kingdom', callingCode: '44', exampleNumber: '07400 123456' },
+  { code: 'MX', name: 'Mexico', callingCode: '52', exampleNumber: '222 123 4567' },
+];
 const PLACES = [{ label: 'Chicago, IL', lat: 41.85, lng: -87.65, precision: 'town' }];
 
 export const accountRoutes = {
   'GET /health': () => ({ status: 'ok' }),
+
+  'GET /sms-countries': () => ({ items: SMS_COUNTRIES }),
 
   'POST /auth/code': ({ api, body }) => {
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -22,7 +28,7 @@ export const accountRoutes = {
   'POST /auth/session': ({ api, body: { email, phone, code } }) => {
     const destination = email ?? phone;
     if (api.codesByDestination.get(destination) !== code) {
-      throw new HttpError(422, { message: 'That code isn’t right.' });
+      throw new HttpError(422, { fields: { code: 'That code isn’t right.' } });
     }
     api.codesByDestination.delete(destination);
     const user =

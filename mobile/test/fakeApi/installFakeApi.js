@@ -5,7 +5,12 @@ import { accountRoutes } from './accountRoutes';
 import { HttpError } from './HttpError';
 import { marketplaceRoutes } from './marketplaceRoutes';
 
-const PUBLIC_ROUTES = ['GET /health', 'POST /auth/code', 'POST /auth/session'];
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /sms-countries',
+  'POST /auth/code',
+  'POST /auth/session',
+];
 
 /** Returns the parameters when `request` matches a `route` such as 'GET /users/:id', else null. */
 function matchRoute(route, request) {

@@ -20,6 +20,42 @@ async function enterText(label, text) {
   await advanceTime();
 }
 
+describe('a phone number', () => {
+  async function openPhoneSignIn() {
+    await renderApp();
+    await pressButton('Continue with phone');
+  }
+
+  async function submitNumber(text) {
+    await enterText('Phone number', text);
+    await pressButton('Send code');
+    return api.getRequests('POST /auth/code')[0].body.phone;
+  }
+
+  test('belongs to the server’s first SMS country by default', async () => {
+    await openPhoneSignIn();
+
+    expect(await submitNumber('07400 123456')).toBe('+447400123456');
+  });
+
+  test('belongs to the country that the user picks', async () => {
+    await openPhoneSignIn();
+
+    await pressButton('Country: United Kingdom');
+    await pressButton('Mexico (+52)');
+
+    expect(await submitNumber('222 123 4567')).toBe('+522221234567');
+  });
+
+  test('belongs to the US when the SMS countries fail to load', async () => {
+    api.failNextRequest('GET /sms-countries', new HttpError(404));
+
+    await openPhoneSignIn();
+
+    expect(await submitNumber('312.555.0142')).toBe('+13125550142');
+  });
+});
+
 describe('code entry', () => {
   beforeEach(async () => {
     await renderApp();

@@ -4,11 +4,11 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-/** Counts down `delaySeconds` from `sentAt` (epoch milliseconds), then offers to resend the code. */
-export function ResendButton({ sentAt, delaySeconds = CODE_RESEND_SECONDS, isLoading, onPress }) {
+/** Counts down from `sentAt` (epoch milliseconds), then offers to resend the code. */
+export function ResendButton({ sentAt, isLoading, onPress }) {
   const styles = useStyles();
   const [now, setNow] = useState(Date.now);
-  const remainingSeconds = delaySeconds - Math.floor(Math.max(0, now - sentAt) / 1000);
+  const remainingSeconds = CODE_RESEND_SECONDS - Math.floor(Math.max(0, now - sentAt) / 1000);
   const isWaiting = remainingSeconds > 0;
 
   useEffect(() => {

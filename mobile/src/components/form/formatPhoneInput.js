@@ -1,7 +1,8 @@
+import { DEFAULT_PHONE_COUNTRY } from '@stowhood/domain/account';
 import { AsYouType, parseIncompletePhoneNumber } from 'libphonenumber-js';
 
 /** Formats `text`, the content of a phone number input that held `previousText` before the edit. */
-export function formatPhoneInput(text, previousText, country) {
+export function formatPhoneInput(text, previousText, country = DEFAULT_PHONE_COUNTRY) {
   // Formatting after a backspace would restore the punctuation that was just deleted.
   const isPunctuationDeleted =
     text.length === previousText.length - 1 &&

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useContactForm } from '../../hooks/useContactForm';
 import { CodeStep } from './components/CodeStep';
 import { DestinationStep } from './components/DestinationStep';
 
@@ -13,11 +13,11 @@ export function EmailCheckScreen() {
 
 /** Adds or changes a contact. The form lives here, so that its text survives the code step. */
 function ContactCheck({ channel }) {
-  const form = useForm({ mode: 'onTouched', defaultValues: { [channel]: '' } });
+  const contactForm = useContactForm(channel);
   const [destination, setDestination] = useState(null);
 
   if (!destination) {
-    return <DestinationStep channel={channel} form={form} onCodeSent={setDestination} />;
+    return <DestinationStep contactForm={contactForm} onCodeSent={setDestination} />;
   }
   return (
     <CodeStep channel={channel} destination={destination} onEdit={() => setDestination(null)} />

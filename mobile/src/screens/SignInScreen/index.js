@@ -1,38 +1,21 @@
-import {
-  ACCOUNT_RULES,
-  CODE_LENGTH,
-  normalizeEmail,
-  normalizePhone,
-  validatePhoneNumber,
-} from '@stowhood/domain/account';
-import { validateText } from '@stowhood/domain/field-rules';
-import { useController, useForm } from 'react-hook-form';
+import { CODE_LENGTH } from '@stowhood/domain/account';
 import { useSendSignInCode } from '../../api/auth';
-import { applyFieldErrors } from '../../components/form/applyFieldErrors';
-import { EmailInput } from '../../components/form/EmailInput';
-import { PhoneNumberInput } from '../../components/form/PhoneNumberInput';
+import { ContactField } from '../../components/form/ContactField';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenIntro } from '../../components/layout/ScreenIntro';
 import { Button } from '../../components/ui/Button';
+import { useContactForm } from '../../hooks/useContactForm';
 
 const METHODS = {
   email: {
     title: 'What’s your e-mail?',
     message: `We’ll send you a ${CODE_LENGTH}-digit code. If you’re new, it creates your account.`,
-    missing: 'Enter your e-mail address to continue.',
-    Input: EmailInput,
-    validate: (text) => validateText(text, ACCOUNT_RULES.email),
-    normalize: normalizeEmail,
     alternative: { method: 'phone', label: 'Use my phone instead' },
   },
   phone: {
     title: 'What’s your number?',
     message: `We’ll text you a ${CODE_LENGTH}-digit code. If you’re new, it creates your account.`,
-    missing: 'Enter your number with its area code.',
-    Input: PhoneNumberInput,
-    validate: (text) => validatePhoneNumber(text),
-    normalize: normalizePhone,
     alternative: { method: 'email', label: 'Use my e-mail instead' },
   },
 };
@@ -43,22 +26,16 @@ export function SignInScreen({ navigation, route }) {
 }
 
 function SignInForm({ method, navigation }) {
-  const { title, message, missing, Input, validate, normalize, alternative } = METHODS[method];
+  const { title, message, alternative } = METHODS[method];
   const sendCode = useSendSignInCode();
-  const form = useForm({ mode: 'onTouched', defaultValues: { [method]: '' } });
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: method,
-    rules: { validate },
-  });
+  const contactForm = useContactForm(method);
 
-  const submit = form.handleSubmit((values) => {
+  const submitForm = contactForm.handleSubmit((contact) => {
     if (sendCode.isPending) return;
-    const destination = { [method]: normalize(values[method]) };
+    const destination = { [method]: contact };
     sendCode.mutate(destination, {
-      onSuccess: ({ resendAfterSeconds }) =>
-        navigation.navigate('SignInCode', { ...destination, resendAfterSeconds }),
-      onError: (error) => applyFieldErrors(form, error),
+      onSuccess: () => navigation.navigate('SignInCode', destination),
+      onError: contactForm.showApiError,
     });
   });
 
@@ -68,24 +45,15 @@ function SignInForm({ method, navigation }) {
       footer={
         <SubmitBar
           label="Send code"
-          missing={validate(field.value) && missing}
+          missing={contactForm.missing}
           error={sendCode.error?.fields?.[method] ? null : sendCode.error}
           isLoading={sendCode.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
       <ScreenIntro title={title} message={message} />
-      <Input
-        ref={field.ref}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        error={field.value ? fieldState.error?.message : undefined}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={submit}
-      />
+      <ContactField contactForm={contactForm} onSubmit={submitForm} />
       <Button
         label={alternative.label}
         variant="quiet"

@@ -1,33 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
-import { useController } from 'react-hook-form';
 import { useCurrentUser } from '../../../api/me';
 import { useSendContactCode } from '../../../api/verification';
-import { applyFieldErrors } from '../../../components/form/applyFieldErrors';
+import { ContactField } from '../../../components/form/ContactField';
 import { SubmitBar } from '../../../components/form/SubmitBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import { useStepUp } from '../../../hooks/useStepUp';
 import { CONTACT_CHANNELS } from '../contactChannels';
 
-export function DestinationStep({ channel, form, onCodeSent }) {
-  const { Input, validate, normalize, ...copy } = CONTACT_CHANNELS[channel];
+export function DestinationStep({ contactForm, onCodeSent }) {
+  const { channel } = contactForm;
+  const copy = CONTACT_CHANNELS[channel];
   const user = useCurrentUser();
   const sendCode = useSendContactCode(channel);
   const { runWithStepUp, stepUpSheet } = useStepUp();
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: channel,
-    rules: { validate },
-  });
 
   const codeRequest = useMutation({
     mutationFn: (destination) => runWithStepUp(() => sendCode.mutateAsync(destination)),
     onSuccess: (delivery) => delivery && onCodeSent(delivery[channel]),
-    onError: (error) => applyFieldErrors(form, error),
+    onError: contactForm.showApiError,
   });
 
-  const submitForm = form.handleSubmit((values) => {
-    if (!codeRequest.isPending) codeRequest.mutate(normalize(values[channel]));
+  const submitForm = contactForm.handleSubmit((destination) => {
+    if (!codeRequest.isPending) codeRequest.mutate(destination);
   });
 
   return (
@@ -36,7 +31,7 @@ export function DestinationStep({ channel, form, onCodeSent }) {
       footer={
         <SubmitBar
           label="Send code"
-          missing={validate(field.value) && copy.missing}
+          missing={contactForm.missing}
           error={codeRequest.error?.fields?.[channel] ? null : codeRequest.error}
           isLoading={codeRequest.isPending}
           onPress={submitForm}
@@ -47,16 +42,7 @@ export function DestinationStep({ channel, form, onCodeSent }) {
         title={user[channel] ? copy.changeHeading : copy.addHeading}
         message={copy.message}
       />
-      <Input
-        ref={field.ref}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        error={field.value ? fieldState.error?.message : undefined}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
+      <ContactField contactForm={contactForm} onSubmit={submitForm} />
       {stepUpSheet}
     </Screen>
   );
