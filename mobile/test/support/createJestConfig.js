@@ -18,11 +18,6 @@ exports.createJestConfig = (platform, testMatch) => ({
     '<rootDir>/test/support/mockNativeModules.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/resetDevice.js'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/transformer.js', { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 });
