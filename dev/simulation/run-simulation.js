@@ -21,6 +21,12 @@ export function createRandom(seed) {
   return random;
 }
 
+/** Lasts until `sandbox.resetFaults()`. */
+export function injectGatewayFaults(sandbox, random) {
+  sandbox.slowDelayMs = 20;
+  sandbox.chooseFault = () => random.helpers.weightedArrayElement(FAULT_WEIGHTS);
+}
+
 /**
  * Drives the real services and two worker processes through `dayCount` days, `stepDays` at a time,
  * and resolves to the violations of money-invariants.js. `seed` fixes what members try and the
@@ -38,8 +44,7 @@ export async function runSimulation(stack, options) {
   });
   const scenarios = generateScenarios(random, market, options);
 
-  stack.sandbox.slowDelayMs = 20;
-  stack.sandbox.chooseFault = () => random.helpers.weightedArrayElement(FAULT_WEIGHTS);
+  injectGatewayFaults(stack.sandbox, random);
   stack.sandbox.events.isPaused = true;
 
   const workers = await startProcessPair(stack);
