@@ -100,7 +100,7 @@ model Listing {
   takedownLat        Float?
   takedownLng        Float?
 
-  /// Copied by a trigger from the photo at position 0, so that a search card needs no join.
+  /// Copied by a trigger from the photo at position 0, so that the card is built from this row alone.
   coverPhotoId  String?  @db.Uuid
   coverBlurhash String?
   rating        Float?
@@ -110,6 +110,7 @@ model Listing {
   host   User           @relation(fields: [hostId], references: [id])
   photos ListingPhoto[]
 
+  card              ListingCard?
   searchableListing SearchableListing?
   savedSpaces       SavedSpace[]
 

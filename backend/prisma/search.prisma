@@ -2,8 +2,9 @@
 /// refresh_searchable_listings writes it, from triggers on Listing and User.
 /// It holds the public point and never the exact one.
 /// Each index holds every column, so that a search reads no table page. The migrations make the
-/// trailing ones INCLUDE columns, which Prisma cannot express and does not tell apart, and add a GiST
-/// index on point(x, y) for nearest-first scans.
+/// trailing ones INCLUDE columns, which Prisma cannot express and does not tell apart, and add two
+/// expression indexes: a btree on (sizeClass, floor(y), x) for boxes, and a GiST index on point(x, y)
+/// for nearest-first scans.
 model SearchableListing {
   listingId         String     @id @db.Uuid
   /// Mercator coordinates, in which nearness is the same in every direction.
@@ -29,9 +30,18 @@ model SearchableListing {
 
   listing Listing @relation(fields: [listingId], references: [id], onDelete: Cascade)
 
-  @@index([sizeClass(sort: Desc), x, y, monthlyPriceCents, areaSqFt, listingId, spaceType, accessType, featureMask, itemMask, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt, climateControlled], map: "SearchableListing_position_idx")
   @@index([sizeClass(sort: Desc), spaceType, monthlyPriceCents, listingId, x, y, areaSqFt, accessType, featureMask, itemMask, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt, climateControlled], map: "SearchableListing_price_idx")
   @@index([spaceType, accessType, climateControlled, featureMask, x, y, monthlyPriceCents, areaSqFt, listingId, itemMask, sizeClass, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt], map: "SearchableListing_attributes_idx")
+}
+
+/// What a list or a map shows of a listing. Only the SQL function refresh_listing_cards writes it,
+/// from triggers on Listing.
+model ListingCard {
+  listingId String @id @db.Uuid
+  /// One serialized value is read faster than 15 columns, and an array is half the size of an object.
+  fields    Json   @db.Json
+
+  listing Listing @relation(fields: [listingId], references: [id], onDelete: Cascade)
 }
 
 model SavedSpace {

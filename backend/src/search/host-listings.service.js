@@ -1,23 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { findPage } from '../database/find-page.js';
 import { PrismaService } from '../database/prisma.service.js';
-import { ListingCardsService } from './listing-cards.service.js';
+import { ListingCardMapper } from './listing-card.mapper.js';
 
 @Injectable()
-@Dependencies(PrismaService, ListingCardsService)
+@Dependencies(PrismaService, ListingCardMapper)
 export class HostListingsService {
-  constructor(prisma, cards) {
+  constructor(prisma, cardMapper) {
     this.prisma = prisma;
-    this.cards = cards;
+    this.cardMapper = cardMapper;
   }
 
-  async listHostCards(hostId, cursor) {
-    const { items: listingIds, nextCursor } = await findPage(this.prisma.listing, {
+  listHostCards(hostId, cursor) {
+    return findPage(this.prisma.listing, {
       cursor,
       where: { hostId, searchableListing: { isNot: null } },
-      select: { id: true, createdAt: true },
-      mapRow: ({ id }) => id,
+      select: { id: true, createdAt: true, card: true },
+      mapRow: ({ card }) => this.cardMapper.toCard(card),
     });
-    return { items: await this.cards.loadCards(listingIds), nextCursor };
   }
 }

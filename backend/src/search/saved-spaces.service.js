@@ -5,7 +5,7 @@ import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError, NotFoundError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
-import { ListingCardsService } from './listing-cards.service.js';
+import { ListingCardMapper } from './listing-card.mapper.js';
 
 // A paused or full listing stays saved, since it may come back.
 const PUBLISHED_LISTING = {
@@ -15,27 +15,24 @@ const PUBLISHED_LISTING = {
 };
 
 @Injectable()
-@Dependencies(PrismaService, Clock, ListingCardsService)
+@Dependencies(PrismaService, Clock, ListingCardMapper)
 export class SavedSpacesService {
-  constructor(prisma, clock, cards) {
+  constructor(prisma, clock, cardMapper) {
     this.prisma = prisma;
     this.clock = clock;
-    this.cards = cards;
+    this.cardMapper = cardMapper;
   }
 
-  async listSavedCards(userId, cursor) {
-    const { items: listings, nextCursor } = await findPage(this.prisma.savedSpace, {
+  listSavedCards(userId, cursor) {
+    return findPage(this.prisma.savedSpace, {
       cursor,
       where: { userId, listing: PUBLISHED_LISTING },
-      include: { listing: { select: { id: true, searchableListing: true } } },
-      mapRow: ({ listing }) => listing,
+      include: { listing: { select: { card: true, searchableListing: true } } },
+      mapRow: ({ listing }) => ({
+        ...this.cardMapper.toCard(listing.card),
+        isAvailable: listing.searchableListing !== null,
+      }),
     });
-    const cards = await this.cards.loadCards(listings.map(({ id }) => id));
-    const items = cards.map((card, index) => ({
-      ...card,
-      isAvailable: listings[index].searchableListing !== null,
-    }));
-    return { items, nextCursor };
   }
 
   async listSavedIds(userId) {

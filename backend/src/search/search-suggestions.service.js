@@ -1,17 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PARAMETERS_BY_FILTER } from '@stowhood/domain/search-rules';
-import { ListingCardsService } from './listing-cards.service.js';
+import { ListingCardMapper } from './listing-card.mapper.js';
 import { MatchesService } from './matches.service.js';
 import { readCriteria } from './search-criteria.js';
 
 const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
 
 @Injectable()
-@Dependencies(MatchesService, ListingCardsService)
+@Dependencies(MatchesService, ListingCardMapper)
 export class SearchSuggestionsService {
-  constructor(matches, cards) {
+  constructor(matches, cardMapper) {
     this.matches = matches;
-    this.cards = cards;
+    this.cardMapper = cardMapper;
   }
 
   async suggestAlternatives(query) {
@@ -24,12 +24,11 @@ export class SearchSuggestionsService {
   }
 
   async #findNearestMatch(criteria) {
-    const { matches } = await this.matches.findMatches(
+    const { matches } = await this.matches.findMatchesWithCards(
       { ...criteria, bounds: WORLD_BOUNDS },
       { sort: 'distance', limit: 1 },
     );
-    const [card] = await this.cards.loadCards(matches.map(({ listingId }) => listingId));
-    return card ?? null;
+    return matches.length > 0 ? this.cardMapper.toCard(matches[0]) : null;
   }
 
   /** The filters whose removal alone gives matches in the box, most matches first. */

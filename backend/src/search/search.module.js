@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { PhotosModule } from '../photos/photos.module.js';
 import { HostListingsService } from './host-listings.service.js';
-import { ListingCardsService } from './listing-cards.service.js';
+import { ListingCardMapper } from './listing-card.mapper.js';
 import { MatchesService } from './matches.service.js';
 import { PriceSuggestionService } from './price-suggestion.service.js';
 import { SavedSpacesController } from './saved-spaces.controller.js';
@@ -16,7 +16,7 @@ import { SearchService } from './search.service.js';
   controllers: [SavedSpacesController, SearchController],
   providers: [
     HostListingsService,
-    ListingCardsService,
+    ListingCardMapper,
     MatchesService,
     PriceSuggestionService,
     SavedSpacesService,

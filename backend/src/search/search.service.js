@@ -1,22 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_MATCH_COUNT, SEARCH_PAGE_SIZE } from '@stowhood/domain/search-rules';
-import { ListingCardsService } from './listing-cards.service.js';
+import { ListingCardMapper } from './listing-card.mapper.js';
 import { MatchesService } from './matches.service.js';
 import { buildPriceHistogram } from './price-statistics.js';
 import { readCriteria } from './search-criteria.js';
 import { decodeCursor, encodeCursor } from './search-cursor.js';
 
 @Injectable()
-@Dependencies(MatchesService, ListingCardsService)
+@Dependencies(MatchesService, ListingCardMapper)
 export class SearchService {
-  constructor(matches, cards) {
+  constructor(matches, cardMapper) {
     this.matches = matches;
-    this.cards = cards;
+    this.cardMapper = cardMapper;
   }
 
   async searchListings({ sort = 'distance', cursor, ...query }) {
     const isPaged = sort !== 'spread';
-    const { matches, ...count } = await this.matches.findMatches(readCriteria(query), {
+    const { matches, ...count } = await this.matches.findMatchesWithCards(readCriteria(query), {
       sort,
       after: cursor ? decodeCursor(sort, cursor) : undefined,
       limit: isPaged ? SEARCH_PAGE_SIZE + 1 : SEARCH_PAGE_SIZE,
@@ -24,7 +24,7 @@ export class SearchService {
 
     const page = matches.slice(0, SEARCH_PAGE_SIZE);
     return {
-      items: await this.cards.loadCards(page.map(({ listingId }) => listingId)),
+      items: page.map((match) => this.cardMapper.toCard(match)),
       nextCursor: matches.length > page.length ? encodeCursor(sort, page.at(-1)) : null,
       ...count,
     };

@@ -1,5 +1,6 @@
 import { createDraftListing, createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { computeDistanceMeters, getBoundsCenter } from '@stowhood/domain/geo';
 import { setUpTestStack } from '../support/test-stack.js';
 import {
@@ -24,17 +25,36 @@ async function searchIds(parameters) {
   return listIds((await fetchSearch(renter, parameters)).items);
 }
 
-describe('which listings search returns', () => {
-  test('a published listing appears as a card with its cover photo', async () => {
+describe('a card', () => {
+  test('has the listing’s public fields and its cover photo', async () => {
     const listing = await createListing(stack, host);
 
-    const { items } = await fetchSearch(renter);
+    const [{ photo, ...fields }] = (await fetchSearch(renter)).items;
 
-    const { id, title, monthlyPriceCents, approxLat, approxLng, photos } = listing;
-    const photo = { thumbnailUrl: photos[0].thumbnailUrl, blurhash: photos[0].blurhash };
-    expect(items).toMatchObject([{ id, title, monthlyPriceCents, approxLat, approxLng, photo }]);
+    expect(listing).toMatchObject({ ...fields, photos: [photo] });
+    expect(Object.keys(photo)).toEqual(['thumbnailUrl', 'blurhash']);
   });
 
+  test('follows an edit', async () => {
+    const listing = await createListing(stack, host);
+    const changes = { title: 'Renamed garage', monthlyPriceCents: 4200 };
+
+    await host.api.patch(`/listings/${listing.id}`, changes);
+
+    expect((await fetchSearch(renter)).items).toMatchObject([changes]);
+  });
+
+  test('follows a new cover photo', async () => {
+    const listing = await createListing(stack, host);
+    const { id, thumbnailUrl } = await uploadPhoto(host, 'listing');
+
+    await host.api.patch(`/listings/${listing.id}`, { photoIds: [id, listing.photos[0].id] });
+
+    expect((await fetchSearch(renter)).items).toMatchObject([{ photo: { thumbnailUrl } }]);
+  });
+});
+
+describe('which listings search returns', () => {
   test('a draft does not appear', async () => {
     await createDraftListing(stack, host);
     expect(await searchIds()).toEqual([]);

@@ -6,12 +6,15 @@ import {
 } from '@stowhood/domain/listing-options';
 import { Prisma } from '../../database/prisma.service.js';
 import { computeMinFootprint, listFitConditions } from './fit-conditions.js';
+import { listIntegers } from './list-integers.js';
 
 const { join, sql } = Prisma;
 
 // These mirror the sizeClass column.
 const SIZE_CLASS_SQ_FT = 50;
 const MAX_SIZE_CLASS = 12;
+
+const ALL_FEATURE_MASKS = listIntegers(0, 2 ** SPACE_FEATURES.length - 1);
 
 /**
  * The condition on SearchableListing for `filters`, in which an undefined value matches all.
@@ -36,16 +39,14 @@ export function buildFilterCondition(filters) {
 function listSizeClasses(filters) {
   const minAreaSqFt = Math.max(filters.minAreaSqFt ?? 0, computeMinFootprint(filters));
   const minSizeClass = Math.min(Math.floor(minAreaSqFt / SIZE_CLASS_SQ_FT), MAX_SIZE_CLASS);
-  return listIntegersBelow(MAX_SIZE_CLASS + 1).slice(minSizeClass);
+  return listIntegers(minSizeClass, MAX_SIZE_CLASS);
 }
 
 function listAttributeConditions({ spaceType, accessType, climateControlled, features }) {
   if (!spaceType && !accessType && !features && climateControlled === undefined) return [];
 
   const requiredMask = toBitMask(features ?? [], SPACE_FEATURES);
-  const featureMasks = listIntegersBelow(2 ** SPACE_FEATURES.length).filter(
-    (mask) => (mask & requiredMask) === requiredMask,
-  );
+  const featureMasks = ALL_FEATURE_MASKS.filter((mask) => (mask & requiredMask) === requiredMask);
   const climateValues = climateControlled === undefined ? [false, true] : [climateControlled];
   return [
     sql`"accessType" = ANY(${accessType ?? ACCESS_TYPES})`,
@@ -56,8 +57,4 @@ function listAttributeConditions({ spaceType, accessType, climateControlled, fea
 
 function toBitMask(values, enumValues) {
   return values.reduce((mask, value) => mask | (1 << enumValues.indexOf(value)), 0);
-}
-
-function listIntegersBelow(length) {
-  return Array.from({ length }, (_, index) => index);
 }

@@ -1,6 +1,7 @@
 import { MAX_MATCH_COUNT } from '@stowhood/domain/search-rules';
 import { Prisma } from '../../database/prisma.service.js';
 import { buildFilterCondition } from './filter-condition.js';
+import { listIntegers } from './list-integers.js';
 import { splitIntoSegments } from './segments.js';
 
 const { join, sql } = Prisma;
@@ -15,8 +16,11 @@ export function unionAll(queries) {
   );
 }
 
+/** Naming each one-degree row lets the position index skip what lies north and south of the box. */
 export function buildSegmentCondition({ minX, maxX, minY, maxY }) {
-  return sql`x BETWEEN ${minX} AND ${maxX} AND y BETWEEN ${minY} AND ${maxY}`;
+  return sql`
+    floor(y)::int = ANY(${listIntegers(Math.floor(minY), Math.floor(maxY))})
+    AND x BETWEEN ${minX} AND ${maxX} AND y BETWEEN ${minY} AND ${maxY}`;
 }
 
 /**

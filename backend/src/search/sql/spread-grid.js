@@ -1,3 +1,5 @@
+import { listIntegers } from './list-integers.js';
+
 const TARGET_CELL_COUNT = 36;
 const MAX_CELLS_PER_SIDE = 12;
 const MIN_CELL_SIZE = 1e-6;
@@ -35,9 +37,7 @@ export function listCells(segment, cellSize) {
 }
 
 function listCellIndexes(min, max, cellSize) {
-  const firstIndex = Math.floor(min / cellSize);
-  const length = Math.floor(max / cellSize) - firstIndex + 1;
-  return Array.from({ length }, (_, offset) => firstIndex + offset);
+  return listIntegers(Math.floor(min / cellSize), Math.floor(max / cellSize));
 }
 
 // Staggered, so that the pins of a dense city do not line up in rows and overlap.
