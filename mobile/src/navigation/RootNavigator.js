@@ -1,38 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMeQuery } from '../api/me';
 import { LaunchScreen } from '../screens/LaunchScreen';
-import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
-import { SignInCodeScreen } from '../screens/SignInCodeScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { TermsUpdateScreen } from '../screens/TermsUpdateScreen';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useCurrentUserId } from '../session/sessionStore';
-import { FEATURE_ROUTES, PUBLIC_ROUTES } from './routes';
-import { TabNavigator } from './TabNavigator';
+import { ONBOARDING_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
-
-const SIGNED_OUT_ROUTES = [
-  { name: 'Welcome', component: WelcomeScreen },
-  { name: 'SignIn', component: SignInScreen },
-  { name: 'SignInCode', component: SignInCodeScreen },
-  ...PUBLIC_ROUTES,
-];
-
-const ONBOARDING_ROUTES = [
-  { name: 'ProfileSetup', component: ProfileSetupScreen },
-  ...PUBLIC_ROUTES,
-];
-
-const SIGNED_IN_ROUTES = [
-  { name: 'Tabs', component: TabNavigator },
-  {
-    name: 'TermsUpdate',
-    component: TermsUpdateScreen,
-    options: { animation: 'slide_from_bottom' },
-  },
-  ...FEATURE_ROUTES,
-];
 
 function selectRoutes(user) {
   if (!user) return SIGNED_OUT_ROUTES;
