@@ -14,30 +14,33 @@ const HEIF_SIGNATURE = /^.{4}ftyp/s;
 
 // Bounds memory, and leaves threads of libuv's pool free for the file reads of other requests.
 const limitConcurrency = pLimit(2);
+// No upload is read twice, and each further thread of libvips holds its own scanline buffers.
+sharp.cache(false);
+sharp.concurrency(1);
 
 /**
- * Decodes an upload into upright RGB pixels, at most `maxSide` wide and high, and returns them as
- * a sharp pipeline. Only pixels survive, so no metadata can reach an output.
+ * Re-encodes an upload as an upright JPEG without metadata, at most `maxSide` wide and high.
+ * Resolves to `{ bytes, width, height }`.
  */
-export async function decodeImage(bytes, maxSide) {
+export async function convertToJpeg(uploadedBytes, { maxSide, quality }) {
   try {
-    const { data, info } = await limitConcurrency(() => readPixels(bytes, maxSide));
-    return sharp(data, {
-      raw: { width: info.width, height: info.height, channels: info.channels },
-    });
+    const { data, info } = await limitConcurrency(() =>
+      encodeJpeg(uploadedBytes, maxSide, quality),
+    );
+    return { bytes: data, width: info.width, height: info.height };
   } catch (error) {
     if (error instanceof ValidationError) throw error;
     throw new ValidationError({ file: NOT_AN_IMAGE_MESSAGE });
   }
 }
 
-async function readPixels(bytes, maxSide) {
+async function encodeJpeg(bytes, maxSide, quality) {
   const image = await openImage(bytes);
   return image
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColorspace('srgb')
-    .raw()
+    .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });
 }
 
