@@ -53,8 +53,8 @@ export const CREDENTIAL_EXAMPLES = {
     const code = await requestCode(context, '/verification/email', NEW_EMAIL, { email: NEW_EMAIL });
     return { body: { code } };
   },
-  'POST /verification/start': async (_records, { stack }) => {
-    await stack.prisma.user.updateMany({ data: { idVerified: false } });
+  'POST /verification/start': async (_records, { stack, caller }) => {
+    await stack.prisma.user.updateMany({ where: { id: caller.id }, data: { idVerified: false } });
   },
 
   'GET /identity/{token}': ({ identityFlow }) => buildFlowRequest(identityFlow),

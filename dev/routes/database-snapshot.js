@@ -1,44 +1,60 @@
 import { DatabasePool } from '@stowhood/backend/database/database-pool';
 
-// Triggers record which tables change, so that a restore touches only those. The gazetteer is left
-// out, as it is large and no route writes to it.
+// Triggers log each changed row, so the cost of a restore does not depend on a table's size.
 const CREATE_SNAPSHOT_SQL = `
   CREATE SCHEMA snapshot;
-  CREATE TABLE snapshot.changed_tables (name text);
+  CREATE UNLOGGED TABLE snapshot.undo_log (
+    id bigserial PRIMARY KEY, table_name text, key_columns text, old_row text, new_row text
+  );
 
+  -- The trigger's argument lists the columns of the table's primary key.
   CREATE FUNCTION snapshot.record_change() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
-    INSERT INTO snapshot.changed_tables VALUES (TG_TABLE_NAME);
+    INSERT INTO snapshot.undo_log VALUES (DEFAULT, TG_TABLE_NAME, TG_ARGV[0], OLD::text, NEW::text);
     RETURN NULL;
   END $$;
 
   -- The replica role turns off triggers and foreign key checks.
   CREATE PROCEDURE snapshot.restore_rows() LANGUAGE plpgsql
   SET session_replication_role = replica AS $$
-  DECLARE table_name text;
+  DECLARE change snapshot.undo_log;
   BEGIN
-    FOR table_name IN SELECT DISTINCT name FROM snapshot.changed_tables LOOP
-      EXECUTE format('DELETE FROM %1$I; INSERT INTO %1$I TABLE snapshot.%1$I', table_name);
+    SET LOCAL synchronous_commit = off;
+    FOR change IN
+      WITH changes AS (DELETE FROM snapshot.undo_log RETURNING *)
+      SELECT * FROM changes ORDER BY id DESC
+    LOOP
+      IF change.new_row IS NOT NULL THEN
+        EXECUTE format(
+          'DELETE FROM %1$I WHERE (%2$s) = (SELECT %2$s FROM CAST($1 AS %1$I))',
+          change.table_name, change.key_columns
+        ) USING change.new_row;
+      END IF;
+      IF change.old_row IS NOT NULL THEN
+        EXECUTE format('INSERT INTO %1$I SELECT * FROM CAST($1 AS %1$I)', change.table_name)
+        USING change.old_row;
+      END IF;
     END LOOP;
-    DELETE FROM snapshot.changed_tables;
   END $$;
 
   DO $$
-  DECLARE table_name text;
+  DECLARE table_name regclass; key_columns text;
   BEGIN
-    FOR table_name IN
-      SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'Place'
+    FOR table_name, key_columns IN
+      SELECT conrelid, string_agg(quote_ident(attname), ', ')
+      FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY(conkey)
+      WHERE contype = 'p' AND connamespace = 'public'::regnamespace
+      GROUP BY conrelid
     LOOP
       EXECUTE format(
-        'CREATE TABLE snapshot.%1$I AS TABLE %1$I;
-         CREATE TRIGGER record_change AFTER INSERT OR UPDATE OR DELETE ON %1$I
-         EXECUTE FUNCTION snapshot.record_change()',
-        table_name
+        'CREATE TRIGGER record_change AFTER INSERT OR UPDATE OR DELETE ON %s
+         FOR EACH ROW EXECUTE FUNCTION snapshot.record_change(%L)',
+        table_name, key_columns
       );
     END LOOP;
   END $$`;
 
-/** Copies the rows of a small database, and resolves to a function that puts them back. */
+/** Resolves to a function that returns every row to its present state. */
 export async function createDatabaseSnapshot(stack) {
   const pool = stack.app.get(DatabasePool);
   await pool.query(CREATE_SNAPSHOT_SQL);

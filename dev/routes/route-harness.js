@@ -10,7 +10,7 @@ export async function createRouteHarness(stack) {
   const restoreSnapshot = await createDatabaseSnapshot(stack);
   const { host, renter, member, agent, admin } = records;
   const callers = {
-    anonymous: { api: createApiClient(stack.apiUrl) },
+    anonymous: {},
     member,
     host,
     renter,
@@ -23,8 +23,9 @@ export async function createRouteHarness(stack) {
   return {
     records,
     /** Undoes earlier calls. Resolves to the route's valid `example` and a function that sends one. */
-    async prepareCall(route, callerName) {
-      const caller = callers[callerName];
+    async prepareCall(route, callerName, apiUrl = stack.apiUrl) {
+      const account = callers[callerName];
+      const caller = { ...account, api: createApiClient(apiUrl, account.token) };
       await restoreSnapshot();
       const example = await buildExampleRequest(stack, records, route, caller);
       // Unlike the console's route, this leaves open requests in place for the caller to act on.
@@ -33,7 +34,7 @@ export async function createRouteHarness(stack) {
       }
       return {
         example,
-        sendRequest: (request) => sendRouteRequest(stack.apiUrl, route, caller, request),
+        sendRequest: (request) => sendRouteRequest(apiUrl, route, caller, request),
       };
     },
   };

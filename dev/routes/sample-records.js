@@ -89,6 +89,7 @@ async function createRentalActivity(_stack, records) {
   const message = await sendMessage(renter, conversation, 'All moved in.', { photoId: photo.id });
   await requireSuccess(putReaction(host, message, '👍'));
   await requireSuccess(member.api.put(`/saved-spaces/${rentedListing.id}`));
+  await requireSuccess(host.api.put(`/saved-spaces/${rentedListing.id}`));
   await requireSuccess(
     host.api.post(`/bookings/${activeBooking.id}/handovers`, { kind: 'move_in', note: 'Swept.' }),
   );
