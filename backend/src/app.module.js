@@ -34,6 +34,8 @@ import { VerificationModule } from './verification/verification.module.js';
 
 @Module({
   imports: [
+    // Express tries routes in order, and search takes the most requests.
+    SearchModule,
     AccountDeletionModule,
     AuthModule,
     BackOfficeModule,
@@ -61,7 +63,6 @@ import { VerificationModule } from './verification/verification.module.js';
     RateLimitsModule,
     ReportsModule,
     ReviewsModule,
-    SearchModule,
     StaffModule,
     UsersModule,
     VerificationModule,
