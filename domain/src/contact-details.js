@@ -17,13 +17,18 @@ const DIGIT_WORD_PATTERN = new RegExp(`\\b(${DIGIT_WORDS.join('|')})\\b`, 'g');
 // A number with a unit, as in "500-1000 sq ft", is never the end of a phone number.
 const MEASUREMENT_PATTERN = /\d+ ?(sq|sqft|square|ft|feet|lbs?|pounds|dollars)\b/g;
 
+// Seven digits could be a price range, so they count only after a word such as "call".
+const ANNOUNCED_NUMBER_PATTERN =
+  /\b(call|text|phone|cell|my number|whatsapp)\b[^\d$]{0,15}([2-9]\d{2}[ ./-]){1,2}\d{4}\b/;
+
+// A list of amounts can have the shape of a phone number: "200/250/1000" or "225 450 1200".
+const NUMBER_TRIPLE_PATTERN = /\b(1[ .-])?\d{3}[ ./-]{1,3}\d{3}[ ./-]{1,3}[1-9]\d{3}\b/g;
+
 const CONTACT_PATTERNS = [
   // North American numbers: (312) 555-0142, 312.555.0142, 1 312 555 0142, 3125550142.
   /(^|[^\w$#])(1[ .-]?)?\(?[2-9]\d{2}\)?[ ./-]{0,3}[2-9]\d{2}[ ./-]{0,3}\d{4}(?!\d)/,
   // The same, one digit at a time.
   /\b[2-9]([ ,.-]{1,3}\d\b){9}/,
-  // Seven digits could be a price range, so they count only after a word such as "call".
-  /\b(call|text|phone|cell|my number|whatsapp)\b[^\d$]{0,15}[2-9]\d{2}[ .-]\d{4}\b/,
   // International numbers, but not an amount such as +100.00.
   /\+(?!\d+\.\d\d )[1-9]([ .()-]{0,2}\d){9,14}/,
   // name@example.com, name @ example . com, name (at) example dot com, name at gmail.
@@ -42,7 +47,18 @@ export function hasContactDetails(text) {
     .replace(/\s+/g, ' ')
     .replace(DIGIT_WORD_PATTERN, (word) => DIGIT_WORDS.indexOf(word))
     .replace(MEASUREMENT_PATTERN, '$1');
-  return CONTACT_PATTERNS.some((pattern) => pattern.test(normalizedText));
+  if (ANNOUNCED_NUMBER_PATTERN.test(normalizedText)) return true;
+
+  const textWithoutAmounts = removeAmountLists(normalizedText);
+  return CONTACT_PATTERNS.some((pattern) => pattern.test(textWithoutAmounts));
+}
+
+function removeAmountLists(text) {
+  return text.replace(NUMBER_TRIPLE_PATTERN, (triple, countryCode) => {
+    const isRound = (digits) => Number(digits) % 10 === 0 || Number(digits) % 25 === 0;
+    const isList = triple.split('/').length === 3 || triple.match(/\d+/g).every(isRound);
+    return isList && !countryCode ? '' : triple;
+  });
 }
 
 /** `bookingStatus` is that of the conversation's booking, or undefined when it has none. */

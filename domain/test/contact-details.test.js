@@ -20,6 +20,12 @@ test.each([
   'josé@example.com',
   'maya @ example . com',
   'my number is 555-0142',
+  '312/555-1420',
+  '312/555/0142',
+  '(650) 250-1000',
+  '1-800-250-1000',
+  'call me at 650 250 1000',
+  'my cell is 312/555/1420',
 ])('detects a contact detail in "%s"', (text) => {
   expect(hasContactDetails(text)).toBe(true);
 });
@@ -44,6 +50,10 @@ test.each([
   'I’m @ home.Thanks',
   'text me, is it 500-1000 sq ft',
   'they weigh 250 300 1000 lbs',
+  '200/250/1000',
+  'prices are 219 / 349 / 1299',
+  'tiers of 225-450-1200',
+  'the safes weigh 300 450 1100',
   '+100.00 2027-01-08',
   'I’ll be at home. Come by',
   'look at the blue dot on the map',

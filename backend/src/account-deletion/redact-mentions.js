@@ -1,5 +1,5 @@
-import { getNationalNumber } from '@stowhood/domain/account';
 import { Prisma } from '../database/prisma.service.js';
+import { buildMentionPatterns } from './mention-patterns.js';
 
 // The SQL function is_redaction lets this text, and no other, into Handover and AuditEntry rows.
 const REPLACEMENT = '[removed]';
@@ -9,11 +9,9 @@ const REPLACEMENT = '[removed]';
  * account. Messages stay as written.
  */
 export async function redactMentions(transaction, user) {
-  await redactPattern(transaction, user.id, buildIdentifierPattern(user));
-
-  // A first or last name alone is matched case-sensitively, so "Will" leaves the word "will" intact.
-  const nameParts = user.displayName.match(/\p{Lu}\p{L}+/gu);
-  if (nameParts) await redactPattern(transaction, user.id, buildWholeWordPattern(nameParts));
+  for (const pattern of await buildMentionPatterns(user)) {
+    await redactPattern(transaction, user.id, pattern);
+  }
 }
 
 async function redactPattern(transaction, userId, pattern) {
@@ -65,26 +63,4 @@ function listTextLocations(userId) {
     { table: 'StaffNote', columns: ['text'], condition: isRelatedMember },
     { table: 'AuditEntry', columns: ['reason'], condition: isRelatedMember },
   ];
-}
-
-/** A case-insensitive PostgreSQL regular expression that matches any of the identifiers. */
-function buildIdentifierPattern({ displayName, email, phone }) {
-  const alternatives = [displayName, email].filter(Boolean).map(escapePattern);
-  if (phone) alternatives.push(buildPhonePattern(phone));
-  return `(?i)${buildWholeWordPattern(alternatives)}`;
-}
-
-function buildWholeWordPattern(alternatives) {
-  return String.raw`(?<!\w)(${alternatives.join('|')})(?!\w)`;
-}
-
-function escapePattern(text) {
-  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-}
-
-/** Matches `phone` with or without its country code, however its digits are grouped. */
-function buildPhonePattern(phone) {
-  const nationalNumber = getNationalNumber(phone);
-  const countryCode = phone.slice(1, -nationalNumber.length);
-  return String.raw`(\+?${countryCode}[ .-]?)?\(?${[...nationalNumber].join('[ ().-]{0,2}')}`;
 }

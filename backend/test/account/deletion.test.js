@@ -6,10 +6,10 @@ import {
   fetchBooking,
 } from '@stowhood/dev/fixtures/bookings.js';
 import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
-import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember, generateEmail } from '@stowhood/dev/fixtures/members.js';
 import { addPayoutAccount } from '@stowhood/dev/fixtures/payments.js';
 import { completeStepUp, confirmContact } from '@stowhood/dev/fixtures/verification.js';
+import { redactMentions } from '../../src/account-deletion/redact-mentions.js';
 import { setUpTestStack } from '../support/test-stack.js';
 import {
   advanceDays,
@@ -156,22 +156,45 @@ test('removes a queued job that holds a previous e-mail address', async () => {
   expect(await findTablesContaining(stack, member.email)).toEqual([]);
 });
 
-test.each([
-  ['Al', 'Al’s garage by the alley', '[removed]’s garage by the alley'],
-  ['J. (Jo) [.*', 'Garage of J. (Jo) [.* in town', 'Garage of [removed] in town'],
-  ['Will Park', 'Will’s lot will fit an RV', '[removed]’s lot will fit an RV'],
-  ['', 'Garage by the alley', 'Garage by the alley'],
-])(
-  'redacts the name "%s" only as literal, whole words',
-  async (displayName, title, expectedTitle) => {
-    const host = await createHost(stack, { displayName });
-    const { id } = await createListing(stack, host, { title });
+describe('redaction', () => {
+  /** Resolves to what remains of a listing's `title` after its host's name is redacted. */
+  async function redactTitle(displayName, title) {
+    const { clock, prisma } = stack;
+    const user = await prisma.user.create({ data: { displayName, createdAt: clock.now() } });
+    const { id } = await prisma.listing.create({
+      data: { title, hostId: user.id, createdAt: clock.now() },
+    });
+    await redactMentions(prisma, user);
+    return (await prisma.listing.findUnique({ where: { id } })).title;
+  }
 
-    await deleteAccount(stack, host);
+  test.each([
+    ['Al', 'Al’s garage by the alley', '[removed]’s garage by the alley'],
+    ['J. (Jo) [.*', 'Garage of J. (Jo) [.* in town', 'Garage of [removed] in town'],
+    ['Maya Park', 'Maya opens the gate', '[removed] opens the gate'],
+    ['Will Park', 'Boxes marked WILL PARK', 'Boxes marked [removed]'],
+    ['Will Park', 'Will’s lot will fit an RV', '[removed]’s lot will fit an RV'],
+    ['Will Park', 'Ms. Park found it open', 'Ms. [removed] found it open'],
+    ['Will Park', 'I spoke with Park today', 'I spoke with [removed] today'],
+    ['Will Park', 'Park called twice', '[removed] called twice'],
+  ])('finds the name "%s" in "%s"', async (displayName, title, expectedTitle) => {
+    expect(await redactTitle(displayName, title)).toBe(expectedTitle);
+  });
 
-    expect((await stack.prisma.listing.findUnique({ where: { id } })).title).toBe(expectedTitle);
-  },
-);
+  test.each([
+    ['Will Park', 'Park on the left'],
+    ['Will Park', 'Garage in Wicker Park'],
+    ['Will Park', 'Wicker Park’s driest garage'],
+    ['Will Park', 'Shed off Park Avenue'],
+    ['Will Park', 'Will fit an RV'],
+    ['Will', 'It will fit an RV'],
+    ['May Chen', 'Free from May 5'],
+    ['June Chen', 'Free in June'],
+    ['', 'Garage by the alley'],
+  ])('does not find the name "%s" in "%s"', async (displayName, title) => {
+    expect(await redactTitle(displayName, title)).toBe(title);
+  });
+});
 
 test('confirms the deletion by e-mail', async () => {
   const member = await createMember(stack);

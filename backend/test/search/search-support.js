@@ -4,6 +4,9 @@ import { computeArea } from '@stowhood/domain/listing-rules';
 
 export const CHICAGO_BBOX = [-87.8, 41.8, -87.6, 42];
 
+// Prisma splits a larger insert into concurrent queries on one connection, which pg deprecates.
+const INSERT_BATCH_SIZE = 500;
+
 const LISTING_DEFAULTS = {
   status: 'active',
   title: 'Dry garage',
@@ -23,7 +26,10 @@ export async function insertListings(stack, host, columnSets) {
     const listing = { ...LISTING_DEFAULTS, id: randomUUID(), hostId: host.id, ...columns };
     return { ...listing, areaSqFt: computeArea(listing), createdAt: stack.clock.now() };
   });
-  await stack.prisma.listing.createMany({ data: listings });
+  for (let offset = 0; offset < listings.length; offset += INSERT_BATCH_SIZE) {
+    const data = listings.slice(offset, offset + INSERT_BATCH_SIZE);
+    await stack.prisma.listing.createMany({ data });
+  }
   return listings;
 }
 
