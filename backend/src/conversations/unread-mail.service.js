@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { formatMessagePreview } from '@stowhood/domain/messages';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
@@ -79,7 +80,7 @@ export class UnreadMailService {
       title: `${sender.displayName} sent you ${amount}`,
       body: `About “${conversation.listing.title}”`,
       quotes: latestMessages.toReversed().map(formatMessagePreview),
-      path: `conversations/${conversation.id}`,
+      path: buildAppPath('conversation', conversation.id),
     };
   }
 

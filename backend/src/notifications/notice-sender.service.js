@@ -1,4 +1,5 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { OPTIONAL_TOPICS, selectDeliveryChannel } from '@stowhood/domain/notifications';
 import { PrismaService } from '../database/prisma.service.js';
 import { DeliveryError } from '../integrations/delivery-error.js';
@@ -60,7 +61,7 @@ export class NoticeSenderService {
       quotes,
       action: { label: ACTION_LABEL_BY_TOPIC[topic], url: buildAppLinkUrl(this.settings, path) },
       preferencesUrl:
-        OPTIONAL_TOPICS.includes(topic) && buildAppLinkUrl(this.settings, 'notification-settings'),
+        OPTIONAL_TOPICS.includes(topic) && buildAppLinkUrl(this.settings, buildAppPath('notificationSettings')),
     });
     return this.mail.sendMail({ to, ...mail });
   }

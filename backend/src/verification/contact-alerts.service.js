@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { buildAppPath } from '@stowhood/domain/app-paths';
 import { MailClient } from '../integrations/mail-client.js';
 import { cancelJobs } from '../jobs/cancel-jobs.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
@@ -25,7 +26,7 @@ export class ContactAlertsService {
       ...this.#describeChange(channel),
       userId: previousUser.id,
       topic: 'account',
-      path: 'sign-in-security',
+      path: buildAppPath('signInSecurity'),
     });
     if (channel === 'email') {
       const { id, email } = previousUser;
