@@ -38,6 +38,7 @@ describe('towns and ZIP codes', () => {
     ['"Ft" for "Fort"', 'ft worth', 'Fort Worth, TX'],
     ['a nickname', 'philly', 'Philadelphia, PA'],
     ['a town in a territory', 'bayamon puerto rico', 'Bayamón, PR'],
+    ['a ZIP code in a territory', '00907', 'San Juan, PR 00907'],
     ['initials', 'Washington D.C.', 'Washington, DC'],
     ['a village known only by its post office', 'Monhegan ME', 'Monhegan, ME'],
     ['a neighborhood with its town', 'logan square chicago', 'Logan Square, Chicago, IL'],
