@@ -2,41 +2,27 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
-const COLOR_SCHEMES = ['light', 'dark'];
+
 const FAILING_IMPACTS = ['serious', 'critical'];
-// Longer than the app's debounces and image fades.
-const IDLE_INTERVAL_MS = 400;
+// The axe rules whose result depends on the color scheme or the viewport.
+const APPEARANCE_RULES = ['color-contrast', 'link-in-text-block', 'scrollable-region-focusable'];
+const MIN_OVERFLOW_PX = 40;
+const MAX_HEIGHT_PX = 4200;
 
-// Runs in the page.
-function isPageRendered() {
-  const indicators = [...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')];
-  return (
-    document.body.innerText.trim() !== '' &&
-    document.fonts.status === 'loaded' &&
-    !indicators.some((indicator) => indicator.checkVisibility()) &&
-    [...document.images].every((image) => image.complete || image.loading === 'lazy')
+// Runs in the page. The app scrolls inside elements, which Playwright's `fullPage` does not expand.
+function measureOverflow() {
+  const dialog = [...document.querySelectorAll('[role=dialog], [role=alertdialog]')].at(-1);
+  const scrollers = [...(dialog ?? document).querySelectorAll('*')].filter(
+    (element) =>
+      element.scrollHeight > element.clientHeight &&
+      (element === document.scrollingElement || getComputedStyle(element).overflowY === 'auto'),
   );
+  return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-// Runs in the page. Changes of viewport and color scheme take effect with the next frame.
-function waitForNextFrame() {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
-
-/** Resolves once `page` is rendered and has sent no request for IDLE_INTERVAL_MS. */
-async function waitUntilIdle(page) {
-  const requests = await page.requests();
-  await Promise.all(requests.map((request) => request.response()));
-  await page.waitForFunction(isPageRendered, undefined, { polling: 100 });
-  await page.evaluate(waitForNextFrame);
-  await page.waitForTimeout(IDLE_INTERVAL_MS);
-  await page.evaluate(waitForNextFrame);
-  if ((await page.requests()).at(-1) !== requests.at(-1)) await waitUntilIdle(page);
-}
-
-async function findSeriousViolations(page) {
+async function findSeriousViolations(page, axeOptions) {
   const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], ...axeOptions })
     // No screen has a cross-origin frame, and the default mode opens a second page for each run.
     .setLegacyMode()
     .analyze();
@@ -48,26 +34,35 @@ async function findSeriousViolations(page) {
 }
 
 /**
- * Writes `<name>.<color scheme>.<width>x<height>.png` for each color scheme and viewport. Resolves
- * to the serious accessibility violations in both color schemes, at the first of `viewports`.
+ * Writes `<name>.<color scheme>.<width>x<height>.png` for each color scheme and viewport, and
+ * `<name>.light.full.png` if the screen scrolls. Resolves to the serious accessibility violations.
+ * `waitForRender()` runs after each change of viewport or color scheme.
  */
-export async function captureScreen(page, name, viewports) {
-  const violations = new Set();
-  for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await waitUntilIdle(page);
-      const fileName = `${name}.${colorScheme}.${viewport.width}x${viewport.height}.png`;
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, fileName),
-        animations: 'disabled',
-      });
+export async function captureScreen(page, { name, viewports, waitForRender }) {
+  const [mainViewport] = viewports;
 
-      if (viewport !== viewports[0]) continue;
-      for (const violation of await findSeriousViolations(page)) violations.add(violation);
-    }
+  async function saveImage(colorScheme, viewport, size = `${viewport.width}x${viewport.height}`) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await waitForRender();
+    const filePath = path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.${size}.png`);
+    await page.screenshot({ path: filePath, animations: 'disabled' });
   }
-  await page.setViewportSize(viewports[0]);
-  return [...violations];
+
+  for (const viewport of viewports) await saveImage('light', viewport);
+  for (const viewport of viewports.toReversed()) await saveImage('dark', viewport);
+  const darkViolations = await findSeriousViolations(page, { runOnly: APPEARANCE_RULES });
+
+  const overflow = await page.evaluate(measureOverflow);
+  if (overflow >= MIN_OVERFLOW_PX) {
+    const height = Math.min(mainViewport.height + overflow, MAX_HEIGHT_PX);
+    await saveImage('light', { ...mainViewport, height }, 'full');
+  } else {
+    await page.emulateMedia({ colorScheme: 'light' });
+    await waitForRender();
+  }
+  const lightViolations = await findSeriousViolations(page);
+
+  await page.setViewportSize(mainViewport);
+  return [...new Set([...lightViolations, ...darkViolations])];
 }

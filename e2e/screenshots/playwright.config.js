@@ -6,7 +6,7 @@ const { workers, expect, reporter, build } = browserConfig;
 export default defineConfig({
   globalSetup: './global-setup.js',
   fullyParallel: true,
-  timeout: 600_000,
+  timeout: 300_000,
   workers,
   expect,
   reporter,

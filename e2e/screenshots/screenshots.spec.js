@@ -1,22 +1,15 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { buildLaunchOptions } from '../support/chromium.js';
-import { provideOpenApp, VIEWPORTS } from '../support/open-app.js';
+import { provideOpenApp } from '../support/open-app.js';
 import { provideOpenConsole } from '../support/open-console.js';
-import { APP_SCREENS } from './app-screens.js';
 import { captureScreen } from './capture-screen.js';
-import { CONSOLE_SCREENS, HOSTED_SCREENS } from './web-screens.js';
+import { resolvePath } from './steps.js';
+import { SCREEN_GROUPS } from './tables/index.js';
+import { waitForLayout, waitForPaint, waitUntilIdle } from './wait-for-render.js';
 
-const PHONE_VIEWPORTS = [VIEWPORTS.regular, VIEWPORTS.small];
-const DESKTOP_VIEWPORTS = [
-  { width: 1440, height: 900 },
-  { width: 1280, height: 720 },
-];
-
-const GROUPS = [
-  { group: 'app', rows: APP_SCREENS, viewports: PHONE_VIEWPORTS },
-  { group: 'hosted', rows: HOSTED_SCREENS, viewports: PHONE_VIEWPORTS },
-  { group: 'console', rows: CONSOLE_SCREENS, viewports: DESKTOP_VIEWPORTS },
-];
+// A JavaScript non-value, a snake_case enum, an ISO date or the start of a UUID.
+const RAW_VALUE =
+  /\b(null|undefined|NaN|object Object|[a-z]+_[a-z_]+|\d{4}-\d\d-\d\d|[\da-f]{8}-[\da-f]{4})\b/g;
 
 const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
@@ -28,30 +21,41 @@ const test = baseTest.extend({
   openConsole: provideOpenConsole,
 });
 
-async function listConsoleErrors(page) {
+async function listConsoleErrors(page, expectedErrors) {
   return (await page.consoleMessages())
-    .filter((message) => message.type() === 'error')
+    .filter((message) => message.type() === 'error' && !expectedErrors?.test(message.text()))
     .map((message) => `${message.text()} (${message.location().url})`);
 }
 
-for (const { group, rows, viewports } of GROUPS) {
-  for (const { account, path, screens, allowsConsoleErrors, loadsPerViewport } of rows) {
+async function listRawValues(page) {
+  return (await page.locator('body').innerText()).match(RAW_VALUE) ?? [];
+}
+
+for (const { group, rows, viewports } of SCREEN_GROUPS) {
+  for (const row of rows) {
+    const { path = 'about:blank', screens, expectedErrors, isLoading, loadsPerViewport } = row;
     const viewportSets = loadsPerViewport ? viewports.map((viewport) => [viewport]) : [viewports];
 
     test(`${group}: ${Object.keys(screens).join(', ')}`, async ({ demo, openApp, openConsole }) => {
       const openPage = group === 'console' ? openConsole : openApp;
+      const account = demo.accounts[row.account];
+
       for (const viewportSet of viewportSets) {
-        const page = await openPage(demo.accounts[account], {
-          path: path.replace(/\{(\w+)\}/g, (_placeholder, key) => demo.pathParameters[key]),
-          viewport: viewportSet[0],
-        });
+        const [viewport] = viewportSet;
+        const page = await openPage(account, { path: resolvePath(path, demo), viewport });
 
         for (const [name, steps] of Object.entries(screens)) {
-          for (const runStep of steps) await runStep(page);
-          const violations = await captureScreen(page, `${group}/${name}`, viewportSet);
+          for (const runStep of steps) await runStep(page, { account, demo });
+          if (!isLoading) await waitUntilIdle(page);
+          const violations = await captureScreen(page, {
+            name: `${group}/${name}`,
+            viewports: viewportSet,
+            waitForRender: () => (isLoading ? waitForPaint(page) : waitForLayout(page)),
+          });
           expect.soft(violations, `Accessibility violations on ${name}`).toEqual([]);
+          expect.soft(await listRawValues(page), `Raw values on ${name}`).toEqual([]);
         }
-        if (!allowsConsoleErrors) expect(await listConsoleErrors(page)).toEqual([]);
+        expect(await listConsoleErrors(page, expectedErrors), 'Console errors').toEqual([]);
       }
     });
   }

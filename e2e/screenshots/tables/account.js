@@ -1,0 +1,60 @@
+import { ARTICLES } from '@stowhood/domain/articles/index';
+import { fillFields, pressControl } from '../steps.js';
+
+export const ACCOUNT_ROWS = [
+  {
+    path: '/',
+    screens: {
+      welcome: [],
+      'sign-in-phone': [pressControl('Continue with phone')],
+      'sign-in-email': [pressControl('Back'), pressControl('Continue with e-mail')],
+      'sign-in-code': [
+        fillFields({ 'E-mail address': 'alex@example.com' }),
+        pressControl('Send code'),
+      ],
+    },
+  },
+  { account: 'withoutProfile', path: '/', screens: { 'profile-setup': [] } },
+  { account: 'withOldTerms', path: '/account', screens: { 'terms-update': [] } },
+  {
+    account: 'host',
+    path: '/account',
+    screens: {
+      account: [],
+      'account-sign-out': [pressControl('Sign out')],
+      'sign-in-security': [pressControl('Cancel'), pressControl(/Sign-in and devices/)],
+      'contact-check-email': [pressControl(/E-mail address/)],
+    },
+  },
+  {
+    account: 'unverified',
+    path: '/account',
+    screens: {
+      'account-new': [],
+      'delete-account': [pressControl(/Delete account/)],
+      verification: [pressControl('Back'), pressControl(/Verification/)],
+      'contact-check-phone': [pressControl('Verify phone number')],
+    },
+  },
+  { account: 'inReview', path: '/verification', screens: { 'verification-in-review': [] } },
+  { account: 'rejected', path: '/verification', screens: { 'verification-rejected': [] } },
+  { account: 'renter', path: '/verification', screens: { 'verification-complete': [] } },
+  { account: 'suspended', path: '/account', screens: { 'account-suspended': [] } },
+  { account: 'host', path: '/edit-profile', screens: { 'edit-profile': [] } },
+  {
+    account: 'renter',
+    path: '/users/{hostId}',
+    screens: {
+      'public-profile': [],
+      'public-profile-block': [pressControl(/Block this member/)],
+      report: [pressControl('Cancel'), pressControl(/Report this member/)],
+    },
+  },
+  { account: 'inquirer', path: '/blocked-users', screens: { 'blocked-users': [] } },
+  { account: 'renter', path: '/support', screens: { support: [pressControl(/\?/)] } },
+  { account: 'renter', path: '/delete-account', screens: { 'delete-account-blocked': [] } },
+  ...ARTICLES.map(({ slug }) => ({
+    path: `/articles/${slug}`,
+    screens: { [`article-${slug}`]: [] },
+  })),
+];
