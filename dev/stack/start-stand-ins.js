@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import express from 'express';
 import { createGatewayRouter } from '../gateway/gateway-router.js';
@@ -8,6 +9,8 @@ import { createSmsRouter } from '../inbox/sms-router.js';
 import { startSmtpServer } from '../inbox/smtp-server.js';
 import { readJsonFile, writeJsonFile } from './json-file.js';
 import { startHttpServer } from './servers.js';
+
+const LEAFLET_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('leaflet'));
 
 /**
  * Starts the mail, SMS and payment servers that the backend's production clients talk to, and
@@ -28,6 +31,8 @@ export async function startStandIns({ stateDirectory, clock, apiUrl, host, port 
 
   toolboxApp.use('/sms', createSmsRouter(inbox));
   toolboxApp.use('/gateway', createGatewayRouter(sandbox, secrets.GATEWAY_API_KEY));
+  // The browser map loads its style sheet from here, because Metro cannot bundle its images.
+  toolboxApp.use('/leaflet', express.static(LEAFLET_DIRECTORY));
 
   return {
     inbox,

@@ -1,13 +1,15 @@
-import 'leaflet/dist/leaflet.css';
 import './map.css';
 import { getLongitudeSpan, normalizeBounds } from '@stowhood/domain/geo';
 import { divIcon } from 'leaflet';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { createPortal, preinit } from 'react-dom';
 import { Circle, MapContainer, Marker, TileLayer, useMapEvents } from 'react-leaflet';
 
-const TILES_URL = `${process.env.EXPO_PUBLIC_TOOLBOX_URL}/tiles`;
+const TOOLBOX_URL = process.env.EXPO_PUBLIC_TOOLBOX_URL;
+const TILES_URL = `${TOOLBOX_URL}/tiles`;
 const ATTRIBUTION = '© OpenStreetMap contributors';
+
+preinit(`${TOOLBOX_URL}/leaflet/leaflet.css`, { as: 'style' });
 
 function toCorners(bounds) {
   return [

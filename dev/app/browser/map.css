@@ -6,6 +6,13 @@
   background: none;
 }
 
+/* At a fractional zoom, tile edges fall between pixels. An overlap hides the seam. */
+.map .leaflet-container img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+  mix-blend-mode: normal;
+}
+
 .map-marker {
   display: flex;
   padding: 0;

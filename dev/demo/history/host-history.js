@@ -58,6 +58,10 @@ export function scheduleHostHistory(demo) {
     .setDaysAgo(10)
     .addStep(() => addCard(demo.stack, demo.pastDueRenter, 'declines'));
 
+  const upcoming = createScript(lot, boat)
+    .setDaysAgo(3)
+    .startRental({ planName: 'Standard', startsInDays: 9 });
+
   const completed = createScript(garage, car)
     .setDaysAgo(35)
     .startRental()
@@ -94,6 +98,7 @@ export function scheduleHostHistory(demo) {
   return {
     reviewed: reviewedRentals[1],
     active,
+    upcoming,
     ending,
     pastDue,
     completed,
