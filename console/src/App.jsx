@@ -11,6 +11,7 @@ import { RecordRoute } from './components/RecordRoute';
 import { HomePage } from './home/HomePage';
 import { IdentityQueuePage } from './identity/IdentityQueuePage';
 import { ConsoleLayout } from './layout/ConsoleLayout';
+import { NotFoundPage } from './layout/NotFoundPage';
 import { ListingPage } from './listings/ListingPage';
 import { ListingSearch } from './listings/ListingSearch';
 import { MemberPage } from './members/MemberPage';
@@ -29,6 +30,7 @@ export function App() {
       queryClient={queryClient}
       dashboard={HomePage}
       layout={ConsoleLayout}
+      catchAll={NotFoundPage}
       loginPage={SignInPage}
       lightTheme={THEMES.light}
       darkTheme={THEMES.dark}

@@ -23,7 +23,7 @@ export class AppLinkController {
     // Unlike a redirect, this leaves the button on screen when the browser declines to open the app.
     response.set('Refresh', `0; url=${linkUrl}`);
     return renderMessagePage({
-      icon: 'chevron-right',
+      icon: 'phone',
       tone: 'accent',
       title: 'Continue in the app',
       message: 'Nothing happening? Open this link on the phone that has Stowhood installed.',

@@ -45,7 +45,7 @@ export function SearchPage({ resource, title, searchHint, views, children, ...ta
               ),
             },
           }}
-          sx={{ width: 380 }}
+          sx={{ width: 420 }}
           autoFocus
         />
         {views && (

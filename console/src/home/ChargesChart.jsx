@@ -18,7 +18,7 @@ export function ChargesChart({ days }) {
         aria-label="Charges by day"
         direction="row"
         gap={0.75}
-        sx={{ height: 252 }}
+        sx={{ height: 222 }}
       >
         {days.map(({ date, chargedCents }) => (
           <Tooltip

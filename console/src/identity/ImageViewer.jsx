@@ -35,7 +35,7 @@ function ImagePanel({ title, checkId, kinds, height = 'max(300px, 42vh)' }) {
   }
 
   const toolbar = (
-    <Stack direction="row" alignItems="center" gap={0.5} sx={{ height: 44, mb: 0.5 }}>
+    <Stack direction="row" alignItems="center" gap={0.5} sx={{ height: 44, my: -1 }}>
       {kinds.length > 1 && (
         <Segments label="Side" options={labels} value={kind} onChange={selectKind} />
       )}
@@ -51,7 +51,7 @@ function ImagePanel({ title, checkId, kinds, height = 'max(300px, 42vh)' }) {
 
   return (
     <Panel title={title} action={toolbar} isFlush>
-      <Box sx={{ height, containerType: 'size', bgcolor: 'action.hover' }}>
+      <Box sx={{ height, mt: 1.5, containerType: 'size', bgcolor: 'action.hover' }}>
         <TransformComponent wrapperStyle={FULL_SIZE} contentStyle={CENTERED}>
           <QueryState query={imageQuery}>
             {(url) => <img src={url} alt={labels[kind]} style={buildImageStyle(quarterTurns)} />}

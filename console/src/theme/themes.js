@@ -46,6 +46,9 @@ function buildComponents(colors) {
       styleOverrides: { paper: { borderRadius: 20, border: `1px solid ${colors.hairline}` } },
     },
     MuiFormLabel: overrideRoot({ '&.Mui-focused:not(.Mui-error)': { color: colors.accentText } }),
+    MuiInputBase: {
+      styleOverrides: { input: { '&::placeholder': { color: colors.quietText, opacity: 1 } } },
+    },
     MuiLink: overrideRoot({ color: colors.accentText, fontWeight: 500 }, { underline: 'hover' }),
     MuiListItemButton: overrideRoot({
       borderRadius: 12,
@@ -113,7 +116,7 @@ function buildTheme(mode) {
 export const THEMES = { light: buildTheme('light'), dark: buildTheme('dark') };
 
 export const TONE_STYLES = {
-  neutral: { color: 'tokens.quietText', bgcolor: 'tokens.inset' },
+  neutral: { color: 'tokens.quietText', bgcolor: 'tokens.hairline' },
   accent: { color: 'tokens.accentText', bgcolor: 'tokens.accentTint' },
   good: { color: 'tokens.good', bgcolor: 'tokens.goodTint' },
   caution: { color: 'tokens.caution', bgcolor: 'tokens.cautionTint' },
