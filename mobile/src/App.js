@@ -1,5 +1,4 @@
 import { AppProviders } from './AppProviders';
-import { Banner } from './components/notifications/Banner';
 import { RootNavigator } from './navigation/RootNavigator';
 
 /** The whole app. An entry point passes the `platform` adapters; see `usePlatform`. */
@@ -7,7 +6,6 @@ export function App({ platform }) {
   return (
     <AppProviders platform={platform}>
       <RootNavigator />
-      <Banner />
     </AppProviders>
   );
 }

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { clearPersistedQueries } from './api/queryPersistence';
 import { QueryProvider } from './api/QueryProvider';
+import { Banner } from './components/notifications/Banner';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { DialogProvider } from './components/overlay/useDialog';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -72,7 +73,7 @@ function SessionScope({ children }) {
   return (
     <QueryProvider key={userId} userId={userId}>
       <DialogProvider>
-        <OverlayHost>{children}</OverlayHost>
+        <OverlayHost banner={<Banner />}>{children}</OverlayHost>
       </DialogProvider>
     </QueryProvider>
   );

@@ -12,7 +12,7 @@ export function SuspensionNotice({ action }) {
     <Notice
       tone="bad"
       title="Your account is suspended"
-      message={`Reason: ${suspensionReason}\n\n${EFFECT}`}
+      message={suspensionReason ? `Reason: ${suspensionReason}\n\n${EFFECT}` : EFFECT}
       action={action}
     />
   );

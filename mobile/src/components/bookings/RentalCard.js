@@ -86,6 +86,10 @@ function describeNextStep(booking) {
   if (phase === 'pastDue' && !isHost) {
     return { icon: 'alert-circle-outline', tone: 'bad', text: 'Pay now to keep your space' };
   }
+  if (phase === 'ending') {
+    const text = `${isHost ? 'Moves' : 'Move'} out by ${formatCalendarDate(booking.endDate)}`;
+    return { icon: 'exit-outline', tone: isHost ? 'quiet' : 'caution', text };
+  }
   if (canReviewBooking(booking)) {
     return { icon: 'star-outline', tone: 'accent', text: 'How was it? Leave a review' };
   }

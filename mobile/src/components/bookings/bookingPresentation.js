@@ -32,9 +32,11 @@ export function formatBookingDate(instant, { timeZone }) {
   return formatCalendarDate(getCalendarDate(instant, timeZone));
 }
 
-/** "Jan 11 – Feb 9, 2027". The first year is shown only when it differs. */
+/** "Jan 11 – Feb 9, 2027", which wraps only at the dash. The first year is shown if it differs. */
 export function formatDateRange(firstDate, lastDate) {
   const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
   const firstPattern = isSameYear ? 'MMM d' : undefined;
-  return `${formatCalendarDate(firstDate, firstPattern)} – ${formatCalendarDate(lastDate)}`;
+  return [formatCalendarDate(firstDate, firstPattern), formatCalendarDate(lastDate)]
+    .map((text) => text.replaceAll(' ', '\u00a0'))
+    .join(' – ');
 }

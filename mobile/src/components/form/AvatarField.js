@@ -1,33 +1,43 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
 import { IconDisc } from '../ui/IconDisc';
 import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** The profile photo control. `upload` comes from `useAvatarUpload`; `photoUrl` is the saved photo. */
-export function AvatarField({ name, photoUrl, upload }) {
+/**
+ * The profile photo control. `upload` comes from `useAvatarUpload`; `photoUrl` is the saved photo.
+ * With `onRemove`, a photo can also be removed.
+ */
+export function AvatarField({ name, photoUrl, upload, onRemove }) {
   const styles = useStyles();
   const previewUrl = upload.previewUrl ?? photoUrl;
-  const label = previewUrl ? 'Change photo' : 'Add a photo';
   return (
     <View style={styles.field}>
-      <Touchable aria-label={label} onPress={upload.choosePhoto} style={styles.row}>
-        <View>
+      <View style={styles.row}>
+        <Touchable aria-label="Profile photo" onPress={upload.choosePhoto}>
           <Avatar name={name} photoUrl={previewUrl} size={76} />
           <IconDisc icon="camera" tone="onAccent" size={30} style={styles.cameraMark} />
+        </Touchable>
+        <View style={styles.actions}>
+          <Button
+            label={previewUrl ? 'Change photo' : 'Add a photo'}
+            variant="quiet"
+            size="small"
+            onPress={upload.choosePhoto}
+          />
+          {onRemove && previewUrl ? (
+            <Button label="Remove photo" variant="quiet" size="small" onPress={onRemove} />
+          ) : (
+            <Text variant="small" tone="quiet" style={styles.hint}>
+              Optional, but it builds trust.
+            </Text>
+          )}
         </View>
-        <View style={styles.copy}>
-          <Text variant="label" tone="accent">
-            {label}
-          </Text>
-          <Text variant="small" tone="quiet">
-            Optional, but it builds trust.
-          </Text>
-        </View>
-      </Touchable>
+      </View>
       {upload.isUploading && <ProgressBar label="Uploading photo" progress={upload.progress} />}
       {upload.error && (
         <Notice
@@ -47,7 +57,7 @@ export function AvatarField({ name, photoUrl, upload }) {
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   field: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   cameraMark: {
     position: 'absolute',
     right: -4,
@@ -55,5 +65,6 @@ const useStyles = createStyleHook(({ colors, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.page,
   },
-  copy: { flex: 1 },
+  actions: { flex: 1, alignItems: 'flex-start' },
+  hint: { marginTop: -spacing.sm, padding: spacing.sm, paddingTop: 0, pointerEvents: 'none' },
 }));

@@ -71,11 +71,9 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    minHeight: 88,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

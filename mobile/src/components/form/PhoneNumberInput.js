@@ -52,7 +52,9 @@ function CountryPicker({ countries, country, onChange }) {
       value: option,
       label: `${option.name} (+${option.callingCode})`,
     }));
-    onChange((await dialog.choose({ title: 'Country', options })) ?? country);
+    onChange(
+      (await dialog.choose({ title: 'Country', options, selectedValue: country })) ?? country,
+    );
   }
 
   return (

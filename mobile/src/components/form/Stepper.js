@@ -3,7 +3,10 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-/** A row with a `label`, a `hint`, and buttons that move `value` by `step` between `min` and `max`. */
+/**
+ * A row with a `label`, a `hint`, and buttons that move `value` by `step` between `min` and `max`.
+ * `valueWidth` should fit the widest value, so that the buttons do not move between presses.
+ */
 export function Stepper({
   label,
   hint,
@@ -13,6 +16,7 @@ export function Stepper({
   max,
   step = 1,
   formatValue = String,
+  valueWidth = 32,
 }) {
   const styles = useStyles();
   return (
@@ -32,7 +36,12 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text aria-live="polite" variant="heading" align="center" style={styles.value}>
+      <Text
+        aria-live="polite"
+        variant="heading"
+        align="center"
+        style={[styles.value, { minWidth: valueWidth }]}
+      >
         {formatValue(value)}
       </Text>
       <IconButton
@@ -49,5 +58,5 @@ export function Stepper({
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   copy: { flex: 1 },
-  value: { minWidth: 32, fontVariant: ['tabular-nums'] },
+  value: { fontVariant: ['tabular-nums'] },
 }));

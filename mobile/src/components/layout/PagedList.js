@@ -6,6 +6,7 @@ import { Button } from '../ui/Button';
 import { QueryState } from './QueryState';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollEdge } from './useScrollEdge';
 
 /**
  * A FlatList over `query.data.items` (from `usePagedQuery`, or any query for `{ items }`), with
@@ -16,26 +17,31 @@ export function PagedList({ query, empty, skeleton, contentContainerStyle, ...li
   const styles = useStyles();
   const paddingBottom = useBottomInset() + SPACING.gutter;
   const refreshControl = useRefreshControl(query.refetch);
+  const { scrollEdge, onScroll } = useScrollEdge();
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
   return (
-    <FlatList
-      data={query.data?.items}
-      onEndReached={handleEndReached}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
-          {() => empty}
-        </QueryState>
-      }
-      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
-      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
-      {...listProps}
-    />
+    <>
+      {scrollEdge}
+      <FlatList
+        data={query.data?.items}
+        onEndReached={handleEndReached}
+        onScroll={onScroll}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <QueryState query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryState>
+        }
+        ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+        {...listProps}
+      />
+    </>
   );
 }
 

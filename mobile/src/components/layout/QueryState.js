@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonList } from '../ui/Skeleton';
 
@@ -13,24 +14,28 @@ function describeError(error) {
 
 /**
  * Renders `children(data)` when `query` has data, cached data included; otherwise the `skeleton`,
- * or its error with a retry. A 403 or 404 hides cached data.
+ * or its error with a retry. A 403 or 404 hides cached data, and offers the way back.
  */
 export function QueryState({ query, skeleton = <SkeletonList />, children }) {
+  const navigation = useNavigation();
   const { data, error } = query;
   if (data !== undefined && !isUnavailable(error)) return children(data);
   if (!error) return skeleton;
 
+  const action =
+    isUnavailable(error) && navigation.canGoBack()
+      ? { label: 'Go back', onPress: () => navigation.goBack() }
+      : {
+          label: 'Try again',
+          icon: 'refresh',
+          isLoading: query.isFetching,
+          onPress: () => query.refetch(),
+        };
   return (
     <EmptyState
       {...describeError(error)}
       message={error.message}
-      action={{
-        label: 'Try again',
-        variant: 'secondary',
-        icon: 'refresh',
-        isLoading: query.isFetching,
-        onPress: () => query.refetch(),
-      }}
+      action={{ variant: 'secondary', ...action }}
     />
   );
 }

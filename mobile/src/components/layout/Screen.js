@@ -12,6 +12,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
 import { useBottomInset, useIsTabScreen } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollEdge } from './useScrollEdge';
 
 /**
  * The root of every screen. It handles the safe area, the keyboard and the Offline banner.
@@ -37,6 +38,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const Header = useIsTabScreen() ? TabHeader : StackHeader;
+  const hasHeader = Boolean(title || headerCenter);
   const Body = isScrollable ? ScrollingBody : StaticBody;
   return (
     <KeyboardAvoidingView
@@ -45,7 +47,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      {Boolean(title || headerCenter) && (
+      {hasHeader && (
         <View style={{ paddingTop: insets.top }}>
           <Header
             title={title}
@@ -57,23 +59,34 @@ export function Screen({
           <OfflineBanner />
         </View>
       )}
-      <Body {...bodyProps} />
+      <Body hasHeader={hasHeader} {...bodyProps} />
     </KeyboardAvoidingView>
   );
 }
 
-function ScrollingBody({ footer, footerStyle, onRefresh, scrollProps, contentStyle, children }) {
+function ScrollingBody({
+  hasHeader,
+  footer,
+  footerStyle,
+  onRefresh,
+  scrollProps,
+  contentStyle,
+  children,
+}) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const { scrollEdge, onScroll } = useScrollEdge();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = SPACING.gutter + (footer ? 0 : bottomInset);
   return (
     <>
+      {hasHeader && scrollEdge}
       <KeyboardAwareScrollView
         bottomOffset={SIZES.field + (footer ? footerHeight - bottomInset : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.fill}
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
         {...scrollProps}

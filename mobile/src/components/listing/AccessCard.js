@@ -6,6 +6,13 @@ import { Text } from '../ui/Text';
 import { FactRow } from './FactRow';
 import { ACCESS_METHOD_ICONS, ACCESS_TYPE_ICONS } from './optionIcons';
 
+const ACCESS_METHOD_DETAILS = {
+  key: 'The host gives you your own',
+  code: 'You get it once the host approves',
+  host_present: 'You meet at each visit',
+  open: 'No key or code needed',
+};
+
 function describeVisitingHours({ accessType, accessHours }) {
   if (accessType === 'anytime') return 'Visit day or night';
   if (accessType === 'by_appointment') return 'Message the host to arrange a visit';
@@ -32,6 +39,7 @@ export function AccessCard({ listing, action, children }) {
           <FactRow
             icon={ACCESS_METHOD_ICONS[accessMethod]}
             label={ACCESS_METHOD_LABELS[accessMethod]}
+            detail={ACCESS_METHOD_DETAILS[accessMethod]}
           />
         )}
         {accessNotes ? <Text tone="quiet">{accessNotes}</Text> : null}

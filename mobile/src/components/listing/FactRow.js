@@ -4,10 +4,10 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** One fact about a listing: an `icon`, its `label` and an optional `detail` or `children`. */
-export function FactRow({ icon, label, detail, tone = 'accent', children }) {
+export function FactRow({ icon, label, detail, tone = 'accent', style, children }) {
   const styles = useStyles();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, style]}>
       <Icon name={icon} tone={tone} size={22} />
       <View style={styles.copy}>
         <Text>{label}</Text>
@@ -24,5 +24,5 @@ export function FactRow({ icon, label, detail, tone = 'accent', children }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md },
-  copy: { flex: 1 },
+  copy: { flexGrow: 1, flexShrink: 1 },
 }));

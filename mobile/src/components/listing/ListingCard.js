@@ -62,7 +62,7 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
       >
         <Photo photo={card.photo} isThumbnail style={PHOTO_SIZES[layout]} />
         <View style={[styles.body, isCompact && styles.compactBody]}>
-          <View style={styles.titleRow}>
+          <View style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
             <Text
               variant={isCompact ? 'smallLabel' : 'label'}
               numberOfLines={layout === 'short' ? 1 : 2}
@@ -91,6 +91,7 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
       </Card>
       <SaveButton
         listingId={card.id}
+        variant={isCompact ? 'plain' : 'floating'}
         style={isCompact ? styles.compactSaveButton : styles.saveButton}
       />
     </View>
@@ -103,6 +104,7 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
   body: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactBody: { flex: 1, paddingHorizontal: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  compactTitleRow: { paddingRight: spacing.xxl },
   title: { flex: 1 },
   rating: { marginTop: 1 },
   priceRow: {
@@ -114,5 +116,5 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
   },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  compactSaveButton: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  compactSaveButton: { position: 'absolute', top: 0, right: 0 },
 }));

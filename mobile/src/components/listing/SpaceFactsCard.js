@@ -1,5 +1,7 @@
 import { SPACE_FEATURE_LABELS } from '@stowhood/domain/listing-options';
 import { formatArea, formatDimensions, formatFeet } from '@stowhood/domain/typed-numbers';
+import { View } from 'react-native';
+import { createStyleHook } from '../../theme/createStyleHook';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -15,10 +17,20 @@ function describeEntrance({ entranceWidthFt, entranceHeightFt }) {
     .join(', ');
 }
 
+function listFeatures({ climateControlled, features }) {
+  const options = features.map((feature) => ({
+    icon: SPACE_FEATURE_ICONS[feature],
+    label: SPACE_FEATURE_LABELS[feature],
+  }));
+  return climateControlled ? [CLIMATE_CONTROL_OPTION, ...options] : options;
+}
+
 /** A listing's description, size and features. `action` holds Button props for the header. */
 export function SpaceFactsCard({ listing, action, children }) {
+  const styles = useStyles();
   const { description, widthFt, lengthFt, heightFt, areaSqFt, spotCount } = listing;
   const entrance = describeEntrance(listing);
+  const features = listFeatures(listing);
 
   return (
     <Card>
@@ -33,16 +45,21 @@ export function SpaceFactsCard({ listing, action, children }) {
         )}
         {entrance ? <FactRow icon="enter-outline" label="Entrance" detail={entrance} /> : null}
         {spotCount > 1 && <FactRow icon="grid-outline" label={`${spotCount} identical spots`} />}
-        {listing.climateControlled && <FactRow {...CLIMATE_CONTROL_OPTION} />}
-        {listing.features.map((feature) => (
-          <FactRow
-            key={feature}
-            icon={SPACE_FEATURE_ICONS[feature]}
-            label={SPACE_FEATURE_LABELS[feature]}
-          />
-        ))}
+        {features.length > 0 && (
+          <View style={styles.features}>
+            {features.map((feature) => (
+              <FactRow key={feature.label} {...feature} style={styles.feature} />
+            ))}
+          </View>
+        )}
         {children}
       </Section>
     </Card>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  features: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  // Two columns, unless a label needs more than half of the row.
+  feature: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
+}));

@@ -32,7 +32,7 @@ export function StorageRulesCard({ listing, action, children }) {
     },
     {
       icon: 'car-outline',
-      label: 'Conditions for vehicles, boats and RVs',
+      label: 'For vehicles, boats and RVs',
       detail: allowsVehicles(listing) && joinLabels(vehicleConditions, VEHICLE_CONDITION_LABELS),
     },
     { icon: 'reader-outline', label: 'House rules', detail: houseRules },

@@ -1,6 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Avatar } from '../ui/Avatar';
@@ -30,7 +29,6 @@ export function hideBannerForPath(path) {
 
 export function Banner() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const banner = useBannerStore((state) => state.banner);
   if (!banner) return null;
 
@@ -46,7 +44,7 @@ export function Banner() {
       role="region"
       aria-label="New notification"
       entering={FadeInUp}
-      style={[styles.banner, { top: insets.top }]}
+      style={styles.banner}
     >
       <Touchable onPress={openBanner} style={styles.content}>
         {sender ? (
@@ -70,12 +68,8 @@ export function Banner() {
 
 const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
   banner: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: spacing.sm,
     paddingRight: spacing.xs,
     borderRadius: radii.xl,
     borderWidth: 1,

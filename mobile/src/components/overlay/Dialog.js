@@ -1,16 +1,19 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { DialogOptions } from './DialogOptions';
 import { DismissArea } from './DismissArea';
 
 const FADE_IN = FadeIn.duration(140);
 
-/** The view behind `useDialog`. */
-export function Dialog({ title, message, actions, close, dismiss }) {
+/** The view behind `useDialog`. With `options` it sits at the bottom, in reach of the thumb. */
+export function Dialog({ title, message, options, selectedValue, actions, close, dismiss }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -22,33 +25,26 @@ export function Dialog({ title, message, actions, close, dismiss }) {
   }, [title, dismiss]);
 
   return (
-    <Animated.View entering={FADE_IN} style={styles.overlay}>
+    <Animated.View entering={FADE_IN} style={[styles.overlay, options && styles.menuOverlay]}>
       <DismissArea onPress={dismiss} />
       <View
         role="alertdialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={dismiss}
-        style={styles.dialog}
+        style={[styles.dialog, options && [styles.menu, { marginBottom: insets.bottom }]]}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="subtitle" align="center">
+          <Text role="heading" variant="subtitle">
             {title}
           </Text>
-          {message ? (
-            <Text tone="quiet" align="center">
-              {message}
-            </Text>
-          ) : null}
+          {message ? <Text tone="quiet">{message}</Text> : null}
           <View style={styles.actions}>
-            {actions.map(({ value, label, icon, variant }) => (
-              <Button
-                key={label}
-                label={label}
-                icon={icon}
-                variant={variant}
-                onPress={() => close(value)}
-              />
+            {options && (
+              <DialogOptions options={options} selectedValue={selectedValue} onChoose={close} />
+            )}
+            {actions.map(({ value, label, variant }) => (
+              <Button key={label} label={label} variant={variant} onPress={() => close(value)} />
             ))}
           </View>
         </ScrollView>
@@ -57,7 +53,7 @@ export function Dialog({ title, message, actions, close, dismiss }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
+const useStyles = createStyleHook(({ colors, isDark, radii, spacing }) => ({
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
@@ -71,9 +67,11 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     maxHeight: '88%',
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: isDark ? colors.fieldBorder : colors.hairline,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  menuOverlay: { justifyContent: 'flex-end', padding: spacing.md },
+  menu: { maxWidth: 430 },
+  content: { gap: spacing.sm, padding: spacing.gutter },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
 }));

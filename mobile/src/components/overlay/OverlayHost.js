@@ -1,5 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/tokens';
 import { Dialog } from './Dialog';
 import { LayerContext, useIsTopLayer } from './modalStack';
 import { Toast } from './Toast';
@@ -7,9 +9,11 @@ import { useActiveDialog } from './useDialog';
 
 /**
  * Draws the dialog and the toast over `children` while its layer is on top. They are plain views,
- * so they can appear over a native modal, or while one is closing.
+ * so they can appear over a native modal, or while one is closing. The toast is stacked
+ * under `banner`.
  */
-export function OverlayHost({ children }) {
+export function OverlayHost({ banner, children }) {
+  const insets = useSafeAreaInsets();
   const isTopLayer = useIsTopLayer(useContext(LayerContext));
   const dialog = useActiveDialog();
   const hasDialog = isTopLayer && dialog !== undefined;
@@ -19,9 +23,21 @@ export function OverlayHost({ children }) {
         {children}
       </View>
       {hasDialog && <Dialog {...dialog} />}
-      {isTopLayer && <Toast />}
+      <View style={[styles.messages, { top: insets.top + SPACING.sm }]}>
+        {!hasDialog && banner}
+        {isTopLayer && <Toast />}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  messages: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

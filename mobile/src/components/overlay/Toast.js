@@ -1,6 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { Icon } from '../ui/Icon';
@@ -25,32 +24,22 @@ export function hideToast() {
 
 export function Toast() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
 
   return (
-    <View style={[styles.container, { top: insets.top }]}>
-      <Animated.View key={toast.message} role="status" entering={FadeInUp} style={styles.toast}>
-        <Icon name={ICON_BY_TONE[toast.tone]} tone="onInverse" />
-        <Text variant="smallLabel" tone="onInverse" style={styles.message}>
-          {toast.message}
-        </Text>
-      </Animated.View>
-    </View>
+    <Animated.View key={toast.message} role="status" entering={FadeInUp} style={styles.toast}>
+      <Icon name={ICON_BY_TONE[toast.tone]} tone="onInverse" />
+      <Text variant="smallLabel" tone="onInverse" style={styles.message}>
+        {toast.message}
+      </Text>
+    </Animated.View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
-  container: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: 'center',
-    paddingTop: spacing.sm,
-    pointerEvents: 'none',
-  },
   toast: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -59,6 +48,7 @@ const useStyles = createStyleHook(({ colors, radii, shadows, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: colors.inverse,
+    pointerEvents: 'none',
     ...shadows.floating,
   },
   message: { flexShrink: 1 },

@@ -28,12 +28,9 @@ function createDialogApi(setQueue) {
       ];
       return openDialog({ title, message, actions, dismissValue: false });
     },
-    choose({ title, message, options }) {
-      const actions = [
-        ...options.map((option) => ({ variant: 'secondary', ...option })),
-        { label: 'Cancel', variant: 'quiet' },
-      ];
-      return openDialog({ title, message, actions });
+    choose({ title, message, options, selectedValue }) {
+      const actions = [{ label: 'Cancel', variant: 'secondary' }];
+      return openDialog({ title, message, options, selectedValue, actions });
     },
   };
 }
@@ -52,8 +49,8 @@ export function DialogProvider({ children }) {
  * Promise-based dialogs, safe to open over a Sheet:
  * - `confirm({ title, message, confirmLabel, cancelLabel, isDestructive })` resolves to a boolean.
  * - `alert({ title, message, closeLabel })` resolves once closed.
- * - `choose({ title, message, options: [{ value, label, icon?, variant? }] })` resolves to the
- *   chosen `value`, or undefined.
+ * - `choose({ title, message, selectedValue, options: [{ value, label, icon?, isDestructive? }] })`
+ *   resolves to the chosen `value`, or undefined.
  */
 export function useDialog() {
   return useContext(DialogApiContext);

@@ -7,7 +7,9 @@ import { Text } from './Text';
 /** A tinted status label with an optional `icon`. `tone`: quiet, accent, good, caution, bad, onScrim. */
 export function Badge({ label, tone = 'quiet', icon, style }) {
   const styles = useStyles();
-  const backgroundColor = useTheme().tones[tone].background;
+  const { colors, tones } = useTheme();
+  // The quiet tone's own background does not show against the page.
+  const backgroundColor = tone === 'quiet' ? colors.hairline : tones[tone].background;
   return (
     <View style={[styles.container, style]}>
       <View style={[styles.badge, { backgroundColor }]}>

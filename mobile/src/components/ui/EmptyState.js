@@ -34,5 +34,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingVertical: spacing.gutter,
     paddingHorizontal: spacing.sm,
   },
-  copy: { maxWidth: 320, gap: spacing.sm },
+  copy: { maxWidth: 300, gap: spacing.sm },
 }));

@@ -32,7 +32,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: background }, style]}
     >
-      <Icon name={icon} color={foreground} />
+      <Icon name={icon} color={foreground} style={styles.icon} />
       <View style={styles.body}>
         {title ? <Text variant="smallLabel">{title}</Text> : null}
         {message ? <Text variant="small">{message}</Text> : null}
@@ -42,8 +42,9 @@ export function Notice({
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
+const useStyles = createStyleHook(({ radii, spacing, text }) => ({
   notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, borderRadius: radii.md },
+  icon: { lineHeight: text.small.lineHeight },
   body: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 }));

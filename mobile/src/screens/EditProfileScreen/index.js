@@ -10,7 +10,6 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { Screen } from '../../components/layout/Screen';
 import { showToast } from '../../components/overlay/Toast';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useAvatarUpload } from '../../hooks/useAvatarUpload';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
@@ -72,16 +71,12 @@ export function EditProfileScreen({ navigation }) {
         />
       }
     >
-      <AvatarField name={values.displayName} photoUrl={savedPhotoUrl} upload={avatarUpload} />
-      {Boolean(avatarUpload.previewUrl ?? savedPhotoUrl) && (
-        <Button
-          label="Remove photo"
-          icon="trash-outline"
-          variant="secondary"
-          size="small"
-          onPress={removePhoto}
-        />
-      )}
+      <AvatarField
+        name={values.displayName}
+        photoUrl={savedPhotoUrl}
+        upload={avatarUpload}
+        onRemove={removePhoto}
+      />
       <FormTextField
         control={form.control}
         name="displayName"

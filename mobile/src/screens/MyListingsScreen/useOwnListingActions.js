@@ -11,7 +11,7 @@ const DELETE_OPTION = {
   value: 'delete',
   label: 'Delete',
   icon: 'trash-outline',
-  variant: 'danger',
+  isDestructive: true,
 };
 const PAUSE_DIALOG = {
   title: 'Pause this listing?',

@@ -14,7 +14,7 @@ export function SignInSecurityScreen({ navigation }) {
   const sessionsQuery = useSessions();
 
   return (
-    <Screen title="Sign-in and security" onRefresh={sessionsQuery.refetch}>
+    <Screen title="Sign-in and devices" onRefresh={sessionsQuery.refetch}>
       <ListGroup title="Ways to sign in" description="We send a code to the one you choose.">
         <ListRow
           icon="mail-outline"

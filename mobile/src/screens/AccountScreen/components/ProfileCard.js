@@ -23,7 +23,9 @@ export function ProfileCard({ user }) {
         isVerified={isFullyVerified(user)}
       />
       <View style={styles.details}>
-        <Text variant="subtitle">{user.displayName}</Text>
+        <Text variant="subtitle" numberOfLines={2}>
+          {user.displayName}
+        </Text>
         <View style={styles.facts}>
           <Text variant="small" tone="quiet">
             {user.city}

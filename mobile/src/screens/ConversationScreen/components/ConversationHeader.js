@@ -61,6 +61,7 @@ export function ConversationMenuButton({ conversation: { counterpart, listing } 
       {
         label: isBlocked ? 'Unblock member' : 'Block member',
         icon: 'ban-outline',
+        isDestructive: !isBlocked,
         value: () => (isBlocked ? unblockUser(counterpart) : blockUser(counterpart)),
       },
     ].filter(Boolean);

@@ -38,11 +38,13 @@ export function Gallery({ photos }) {
           </Touchable>
         )}
       />
-      <Badge
-        label={`${currentIndex + 1} / ${photos.length}`}
-        tone="onScrim"
-        style={styles.counter}
-      />
+      {photos.length > 1 && (
+        <Badge
+          label={`${currentIndex + 1} / ${photos.length}`}
+          tone="onScrim"
+          style={styles.counter}
+        />
+      )}
       <PhotoViewer photos={photos} index={viewedIndex} onClose={() => setViewedIndex(null)} />
     </View>
   );

@@ -5,6 +5,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { Button } from '../../../components/ui/Button';
 
 const STEP_MINUTES = 30;
+const TIME_WIDTH = 80;
 
 function convertToMinutes(time) {
   const [hour, minute] = time.split(':').map(Number);
@@ -44,6 +45,7 @@ export function DailyHoursSheet({ entry, isVisible, onChange, onCopyToAllDays, o
         max={closingMinutes - STEP_MINUTES}
         step={STEP_MINUTES}
         formatValue={formatMinutes}
+        valueWidth={TIME_WIDTH}
         onChange={(minutes) => onChange({ opensAt: convertToTime(minutes) })}
       />
       <Stepper
@@ -53,6 +55,7 @@ export function DailyHoursSheet({ entry, isVisible, onChange, onCopyToAllDays, o
         max={minutesInDay}
         step={STEP_MINUTES}
         formatValue={formatMinutes}
+        valueWidth={TIME_WIDTH}
         onChange={(minutes) => onChange({ closesAt: convertToTime(minutes) })}
       />
     </Sheet>

@@ -24,7 +24,9 @@ export function PreviewSummary({ listing, photoItems, titleAction, priceAction }
       {photos.length > 0 && (
         <Touchable aria-label="View photos" onPress={() => setViewedIndex(0)}>
           <Photo photo={photos[0]} style={styles.cover} />
-          <Badge label={`1 / ${photos.length}`} tone="onScrim" style={styles.counter} />
+          {photos.length > 1 && (
+            <Badge label={`1 / ${photos.length}`} tone="onScrim" style={styles.counter} />
+          )}
         </Touchable>
       )}
       <View style={styles.body}>

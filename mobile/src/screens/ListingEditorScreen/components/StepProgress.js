@@ -40,7 +40,7 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   name: { flexShrink: 1 },

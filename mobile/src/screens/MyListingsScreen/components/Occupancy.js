@@ -5,6 +5,11 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Text } from '../../../components/ui/Text';
 import { useStyles } from '../MyListingsScreen.styles';
 
+function describeOccupancy({ spotCount, takenSpotCount }) {
+  if (spotCount > 1) return `${takenSpotCount} of ${spotCount} spots taken`;
+  return takenSpotCount > 0 ? 'Rented, so it’s hidden from search.' : 'Available to rent.';
+}
+
 export function Occupancy({ listing }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -14,14 +19,16 @@ export function Occupancy({ listing }) {
     <>
       <View style={styles.occupancy}>
         <Text variant="small" tone="quiet">
-          {takenSpotCount} of {spotCount} {spotCount === 1 ? 'spot' : 'spots'} taken
+          {describeOccupancy(listing)}
         </Text>
-        <ProgressBar
-          label="Spots taken"
-          progress={takenSpotCount / spotCount}
-          tone="good"
-          style={styles.fill}
-        />
+        {spotCount > 1 && (
+          <ProgressBar
+            label="Spots taken"
+            progress={takenSpotCount / spotCount}
+            tone="good"
+            style={styles.fill}
+          />
+        )}
       </View>
       {openRequestCount > 0 && (
         <Button

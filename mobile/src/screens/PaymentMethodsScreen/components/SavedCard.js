@@ -3,8 +3,13 @@ import { useDialog } from '../../../components/overlay/useDialog';
 import { describeExpiry, formatCardName } from '../../../components/payments/cardLabels';
 import { CardRow } from '../../../components/payments/CardRow';
 
-const DEFAULT_OPTION = { value: 'select', label: 'Make default', variant: 'primary' };
-const REMOVE_OPTION = { value: 'remove', label: 'Remove card', variant: 'danger' };
+const DEFAULT_OPTION = { value: 'select', label: 'Make default', icon: 'star-outline' };
+const REMOVE_OPTION = {
+  value: 'remove',
+  label: 'Remove card',
+  icon: 'trash-outline',
+  isDestructive: true,
+};
 
 export function SavedCard({ card }) {
   const dialog = useDialog();

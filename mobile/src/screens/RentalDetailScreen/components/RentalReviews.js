@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { Fragment } from 'react';
 import { useBookingReviews } from '../../../api/reviews';
 import {
   formatBookingDate,
-  formatDeadline,
   getCounterparty,
 } from '../../../components/bookings/bookingPresentation';
 import { QueryState } from '../../../components/layout/QueryState';
@@ -22,13 +22,15 @@ export function RentalReviews({ booking }) {
 
   function renderReviews({ items, canReview, hasHiddenReview, closesAt }) {
     if (canReview) {
+      // `closesAt` is the midnight that follows the last day.
+      const lastDate = formatBookingDate(subMilliseconds(closesAt, 1), booking);
       return (
         <Card title="How did it go?">
           <Text tone="quiet">
             {hasHiddenReview
               ? `${displayName} has reviewed you. Write yours to read it.`
               : 'Your review helps your neighbors choose.'}{' '}
-            Reviews close {formatDeadline(closesAt)}.
+            You can write it through {lastDate}.
           </Text>
           <Button
             label="Write a review"

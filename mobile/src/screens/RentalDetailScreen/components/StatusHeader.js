@@ -3,6 +3,7 @@ import { formatPrice } from '@stowhood/domain/money';
 import { View } from 'react-native';
 import { getBookingPhase } from '../../../components/bookings/bookingPresentation';
 import { BookingStatusBadge } from '../../../components/bookings/BookingStatusBadge';
+import { RequestChecks } from '../../../components/items/RequestChecks';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
@@ -17,6 +18,7 @@ export function StatusHeader({ booking }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { role, closeEvent, closeReason, closedBy, listingId, unpaidDayCount } = booking;
+  const phase = getBookingPhase(booking);
   const isRenter = role === 'renter';
   const isClosedUnpaid = PAYMENT_FAILURE_EVENTS.includes(closeEvent);
   const canFixCard = isRenter && (booking.isPastDue || closeEvent === 'fail_first_charge');
@@ -26,6 +28,7 @@ export function StatusHeader({ booking }) {
     <View style={styles.header}>
       <BookingStatusBadge booking={booking} />
       <ScreenIntro {...describeStatus(booking)} />
+      {!isRenter && phase === 'requested' && <RequestChecks booking={booking} />}
       {(booking.isPastDue || isClosedUnpaid) && (
         <Notice
           tone="bad"
@@ -53,7 +56,7 @@ export function StatusHeader({ booking }) {
         />
       )}
       {isRenter &&
-        UNFULFILLED_PHASES.includes(getBookingPhase(booking)) &&
+        UNFULFILLED_PHASES.includes(phase) &&
         (isRefusedByHost ? (
           <Button
             label="Find another space"

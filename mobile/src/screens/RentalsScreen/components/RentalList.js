@@ -5,6 +5,7 @@ import { QueryState } from '../../../components/layout/QueryState';
 import { ShowMoreButton } from '../../../components/layout/ShowMoreButton';
 import { useBottomInset } from '../../../components/layout/useBottomInset';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
+import { useScrollEdge } from '../../../components/layout/useScrollEdge';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -23,6 +24,7 @@ export function RentalList({ role }) {
   ];
   const refetchGroups = () => Promise.all(groups.map(({ query }) => query.refetch()));
   const refreshControl = useRefreshControl(refetchGroups);
+  const { scrollEdge, onScroll } = useScrollEdge();
 
   const unloadedQuery = groups.find(({ query }) => !query.data)?.query;
   const sections = (unloadedQuery ? [] : groups)
@@ -30,25 +32,29 @@ export function RentalList({ role }) {
     .filter(({ data }) => data.length > 0);
 
   return (
-    <SectionList
-      sections={sections}
-      stickySectionHeadersEnabled={false}
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-      ListHeaderComponent={role === 'host' && sections.length > 0 ? <HostShortcuts /> : null}
-      ListEmptyComponent={
-        <QueryState query={{ ...(unloadedQuery ?? groups[0].query), refetch: refetchGroups }}>
-          {() => <NoRentals role={role} />}
-        </QueryState>
-      }
-      renderItem={({ item }) => <RentalCard booking={item} />}
-      renderSectionHeader={({ section }) => (
-        <Text role="heading" variant="heading" style={styles.heading}>
-          {section.title}
-        </Text>
-      )}
-      renderSectionFooter={({ section }) => <ShowMoreButton query={section.query} />}
-    />
+    <>
+      {scrollEdge}
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        onScroll={onScroll}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={role === 'host' && sections.length > 0 ? <HostShortcuts /> : null}
+        ListEmptyComponent={
+          <QueryState query={{ ...(unloadedQuery ?? groups[0].query), refetch: refetchGroups }}>
+            {() => <NoRentals role={role} />}
+          </QueryState>
+        }
+        renderItem={({ item }) => <RentalCard booking={item} />}
+        renderSectionHeader={({ section }) => (
+          <Text role="heading" variant="heading" style={styles.heading}>
+            {section.title}
+          </Text>
+        )}
+        renderSectionFooter={({ section }) => <ShowMoreButton query={section.query} />}
+      />
+    </>
   );
 }
 

@@ -16,7 +16,8 @@ export function SortRow({ sort, originName }) {
   const { label } = SORT_OPTIONS.find(({ value }) => value === sort);
 
   async function chooseSort() {
-    setSort((await dialog.choose({ title: 'Sort spaces', options: SORT_OPTIONS })) ?? sort);
+    const menu = { title: 'Sort spaces', options: SORT_OPTIONS, selectedValue: sort };
+    setSort((await dialog.choose(menu)) ?? sort);
   }
 
   return (
