@@ -1,7 +1,16 @@
 const { PALETTES } = require('@stowhood/domain/palette');
+const { withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.stowhood.app';
+
+/** Fails the Android build when the key is missing, since that app would crash on its first map. */
+function withRequiredMapsKey(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    if (process.env.ANDROID_MAPS_API_KEY) return manifestConfig;
+    throw new Error('ANDROID_MAPS_API_KEY must be set to build the Android app.');
+  });
+}
 
 /** Returns the Expo config. `assetDirectory` is mobile/assets, relative to the Expo project. */
 exports.createAppConfig = (assetDirectory) => ({
@@ -19,6 +28,8 @@ exports.createAppConfig = (assetDirectory) => ({
     package: APPLICATION_ID,
     // Cached conversations and addresses stay out of device backups.
     allowBackup: false,
+    // Expo's template requests it for its development overlay.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: `${assetDirectory}/adaptive-icon.png`,
       monochromeImage: `${assetDirectory}/adaptive-icon.png`,
@@ -61,5 +72,6 @@ exports.createAppConfig = (assetDirectory) => ({
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+    withRequiredMapsKey,
   ],
 });

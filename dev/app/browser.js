@@ -24,7 +24,11 @@ const browserPlatform = {
   openFileStore,
   openSettings: () => showToast('Change this in the browser’s site settings.', { tone: 'info' }),
   pushService: globalThis.pushService,
+  // The preview has no system controls to restyle.
+  setColorScheme: () => {},
   shareFile,
+  // No uncaught error closes a page.
+  subscribeToFatalErrors: () => () => {},
   tokenStore,
   uploadFile,
 };

@@ -7,6 +7,8 @@ const SOURCE_OPTIONS = [
   { value: 'camera', label: 'Take a photo', icon: 'camera-outline' },
 ];
 
+const RECOVERED_OPTION = { value: 'recovered', label: 'Use what you just picked', icon: 'refresh' };
+
 const PICKER_OPTIONS = {
   mediaTypes: ['images'],
   quality: 0.8,
@@ -15,9 +17,15 @@ const PICKER_OPTIONS = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+/** Android can destroy the app's activity behind the camera, and then keeps the result for later. */
+async function takeRecoveredAssets() {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  return result?.assets;
+}
+
 /**
- * Returns `pickPhotos({ limit = 1, source })`, which resolves to expo-image-picker assets, or to []
- * when the user cancels. `source` is 'library' or 'camera'; without it the user is asked.
+ * Returns `pickPhotos({ limit = 1 })`, which asks for a source and resolves to expo-image-picker
+ * assets, or to [] when the user cancels.
  */
 export function usePhotoPicker() {
   const dialog = useDialog();
@@ -49,13 +57,16 @@ export function usePhotoPicker() {
     return (assets ?? []).slice(0, limit);
   }
 
-  return async function pickPhotos({ limit = 1, source } = {}) {
+  return async function pickPhotos({ limit = 1 } = {}) {
     const title = limit > 1 ? 'Add photos' : 'Add a photo';
-    const chosenSource = source ?? (await dialog.choose({ title, options: SOURCE_OPTIONS }));
-    if (!chosenSource) return [];
+    const recoveredAssets = await takeRecoveredAssets();
+    const options = recoveredAssets ? [RECOVERED_OPTION, ...SOURCE_OPTIONS] : SOURCE_OPTIONS;
+    const source = await dialog.choose({ title, options });
+    if (!source) return [];
+    if (source === 'recovered') return recoveredAssets.slice(0, limit);
 
     try {
-      return await (chosenSource === 'camera' ? takePhoto() : chooseFromLibrary(limit));
+      return await (source === 'camera' ? takePhoto() : chooseFromLibrary(limit));
     } catch {
       await dialog.alert({
         title: 'That photo couldn’t be opened',

@@ -73,9 +73,8 @@ export function usePhotoUploads({ purpose, maxCount, initialItems = [], submitEr
     if (queuedItem && !isPending) startUpload(queuedItem);
   }, [queuedItem, isPending, startUpload]);
 
-  /** `source` is 'library' or 'camera'; without it the user is asked. */
-  async function addPhotos(source) {
-    const assets = await pickPhotos({ limit: maxCount - items.length, source });
+  async function addPhotos() {
+    const assets = await pickPhotos({ limit: maxCount - items.length });
     const newItems = assets.map(createItem);
     setItems((current) => [...current, ...newItems]);
   }

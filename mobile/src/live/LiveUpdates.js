@@ -10,8 +10,11 @@ import { announceEvent } from './notices';
 function useResumeCount() {
   const [resumeCount, countResume] = useReducer((count) => count + 1, 0);
   useEffect(() => {
+    let previousState = AppState.currentState;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') countResume();
+      // iOS is only 'inactive' behind a permission prompt or Control Center, and keeps its sockets.
+      if (previousState === 'background') countResume();
+      previousState = state;
     });
     return () => subscription.remove();
   }, []);

@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useSessionStore } from '../session/sessionStore';
 import { useTheme } from '../theme/useTheme';
-import { linking } from './linking';
+import { deferCurrentLink, linking, navigationRef } from './linking';
 
 function createNavigationTheme({ colors, isDark }) {
   return {
@@ -21,8 +22,19 @@ function createNavigationTheme({ colors, isDark }) {
 export function NavigationRoot({ children }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  // A link's first request can be the one that finds the session expired.
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ hasExpired }) => {
+        if (hasExpired) deferCurrentLink();
+      }),
+    [],
+  );
+
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}

@@ -1,4 +1,8 @@
-import { getStateFromPath } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  findFocusedRoute,
+  getStateFromPath,
+} from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { isHostedPageOpen } from '../hooks/useHostedPage';
 import { getSessionToken } from '../session/sessionStore';
@@ -21,15 +25,40 @@ const SIGNED_OUT_CONFIG = {
   screens: { Welcome: '', ...getPathsByName(PUBLIC_ROUTES) },
 };
 
+export const navigationRef = createNavigationContainerRef();
+
 let pendingPath;
+let isLaunchLinkIgnored = false;
+
+function deferPath(path) {
+  pendingPath = path.replace(/^\/?/, '/');
+}
 
 function resolvePath(path) {
   const signedInState = getStateFromPath(path, SIGNED_IN_CONFIG);
   if (getSessionToken() !== null) return signedInState;
 
   const signedOutState = getStateFromPath(path, SIGNED_OUT_CONFIG);
-  if (signedInState && !signedOutState) pendingPath = path.replace(/^\/?/, '/');
+  if (signedInState && !signedOutState) deferPath(path);
   return signedOutState;
+}
+
+/** If a link opened the current screen, opens that link again after the next sign-in. */
+export function deferCurrentLink() {
+  const state = navigationRef.current?.getState();
+  const path = state && findFocusedRoute(state).path;
+  if (path) deferPath(path);
+}
+
+/** Makes the next start skip the link that launched the app, in case its screen caused a crash. */
+export function ignoreLaunchLink() {
+  isLaunchLinkIgnored = true;
+}
+
+function readLaunchUrl() {
+  const url = isLaunchLinkIgnored ? null : Linking.getInitialURL();
+  isLaunchLinkIgnored = false;
+  return url;
 }
 
 /** Returns, once, the last link that was opened while signed out and needs a session. */
@@ -44,5 +73,7 @@ export const linking = {
   prefixes: [Linking.createURL('/')],
   config: SIGNED_IN_CONFIG,
   filter: () => !isHostedPageOpen(),
+  // The default times out after 150 ms, which loses the link during a slow launch.
+  getInitialURL: readLaunchUrl,
   getStateFromPath: resolvePath,
 };

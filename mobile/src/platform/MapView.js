@@ -130,12 +130,17 @@ function ContentMarker({ lat, lng, width, height, content, label, mountIndex, on
       anchor={CENTER_ANCHOR}
       zIndex={mountIndex}
       tracksViewChanges={isTracking}
-      accessibilityLabel={label}
       stopPropagation
       onPress={onPress}
     >
       {/* Android clips the bitmap to the first native child, so this one must not be flattened. */}
-      <View collapsable={false} style={{ width, height }}>
+      <View
+        collapsable={false}
+        accessible={Boolean(label)}
+        role="button"
+        aria-label={label}
+        style={{ width, height }}
+      >
         {content}
       </View>
     </Marker>

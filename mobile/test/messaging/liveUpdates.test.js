@@ -1,5 +1,6 @@
 import { InProcessPushService } from '@stowhood/dev/app/InProcessPushService.js';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { IDLE_TIMEOUT_MS } from '../../src/live/liveConnection';
 import { BANNER_DELAY_MS } from '../../src/live/NoticeListener';
 import { advanceTime } from '../support/renderApp';
@@ -10,11 +11,17 @@ const FIRST_BACKOFF_MS = 1000;
 let chat;
 
 beforeEach(() => {
+  AppState.addEventListener.mockClear();
   chat = createFakeChat();
 });
 
 function receiveMessage(message) {
   return chat.sockets.at(-1).receiveEvent({ type: 'message_created', message });
+}
+
+async function setAppState(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await advanceTime();
 }
 
 function listMarkedSequences() {
@@ -80,6 +87,16 @@ describe('in a conversation', () => {
 
     expect(chat.sockets[0].close).toHaveBeenCalled();
     expect(chat.sockets).toHaveLength(2);
+  });
+
+  test.each([
+    ['replaces its socket', 'background', 2],
+    ['keeps its socket', 'inactive', 1],
+  ])('the app %s on its return from the %s state', async (_outcome, state, expectedCount) => {
+    await setAppState(state);
+    await setAppState('active');
+
+    expect(chat.sockets).toHaveLength(expectedCount);
   });
 
   test('an incoming message is marked as read', async () => {

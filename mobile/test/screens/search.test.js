@@ -98,7 +98,7 @@ test('the hardware back button returns from the list to the map', async () => {
 test('a marker stops tracking view changes once it is drawn', async () => {
   await openSearch();
   await advanceTime(1000);
-  expect(screen.getByLabelText(/a month/)).toHaveProp('tracksViewChanges', false);
+  expect(screen.UNSAFE_getByType('MapMarker')).toHaveProp('tracksViewChanges', false);
 });
 
 test('a slow position moves the map on from the profile city', async () => {

@@ -64,8 +64,9 @@ jest.mock('expo-location', () => {
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: async (key) => values.get(key) ?? null,
-    setItemAsync: async (key, value) => values.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => values.set(key, value)),
     deleteItemAsync: async (key) => values.delete(key),
   };
 });

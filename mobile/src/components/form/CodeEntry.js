@@ -15,8 +15,8 @@ export function CodeDestination({ email, phone }) {
   );
 }
 
-/** The code field with its resend countdown. `entry` comes from `useCodeEntry`. */
-export function CodeEntry({ entry }) {
+/** The code field with its resend countdown, for a `useCodeEntry` result. Other props go to CodeInput. */
+export function CodeEntry({ entry, ...inputProps }) {
   const { code, setCode, submitCode, sentAt, confirmation, resend } = entry;
   return (
     <>
@@ -25,6 +25,7 @@ export function CodeEntry({ entry }) {
         onChange={setCode}
         onComplete={submitCode}
         error={code === '' ? confirmation.error?.fields?.code : undefined}
+        {...inputProps}
       />
       <ResendButton sentAt={sentAt} isLoading={resend.isPending} onPress={() => resend.mutate()} />
       {resend.error && <Notice tone="bad" message={resend.error.message} />}

@@ -8,6 +8,7 @@ import { Field } from './Field';
 
 /** The one-time code field, with SMS autofill. `onComplete(code)` runs when the last digit arrives. */
 export function CodeInput({
+  ref,
   value,
   onChange,
   onComplete,
@@ -28,6 +29,7 @@ export function CodeInput({
   return (
     <Field error={error}>
       <CodeField
+        ref={ref}
         aria-label={label}
         value={value}
         onChangeText={handleChangeText}

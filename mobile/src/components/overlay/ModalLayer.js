@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,6 +18,9 @@ const TRANSITION_MS = 240;
  * layers, render one inside the other.
  */
 export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...modalProps }) {
+  // When a link opens another screen, iOS would keep the modal on top, and Android would drop it
+  // without telling JavaScript.
+  const isShown = useIsFocused() && isVisible;
   const layerId = useId();
   const parentId = useContext(LayerContext);
   const isParentOnTop = useIsTopLayer(parentId);
@@ -28,8 +32,8 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
   const durationMs = useReducedMotion() ? 1 : TRANSITION_MS;
 
   useEffect(() => {
-    if (isVisible && isParentOnTop) pushLayer(layerId, parentId);
-  }, [isVisible, isParentOnTop, layerId, parentId]);
+    if (isShown && isParentOnTop) pushLayer(layerId, parentId);
+  }, [isShown, isParentOnTop, layerId, parentId]);
 
   useEffect(() => () => removeLayer(layerId), [layerId]);
 
@@ -42,7 +46,7 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
   return (
     <Modal
       aria-label={label}
-      isVisible={isVisible}
+      isVisible={isShown}
       onBackButtonPress={activeDialog?.dismiss ?? onClose}
       onModalHide={handleHidden}
       animationInTiming={durationMs}

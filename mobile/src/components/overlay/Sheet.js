@@ -12,15 +12,16 @@ import { useDragToClose } from './useDragToClose';
 
 /**
  * A bottom sheet with a `title`, scrolling children (16 apart) and a fixed `footer`. `onClose` asks
- * the owner to clear `isVisible`; `onClosed` runs after the exit animation. Pass
+ * the owner to clear `isVisible`; `onShown` and `onClosed` run after the animations. Pass
  * `isScrollable={false}` when the child is a list that scrolls by itself.
  */
-export function Sheet({ isVisible, onClosed, ...panelProps }) {
+export function Sheet({ isVisible, onShown, onClosed, ...panelProps }) {
   return (
     <ModalLayer
       isVisible={isVisible}
       label={panelProps.title}
       onClose={panelProps.onClose}
+      onModalShow={onShown}
       onClosed={onClosed}
     >
       <SheetPanel {...panelProps} />

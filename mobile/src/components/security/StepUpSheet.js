@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useConfirmStepUpCode, useSendStepUpCode } from '../../api/stepUp';
 import { useCodeEntry } from '../../hooks/useCodeEntry';
 import { CodeDestination, CodeEntry, CodeSubmitBar } from '../form/CodeEntry';
@@ -7,6 +7,7 @@ import { Text } from '../ui/Text';
 
 /** Asks for the code sent to `delivery`. `onClosed(isConfirmed)` runs after the exit animation. */
 export function StepUpSheet({ delivery, onClosed }) {
+  const inputRef = useRef(null);
   const [isDismissed, setIsDismissed] = useState(false);
   const sendCode = useSendStepUpCode();
   const confirmCode = useConfirmStepUpCode();
@@ -19,6 +20,8 @@ export function StepUpSheet({ delivery, onClosed }) {
     <Sheet
       title="Confirm it’s you"
       isVisible={!isDismissed && !confirmCode.isSuccess}
+      // Android opens no keyboard for an input that is focused before its modal window shows.
+      onShown={() => inputRef.current?.focus()}
       onClose={() => setIsDismissed(true)}
       onClosed={() => onClosed(confirmCode.isSuccess)}
       footer={<CodeSubmitBar entry={entry} label="Confirm" />}
@@ -27,7 +30,7 @@ export function StepUpSheet({ delivery, onClosed }) {
         This change takes a new code.{' '}
         <CodeDestination email={delivery.email} phone={delivery.phone} />
       </Text>
-      <CodeEntry entry={entry} />
+      <CodeEntry ref={inputRef} entry={entry} autoFocus={false} />
     </Sheet>
   );
 }

@@ -47,7 +47,8 @@ export function PriceFilter({ histogram = EMPTY_HISTOGRAM, maxPriceCents, onChan
         ))}
       </View>
       <Slider
-        aria-label="Maximum monthly price"
+        // The native slider is not a View, so it ignores `aria-label`.
+        accessibilityLabel="Maximum monthly price"
         aria-valuemin={0}
         aria-valuemax={counts.length}
         aria-valuenow={includedBucketCount}
