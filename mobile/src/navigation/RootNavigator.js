@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMeQuery } from '../api/me';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { useCurrentUserId } from '../session/sessionStore';
+import '../userStores';
 import { ONBOARDING_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();
@@ -18,8 +19,8 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {selectRoutes(meQuery.data).map(({ name, component, options }) => (
-        <Stack.Screen key={name} name={name} component={component} options={options} />
+      {selectRoutes(meQuery.data).map(({ name, getComponent, options }) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
       ))}
     </Stack.Navigator>
   );

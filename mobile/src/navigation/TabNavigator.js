@@ -14,11 +14,11 @@ export function TabNavigator() {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
-        {TAB_ROUTES.map(({ name, component, icon }) => (
+        {TAB_ROUTES.map(({ name, getComponent, icon }) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{ icon, tabBarBadge: badgeCounts[name] }}
           />
         ))}

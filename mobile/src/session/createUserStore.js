@@ -3,6 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { createUserStorage } from './userStorage';
 
 const userStores = new Set();
+let hasLoadingStarted = false;
 
 const currentUserStorage = createJSONStorage(() => ({
   getItem: (key) => createUserStorage().getItem(key),
@@ -15,6 +16,7 @@ const currentUserStorage = createJSONStorage(() => ({
  * any signed-in screen mounts and erased at sign-out. After a 401 it waits for the same user.
  */
 export function createUserStore(name, createState, persistOptions) {
+  if (hasLoadingStarted) throw new Error(`src/userStores.js must import the "${name}" store.`);
   const store = create(
     persist(createState, { name, storage: currentUserStorage, ...persistOptions }),
   );
@@ -23,6 +25,7 @@ export function createUserStore(name, createState, persistOptions) {
 }
 
 export async function loadUserStores() {
+  hasLoadingStarted = true;
   await Promise.all([...userStores].map((store) => store.persist.rehydrate()));
 }
 

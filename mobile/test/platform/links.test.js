@@ -1,6 +1,6 @@
 import { buildAppPath, APP_PATH_PATTERNS } from '@stowhood/domain/app-paths';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
 import { navigationRef } from '../../src/navigation/linking';
 import { startSession } from '../../src/session/sessionStore';
 import { HttpError } from '../fakeApi/HttpError';
@@ -40,7 +40,7 @@ function setLaunchPath(path) {
 async function receiveLink(path) {
   const [, listener] = Linking.addEventListener.mock.lastCall;
   act(() => listener({ url: `stowhood://${path}` }));
-  await advanceTime(1000);
+  await advanceTime();
 }
 
 async function signIn() {
@@ -95,7 +95,7 @@ test('a link hides the sheet of the screen that it covers', async () => {
 
   await receiveLink('earnings');
 
-  expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
 });
 
 test('a hosted page’s return link leaves the user on the screen that opened the page', async () => {

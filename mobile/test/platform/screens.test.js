@@ -29,9 +29,9 @@ beforeEach(() => {
 });
 
 async function openScreen({ route, account, buildParams }) {
-  const { component } = ROUTES.find(({ name }) => name === route);
+  const { getComponent } = ROUTES.find(({ name }) => name === route);
   if (account) await tokenStore.write(sampleApi.accounts[account]);
-  await renderScreen(component, { params: buildParams?.(sampleApi.ids) });
+  await renderScreen(getComponent(), { params: buildParams?.(sampleApi.ids) });
   await sampleApi.waitUntilLoaded();
 }
 

@@ -17,8 +17,8 @@ function HostingNavigator() {
   if (!useCurrentUser()) return null;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {hostingRoutes.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {hostingRoutes.map(({ name, getComponent }) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

@@ -1,12 +1,18 @@
 import { APP_PATH_PATTERNS } from '@stowhood/domain/app-paths';
-import { ClaimAnswerScreen } from '../../screens/ClaimAnswerScreen';
-import { ClaimDetailScreen } from '../../screens/ClaimDetailScreen';
-import { FileClaimScreen } from '../../screens/FileClaimScreen';
-import { ReportScreen } from '../../screens/ReportScreen';
 
 export const claimsRoutes = [
-  { name: 'FileClaim', component: FileClaimScreen },
-  { name: 'ClaimDetail', component: ClaimDetailScreen, path: APP_PATH_PATTERNS.claim },
-  { name: 'ClaimAnswer', component: ClaimAnswerScreen },
-  { name: 'Report', component: ReportScreen },
+  {
+    name: 'FileClaim',
+    getComponent: () => require('../../screens/FileClaimScreen').FileClaimScreen,
+  },
+  {
+    name: 'ClaimDetail',
+    getComponent: () => require('../../screens/ClaimDetailScreen').ClaimDetailScreen,
+    path: APP_PATH_PATTERNS.claim,
+  },
+  {
+    name: 'ClaimAnswer',
+    getComponent: () => require('../../screens/ClaimAnswerScreen').ClaimAnswerScreen,
+  },
+  { name: 'Report', getComponent: () => require('../../screens/ReportScreen').ReportScreen },
 ];

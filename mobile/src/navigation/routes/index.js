@@ -8,7 +8,8 @@ import { searchRoutes } from './search';
 import { verificationRoutes } from './verification';
 
 /**
- * The screens pushed over the tabs, each `{ name, component, path?, options?, isPublic? }`.
+ * The screens pushed over the tabs, each `{ name, getComponent, path?, options?, isPublic? }`.
+ * `getComponent` requires the screen, so that its modules are not evaluated at launch.
  * `path` is its link pattern, such as 'rentals/:bookingId'. An `isPublic` screen also opens before
  * sign-in. Avoid modal `presentation` in `options`: on iOS it would cover dialogs and toasts.
  */

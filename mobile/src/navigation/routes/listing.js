@@ -1,7 +1,11 @@
-import { BookingRequestScreen } from '../../screens/BookingRequestScreen';
-import { ListingDetailScreen } from '../../screens/ListingDetailScreen';
-
 export const listingRoutes = [
-  { name: 'ListingDetail', component: ListingDetailScreen, path: 'listings/:listingId' },
-  { name: 'BookingRequest', component: BookingRequestScreen },
+  {
+    name: 'ListingDetail',
+    getComponent: () => require('../../screens/ListingDetailScreen').ListingDetailScreen,
+    path: 'listings/:listingId',
+  },
+  {
+    name: 'BookingRequest',
+    getComponent: () => require('../../screens/BookingRequestScreen').BookingRequestScreen,
+  },
 ];

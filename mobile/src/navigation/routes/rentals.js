@@ -1,20 +1,25 @@
 import { APP_PATH_PATTERNS } from '@stowhood/domain/app-paths';
-import { EarningsScreen } from '../../screens/EarningsScreen';
-import { HandoverScreen } from '../../screens/HandoverScreen';
-import { PaymentMethodsScreen } from '../../screens/PaymentMethodsScreen';
-import { ReceiptScreen } from '../../screens/ReceiptScreen';
-import { RentalDetailScreen } from '../../screens/RentalDetailScreen';
-import { WriteReviewScreen } from '../../screens/WriteReviewScreen';
 
 export const rentalsRoutes = [
-  { name: 'RentalDetail', component: RentalDetailScreen, path: APP_PATH_PATTERNS.rental },
-  { name: 'Receipt', component: ReceiptScreen },
-  { name: 'Handover', component: HandoverScreen },
-  { name: 'WriteReview', component: WriteReviewScreen },
+  {
+    name: 'RentalDetail',
+    getComponent: () => require('../../screens/RentalDetailScreen').RentalDetailScreen,
+    path: APP_PATH_PATTERNS.rental,
+  },
+  { name: 'Receipt', getComponent: () => require('../../screens/ReceiptScreen').ReceiptScreen },
+  { name: 'Handover', getComponent: () => require('../../screens/HandoverScreen').HandoverScreen },
+  {
+    name: 'WriteReview',
+    getComponent: () => require('../../screens/WriteReviewScreen').WriteReviewScreen,
+  },
   {
     name: 'PaymentMethods',
-    component: PaymentMethodsScreen,
+    getComponent: () => require('../../screens/PaymentMethodsScreen').PaymentMethodsScreen,
     path: APP_PATH_PATTERNS.paymentMethods,
   },
-  { name: 'Earnings', component: EarningsScreen, path: APP_PATH_PATTERNS.earnings },
+  {
+    name: 'Earnings',
+    getComponent: () => require('../../screens/EarningsScreen').EarningsScreen,
+    path: APP_PATH_PATTERNS.earnings,
+  },
 ];

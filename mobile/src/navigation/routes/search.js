@@ -1,3 +1,7 @@
-import { SavedSpacesScreen } from '../../screens/SavedSpacesScreen';
-
-export const searchRoutes = [{ name: 'SavedSpaces', component: SavedSpacesScreen, path: 'saved' }];
+export const searchRoutes = [
+  {
+    name: 'SavedSpaces',
+    getComponent: () => require('../../screens/SavedSpacesScreen').SavedSpacesScreen,
+    path: 'saved',
+  },
+];

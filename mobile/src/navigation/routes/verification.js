@@ -1,15 +1,22 @@
 import { APP_PATH_PATTERNS } from '@stowhood/domain/app-paths';
-import { EmailCheckScreen, PhoneCheckScreen } from '../../screens/ContactCheckScreen';
-import { SignInSecurityScreen } from '../../screens/SignInSecurityScreen';
-import { VerificationScreen } from '../../screens/VerificationScreen';
 
 export const verificationRoutes = [
-  { name: 'Verification', component: VerificationScreen, path: APP_PATH_PATTERNS.verification },
-  { name: 'PhoneCheck', component: PhoneCheckScreen },
-  { name: 'EmailCheck', component: EmailCheckScreen },
+  {
+    name: 'Verification',
+    getComponent: () => require('../../screens/VerificationScreen').VerificationScreen,
+    path: APP_PATH_PATTERNS.verification,
+  },
+  {
+    name: 'PhoneCheck',
+    getComponent: () => require('../../screens/ContactCheckScreen').PhoneCheckScreen,
+  },
+  {
+    name: 'EmailCheck',
+    getComponent: () => require('../../screens/ContactCheckScreen').EmailCheckScreen,
+  },
   {
     name: 'SignInSecurity',
-    component: SignInSecurityScreen,
+    getComponent: () => require('../../screens/SignInSecurityScreen').SignInSecurityScreen,
     path: APP_PATH_PATTERNS.signInSecurity,
   },
 ];

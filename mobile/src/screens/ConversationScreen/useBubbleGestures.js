@@ -27,10 +27,16 @@ export function useBubbleGestures({ onTap, onOpenActions }) {
     .onBegin(() => scale.set(withTiming(PRESSED_SCALE, { duration: LONG_PRESS_MS })))
     .onStart(() => openActions())
     .onFinalize(() => scale.set(withTiming(1)));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .enabled(Boolean(onTap))
-    .onStart(() => onTap());
+  const tap =
+    onTap &&
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart(() => onTap());
 
-  return { bubbleRef, gesture: Gesture.Race(longPress, tap), pressStyle, openActions };
+  return {
+    bubbleRef,
+    gesture: tap ? Gesture.Race(longPress, tap) : longPress,
+    pressStyle,
+    openActions,
+  };
 }

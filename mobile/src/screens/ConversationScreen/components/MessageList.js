@@ -58,6 +58,10 @@ export function MessageList({ rows, query, renderRow }) {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={16}
+        // Each row holds gesture handlers, and the default would keep 21 screens of them mounted.
+        windowSize={7}
+        // Skips the mounted cells when only the list's own state changes.
+        strictMode
         onEndReached={loadOlderMessages}
         onScroll={({ nativeEvent }) =>
           setIsScrolledAway(nativeEvent.contentOffset.y > SCROLLED_AWAY_OFFSET)

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { ArticleRow } from '../../../components/account/ArticleRow';
 import { AccessCard } from '../../../components/listing/AccessCard';
@@ -15,14 +16,24 @@ import { ListingHeading } from './ListingHeading';
 import { NeighborhoodCard } from './NeighborhoodCard';
 import { RentCard } from './RentCard';
 
-/** A host's own draft can lack its size, access, price or location, and then omits that section. */
 export function ListingSections({ listing, openBooking }) {
   const styles = useStyles();
+  // The sections below the fold, with their drawing and map, would delay the screen's first frame.
+  const showsDetails = useDeferredValue(true, false);
   return (
     <View style={styles.sections}>
       <ListingHeading listing={listing} />
       <AvailabilityNotice listing={listing} openBooking={openBooking} />
       <HostCard listing={listing} />
+      {showsDetails && <DetailSections listing={listing} />}
+    </View>
+  );
+}
+
+/** A host's own draft can lack its size, access, price or location, and then omits that section. */
+const DetailSections = memo(function DetailSections({ listing }) {
+  return (
+    <>
       {listing.areaSqFt !== null && <FitCard listing={listing} />}
       {listing.areaSqFt !== null && <SpaceFactsCard listing={listing} />}
       {listing.accessType !== null && <AccessCard listing={listing} />}
@@ -31,9 +42,9 @@ export function ListingSections({ listing, openBooking }) {
       {listing.approxLat !== null && <NeighborhoodCard listing={listing} />}
       <ReviewList listingId={listing.id} title="Reviews" />
       <SafetyLinks listing={listing} />
-    </View>
+    </>
   );
-}
+});
 
 function SafetyLinks({ listing }) {
   const navigation = useNavigation();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getPublicPoint } from '../../../components/listing/getPublicPoint';
 import { Icon } from '../../../components/ui/Icon';
@@ -19,7 +20,9 @@ export function buildPinMarker(pin, { state, isSaved, onPress }) {
     width: pin.width + 2 * MARKER_MARGIN,
     height: pin.height + 2 * MARKER_MARGIN,
     label: `${label} a month, ${card.title}${stackLabel}`,
-    content: <PricePin pin={pin} state={state} isSaved={isSaved} />,
+    content: (
+      <PricePin label={label} isDot={isDot} cardCount={cardCount} state={state} isSaved={isSaved} />
+    ),
     onPress,
   };
 }
@@ -30,7 +33,7 @@ export function buildDeviceMarker(point) {
 }
 
 /** A pill that stands for several cards has a second one showing from behind it. */
-function PricePin({ pin: { label, isDot, cardCount }, state, isSaved }) {
+const PricePin = memo(function PricePin({ label, isDot, cardCount, state, isSaved }) {
   const styles = useStyles();
   if (isDot) return <View style={[styles.pin, styles[state], styles.dot]} />;
   return (
@@ -53,7 +56,7 @@ function PricePin({ pin: { label, isDot, cardCount }, state, isSaved }) {
       </View>
     </>
   );
-}
+});
 
 function DeviceDot() {
   const styles = useStyles();
