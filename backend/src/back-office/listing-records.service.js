@@ -3,7 +3,7 @@ import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
 import { LISTING_INCLUDE } from '../listings/listing-queries.js';
 import { ListingMapper } from '../listings/listing.mapper.js';
-import { findCountedPage } from '../staff/find-counted-page.js';
+import { findSearchPage } from '../staff/find-search-page.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { buildListingFilter } from './search-filters.js';
 
@@ -17,9 +17,10 @@ export class ListingRecordsService {
   }
 
   searchListings({ cursor, q, view, userId }) {
-    return findCountedPage(this.prisma.listing, {
+    return findSearchPage(this.prisma.listing, {
       cursor,
-      where: { status: view, hostId: userId, ...(q && buildListingFilter(q)) },
+      where: { status: view, hostId: userId },
+      textFilter: q && buildListingFilter(q),
       include: { host: true, photos: { where: { position: 0 }, include: { photo: true } } },
       mapRow: (listing) => this.#toStaffListing(listing),
     });

@@ -1,7 +1,7 @@
 import { isUUID } from 'class-validator';
 import { ValidationError } from '../http/api-errors.js';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 const CURSOR_PATTERN = /^(\d{1,13})_(.+)$/;
 
 /**
@@ -21,8 +21,7 @@ export async function findPage(model, options) {
 
   const rows = await model.findMany({
     ...query,
-    where: cursor ? { AND: [where, buildCursorFilter(cursor, sortField, direction)] } : where,
-    orderBy: [{ [sortField]: direction }, { id: direction }],
+    ...buildKeysetQuery({ where, cursor, sortField, direction }),
     take: pageSize + 1,
   });
 
@@ -31,6 +30,14 @@ export async function findPage(model, options) {
   return {
     items: pageRows.map((row) => mapRow(row)),
     nextCursor: rows.length > pageSize ? `${lastRow[sortField].getTime()}_${lastRow.id}` : null,
+  };
+}
+
+/** The `where` and `orderBy` for the rows that follow `cursor`. */
+export function buildKeysetQuery({ where, cursor, sortField, direction }) {
+  return {
+    where: cursor ? { AND: [where, buildCursorFilter(cursor, sortField, direction)] } : where,
+    orderBy: [{ [sortField]: direction }, { id: direction }],
   };
 }
 

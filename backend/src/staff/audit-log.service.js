@@ -4,7 +4,7 @@ import { isUUID } from 'class-validator';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { buildSubstringFilter } from './build-substring-filter.js';
-import { findCountedPage } from './find-counted-page.js';
+import { findSearchPage } from './find-search-page.js';
 
 @Injectable()
 @Dependencies(PrismaService, Clock)
@@ -23,9 +23,10 @@ export class AuditLogService {
   }
 
   listEntries({ cursor, q, staffId, action, userId }) {
-    return findCountedPage(this.prisma.auditEntry, {
+    return findSearchPage(this.prisma.auditEntry, {
       cursor,
-      where: { staffId, action, userId, ...(q && buildSearchFilter(q)) },
+      where: { staffId, action, userId },
+      textFilter: q && buildSearchFilter(q),
       include: { staff: { select: { id: true, name: true } } },
       mapRow: toAuditEntry,
     });
