@@ -1,5 +1,15 @@
 import { fromUtcDate, getCalendarDate } from '@stowhood/domain/calendar-dates';
 
+/** The Booking columns that `computeBookingState` reads. */
+export const BOOKING_STATE_SELECT = {
+  status: true,
+  timeZone: true,
+  startDate: true,
+  expiresAt: true,
+  nextChargeAt: true,
+  paymentFailureReason: true,
+};
+
 export function isDue(deadline, now) {
   return deadline !== null && deadline <= now;
 }

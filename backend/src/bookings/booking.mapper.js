@@ -5,12 +5,22 @@ import { computeTotalCents } from '@stowhood/domain/pricing';
 import { computeBookingState, getBookingRole } from '../booking-lifecycle/booking-state.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotoMapper } from '../photos/photo.mapper.js';
+import { USER_SUMMARY_SELECT } from '../users/summary-select.js';
 import { UserMapper } from '../users/user.mapper.js';
 
 export const SUMMARY_INCLUDE = {
-  renter: true,
-  host: true,
-  listing: { include: { photos: { where: { position: 0 }, include: { photo: true } } } },
+  renter: { select: USER_SUMMARY_SELECT },
+  host: { select: USER_SUMMARY_SELECT },
+  listing: {
+    select: {
+      id: true,
+      locality: true,
+      approxLat: true,
+      approxLng: true,
+      accessInstructions: true,
+      photos: { where: { position: 0 }, include: { photo: true } },
+    },
+  },
   reviews: { select: { authorId: true } },
 };
 

@@ -1,18 +1,19 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isListingFull } from '@stowhood/domain/listing-rules';
 import { formatMessagePreview } from '@stowhood/domain/messages';
-import { computeBookingState } from '../booking-lifecycle/booking-state.js';
+import { BOOKING_STATE_SELECT, computeBookingState } from '../booking-lifecycle/booking-state.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotoMapper } from '../photos/photo.mapper.js';
+import { USER_SUMMARY_SELECT } from '../users/summary-select.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { getCounterpart } from './conversation-access.js';
 
 export const CONVERSATION_INCLUDE = {
-  renter: true,
-  host: true,
-  participants: true,
+  renter: { select: USER_SUMMARY_SELECT },
+  host: { select: USER_SUMMARY_SELECT },
+  participants: { select: { userId: true, unreadCount: true } },
   lastMessage: true,
-  booking: true,
+  booking: { select: { id: true, ...BOOKING_STATE_SELECT } },
   listing: {
     select: {
       id: true,
