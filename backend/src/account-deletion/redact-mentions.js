@@ -9,21 +9,23 @@ const REPLACEMENT = '[removed]';
  * account. Messages stay as written.
  */
 export async function redactMentions(transaction, user) {
-  for (const pattern of await buildMentionPatterns(user)) {
-    await redactPattern(transaction, user.id, pattern);
+  const patterns = await buildMentionPatterns(user);
+  for (const { table, columns, condition } of listTextLocations(user.id)) {
+    const texts = columns.map((name) => Prisma.raw(`"${name}"`));
+    const redactedTexts = texts.map((text) => buildRedactedText(text, patterns));
+    await transaction.$executeRaw`
+      UPDATE ${Prisma.raw(`"${table}"`)}
+      SET (${Prisma.join(texts)}) = ROW(${Prisma.join(redactedTexts)})
+      WHERE (${condition})
+        AND (${Prisma.join(texts)}) IS DISTINCT FROM (${Prisma.join(redactedTexts)})`;
   }
 }
 
-async function redactPattern(transaction, userId, pattern) {
-  for (const { table, columns, condition } of listTextLocations(userId)) {
-    for (const columnName of columns) {
-      const column = Prisma.raw(`"${columnName}"`);
-      await transaction.$executeRaw`
-        UPDATE ${Prisma.raw(`"${table}"`)}
-        SET ${column} = regexp_replace(${column}, ${pattern}, ${REPLACEMENT}, 'g')
-        WHERE (${condition}) AND ${column} ~ ${pattern}`;
-    }
-  }
+function buildRedactedText(column, patterns) {
+  return patterns.reduce(
+    (text, pattern) => Prisma.sql`regexp_replace(${text}, ${pattern}, ${REPLACEMENT}, 'g')`,
+    column,
+  );
 }
 
 function listTextLocations(userId) {
