@@ -11,6 +11,7 @@ import { LiveEventsService } from '../live/live-events.service.js';
 
 // lastUsedAt is written at most this often, so that most requests cause no write.
 const LAST_USED_RESOLUTION_MINUTES = 10;
+const SWEEP_BATCH_SIZE = 200;
 
 // Every request runs this, so it is a prepared statement that bypasses Prisma.
 const FIND_SESSION_USER = {
@@ -85,7 +86,15 @@ export class SessionsService {
 
   @Sweep('sessions:end-idle', HOURLY)
   async endIdleSessions() {
-    await this.endSessions(this.prisma, { lastUsedAt: { lte: this.#getIdleCutoff() } });
+    let sessions;
+    do {
+      sessions = await this.prisma.session.findMany({
+        where: { lastUsedAt: { lte: this.#getIdleCutoff() } },
+        select: { id: true },
+        take: SWEEP_BATCH_SIZE,
+      });
+      await this.endSessions(this.prisma, { id: { in: sessions.map(({ id }) => id) } });
+    } while (sessions.length === SWEEP_BATCH_SIZE);
   }
 
   #getIdleCutoff() {
