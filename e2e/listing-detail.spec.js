@@ -75,3 +75,13 @@ test('Listing detail has no accessibility violations', async ({ stack, openApp }
 
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test('a listing that does not exist offers the way back', async ({ stack, openApp }) => {
+  const page = await openApp(await createRenter(stack), {
+    path: `/listings/${crypto.randomUUID()}`,
+  });
+
+  await pressButton(page, 'Go back');
+
+  await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
+});

@@ -21,7 +21,10 @@ function measureOverflow() {
 }
 
 async function findSeriousViolations(page, axeOptions) {
-  const { violations } = await new AxeBuilder({ page })
+  // Evaluating axe's source takes longer than running its rules, so each document gets it once.
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  const axeSource = hasAxe ? '/* already evaluated */' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'], ...axeOptions })
     // No screen has a cross-origin frame, and the default mode opens a second page for each run.
     .setLegacyMode()

@@ -7,7 +7,7 @@ import { FactRow } from './FactRow';
 import { ACCESS_METHOD_ICONS, ACCESS_TYPE_ICONS } from './optionIcons';
 
 const ACCESS_METHOD_DETAILS = {
-  key: 'The host gives you your own',
+  key: 'The host gives you a copy',
   code: 'You get it once the host approves',
   host_present: 'You meet at each visit',
   open: 'No key or code needed',

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useScrollEdge } from '../layout/useScrollEdge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { DismissArea } from './DismissArea';
@@ -33,6 +34,7 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, contentStyle,
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gesture, dragStyle } = useDragToClose(onClose);
+  const { scrollEdge, onScroll } = useScrollEdge();
   const safeAreaStyle = { marginTop: insets.top, paddingBottom: insets.bottom };
   return (
     <KeyboardAvoidingView
@@ -53,10 +55,12 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, contentStyle,
             </View>
           </View>
         </GestureDetector>
+        {scrollEdge}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            onScroll={onScroll}
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}

@@ -9,10 +9,12 @@ import { Text } from './Text';
  */
 export function AmountRow({ label, detail, cents, value, tone, isTotal = false }) {
   const styles = useStyles();
+  // A text value that does not fit moves to the next line. An amount stays beside its label.
+  const isText = value !== undefined;
   const variant = isTotal ? 'heading' : 'body';
   return (
-    <View accessible style={[styles.row, isTotal && styles.total]}>
-      <View style={styles.labels}>
+    <View accessible style={[styles.row, isText && styles.wrapping, isTotal && styles.total]}>
+      <View style={!isText && styles.labels}>
         <Text variant={variant}>{label}</Text>
         {detail ? (
           <Text variant="small" tone="quiet">
@@ -20,7 +22,7 @@ export function AmountRow({ label, detail, cents, value, tone, isTotal = false }
           </Text>
         ) : null}
       </View>
-      <Text variant={variant} tone={tone} align="right" style={styles.value}>
+      <Text variant={variant} tone={tone} style={styles.value}>
         {value ?? formatAmount(cents)}
       </Text>
     </View>
@@ -28,8 +30,9 @@ export function AmountRow({ label, detail, cents, value, tone, isTotal = false }
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.lg },
+  row: { flexDirection: 'row', columnGap: spacing.lg },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
   labels: { flex: 1 },
-  value: { maxWidth: '72%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 }));

@@ -32,7 +32,7 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.lg,
   },
   label: { flexShrink: 1 },
 }));

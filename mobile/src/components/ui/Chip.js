@@ -49,6 +49,7 @@ const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes }) =>
     minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.fieldBorder,

@@ -1,6 +1,6 @@
 import { hasRoof } from '@stowhood/domain/listing-options';
 import { LISTING_RULES } from '@stowhood/domain/listing-rules';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Field } from '../../../components/form/Field';
 import { LengthField } from '../../../components/form/LengthField';
 import { ScreenIntro } from '../../../components/layout/ScreenIntro';
@@ -8,15 +8,19 @@ import { SpaceDrawing } from '../components/SpaceDrawing';
 import { SpotCountField } from '../components/SpotCountField';
 import { useStyles } from '../ListingEditorScreen.styles';
 
+// Room for a value such as 10'6" beside its suffix, at the default text size.
+const ENTRANCE_FIELD_WIDTH = 150;
+
 export function SizeStep({ editor }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const bindField = (name) => ({ name, control: editor.control, rule: LISTING_RULES[name] });
   const bindEntranceField = (name) => ({
     ...bindField(name),
     label: null,
     'aria-label': LISTING_RULES[name].label,
     isOptional: true,
-    style: styles.column,
+    style: [styles.entranceField, { width: ENTRANCE_FIELD_WIDTH * fontScale }],
   });
 
   return (
