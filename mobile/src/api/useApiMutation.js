@@ -11,15 +11,15 @@ function isOutcomeUnknown(error) {
 /**
  * `useMutation` for a write. `buildRequest(variables)` returns `{ method, url, data }`, and
  * `invalidates` lists the resource names to refetch afterwards. A request that is repeated while
- * its outcome is unknown reuses its Idempotency-Key, so the server applies it once.
+ * its outcome is unknown reuses its Idempotency-Key, so the server applies it once. One that is
+ * repeated while it is in flight, as by a double tap, shares its response.
  */
 export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...mutationOptions }) {
   const queryClient = useQueryClient();
   const unresolvedAttempt = useRef(undefined);
+  const pendingResponses = useRef(new Map());
 
-  async function sendIdempotentRequest(variables) {
-    const request = buildRequest(variables);
-    const fingerprint = JSON.stringify(request);
+  async function sendIdempotentRequest(request, fingerprint) {
     const isRetry = unresolvedAttempt.current?.fingerprint === fingerprint;
     const idempotencyKey = isRetry ? unresolvedAttempt.current.idempotencyKey : createUuid();
     unresolvedAttempt.current = undefined;
@@ -28,11 +28,23 @@ export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...m
     } catch (error) {
       if (isOutcomeUnknown(error)) unresolvedAttempt.current = { fingerprint, idempotencyKey };
       throw error;
+    } finally {
+      pendingResponses.current.delete(fingerprint);
     }
   }
 
+  // A button is disabled only by the next render, which a second tap can precede.
+  function sendRequestOnce(variables) {
+    const request = buildRequest(variables);
+    const fingerprint = JSON.stringify(request);
+    if (!pendingResponses.current.has(fingerprint)) {
+      pendingResponses.current.set(fingerprint, sendIdempotentRequest(request, fingerprint));
+    }
+    return pendingResponses.current.get(fingerprint);
+  }
+
   return useMutation({
-    mutationFn: sendIdempotentRequest,
+    mutationFn: sendRequestOnce,
     onSettled(data, error, ...rest) {
       // A refusal such as 402 or 409 also means that the cached state is out of date.
       if (!error?.isNetworkError) invalidateResources(queryClient, invalidates);

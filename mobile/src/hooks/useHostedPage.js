@@ -19,6 +19,8 @@ export function useHostedPage(resources) {
   const queryClient = useQueryClient();
 
   return async function openHostedPage(url) {
+    // Both mutations of a double tap arrive here.
+    if (isOpen) return;
     isOpen = true;
     try {
       // An ephemeral session shares no cookies with Safari, so iOS shows no sign-in consent alert.

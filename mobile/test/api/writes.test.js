@@ -14,16 +14,28 @@ beforeEach(() => {
   api = installFakeApi();
 });
 
-describe('the idempotency key', () => {
-  function ReportButtons() {
-    const { mutate } = useApiMutation({
-      buildRequest: (reason) => ({ method: 'POST', url: '/reports', data: { reason } }),
-    });
-    return ['Spam', 'Fraud'].map((reason) => (
-      <Button key={reason} label={reason} onPress={() => mutate(reason)} />
-    ));
-  }
+function ReportButtons() {
+  const { mutate } = useApiMutation({
+    buildRequest: (reason) => ({ method: 'POST', url: '/reports', data: { reason } }),
+  });
+  return ['Spam', 'Fraud'].map((reason) => (
+    <Button key={reason} label={reason} onPress={() => mutate(reason)} />
+  ));
+}
 
+test.each([
+  ['a double tap sends one request', ['Spam', 'Spam'], 1],
+  ['different writes that overlap are both sent', ['Spam', 'Fraud'], 2],
+])('%s', async (_name, reasons, expectedCount) => {
+  await renderApp({ api, user: api.createUser(), element: <ReportButtons /> });
+
+  for (const reason of reasons) fireEvent.press(screen.getByRole('button', { name: reason }));
+  await advanceTime();
+
+  expect(api.getRequests('POST /reports')).toHaveLength(expectedCount);
+});
+
+describe('the idempotency key', () => {
   async function sendReports(reasons) {
     await renderApp({ api, user: api.createUser(), element: <ReportButtons /> });
     for (const reason of reasons) {
