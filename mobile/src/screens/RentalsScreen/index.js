@@ -1,13 +1,18 @@
+import { BOOKING_ROLES } from '@stowhood/domain/booking-lifecycle';
+import { View } from 'react-native';
 import { useBookings } from '../../api/bookings';
 import { getBookingPhase } from '../../components/bookings/bookingPresentation';
 import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SkeletonList } from '../../components/ui/Skeleton';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RentalList } from './components/RentalList';
+import { useInitialRole } from './useInitialRole';
 
 export function RentalsScreen({ navigation, route }) {
   const styles = useStyles();
-  const role = route.params?.role === 'host' ? 'host' : 'renter';
+  const initialRole = useInitialRole();
+  const role = BOOKING_ROLES.includes(route.params?.role) ? route.params.role : initialRole;
   const hostRequests = useBookings({ role: 'host', group: 'pending' });
 
   return (
@@ -20,9 +25,15 @@ export function RentalsScreen({ navigation, route }) {
         ]}
         value={role}
         onChange={(selectedRole) => navigation.setParams({ role: selectedRole })}
-        style={styles.roles}
+        style={styles.inset}
       />
-      <RentalList key={role} role={role} />
+      {role ? (
+        <RentalList key={role} role={role} />
+      ) : (
+        <View style={styles.inset}>
+          <SkeletonList />
+        </View>
+      )}
     </Screen>
   );
 }
@@ -34,5 +45,5 @@ function formatHostingLabel({ data, hasNextPage }) {
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  roles: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+  inset: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 }));
