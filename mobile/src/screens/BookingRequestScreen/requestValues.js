@@ -1,6 +1,6 @@
 import { BOOKING_RULES, validateStartDate } from '@stowhood/domain/booking-rules';
 import { validateText } from '@stowhood/domain/field-rules';
-import { parseMoney, validateParsedNumber } from '@stowhood/domain/typed-numbers';
+import { formatMoneyInput, parseMoney, validateParsedNumber } from '@stowhood/domain/typed-numbers';
 import { findItemProblem, parseItem, toItemValues } from '../../components/items/itemForm';
 
 function selectInitialItem({ allowedItems }, storedItem) {
@@ -16,6 +16,17 @@ export function buildDefaultValues({ listing, storedItem, earliestStartDate }) {
     itemValue: '',
     planId: null,
     acceptRules: false,
+  };
+}
+
+/** The form values that carry over from an earlier `booking`, which stores no object counts. */
+export function toReusedValues(booking) {
+  const { objectCounts, ...itemValues } = toItemValues(booking);
+  return {
+    ...itemValues,
+    itemDescription: booking.itemDescription,
+    itemValue: formatMoneyInput(booking.itemValueCents),
+    planId: booking.planId,
   };
 }
 

@@ -36,7 +36,7 @@ export function ItemDetails({ form, values, listing, uploads }) {
         control={form.control}
         name="itemDescription"
         rule={BOOKING_RULES.itemDescription}
-        placeholder="What it is, its condition, and how often you’d visit"
+        placeholder="What it is, how long you’d store it, and how often you’d visit"
         multiline
       />
       <WarningList warnings={listDescriptionWarnings(description)} />

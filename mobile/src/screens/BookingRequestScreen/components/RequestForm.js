@@ -8,6 +8,7 @@ import { useRequestForm } from '../useRequestForm';
 import { ItemDetails } from './ItemDetails';
 import { PaymentCard } from './PaymentCard';
 import { PlanChoice } from './PlanChoice';
+import { PreviousRequestNotice } from './PreviousRequestNotice';
 import { QuoteCard } from './QuoteCard';
 import { RequestedSpace } from './RequestedSpace';
 import { RulesAgreement } from './RulesAgreement';
@@ -35,6 +36,7 @@ export function RequestForm({ title, listing, baseQuote }) {
     >
       <RequestedSpace listing={listing} />
       <StartDateField control={form.control} quote={baseQuote} />
+      <PreviousRequestNotice form={form} values={values} listing={listing} />
       <ItemDetails form={form} values={values} listing={listing} uploads={uploads} />
       <PlanChoice control={form.control} itemValue={values.itemValue} />
       <RulesAgreement control={form.control} listing={listing} itemCategory={values.itemCategory} />
