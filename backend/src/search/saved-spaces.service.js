@@ -14,6 +14,15 @@ const PUBLISHED_LISTING = {
   host: { status: 'active' },
 };
 
+// What a comparison of saved spaces needs beyond a search card.
+const COMPARED_COLUMNS = {
+  heightFt: true,
+  entranceWidthFt: true,
+  entranceHeightFt: true,
+  features: true,
+  allowedItems: true,
+};
+
 @Injectable()
 @Dependencies(PrismaService, Clock, ListingCardMapper)
 export class SavedSpacesService {
@@ -27,10 +36,13 @@ export class SavedSpacesService {
     return findPage(this.prisma.savedSpace, {
       cursor,
       where: { userId, listing: PUBLISHED_LISTING },
-      include: { listing: { select: { card: true, searchableListing: true } } },
-      mapRow: ({ listing }) => ({
-        ...this.cardMapper.toCard(listing.card),
-        isAvailable: listing.searchableListing !== null,
+      include: {
+        listing: { select: { card: true, searchableListing: true, ...COMPARED_COLUMNS } },
+      },
+      mapRow: ({ listing: { card, searchableListing, ...columns } }) => ({
+        ...this.cardMapper.toCard(card),
+        ...columns,
+        isAvailable: searchableListing !== null,
       }),
     });
   }

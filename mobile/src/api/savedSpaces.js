@@ -7,9 +7,9 @@ const SAVED_SPACES_KEY = ['saved-spaces'];
 const SAVED_IDS_KEY = [...SAVED_SPACES_KEY, 'ids'];
 const SAVED_IDS_STALE_TIME_MS = 60_000;
 
-/** Listing cards, most recently saved first. */
+/** Listing cards with their heights, features and allowed items, most recently saved first. */
 export function useSavedSpaces() {
-  return usePagedQuery({ queryKey: [...SAVED_SPACES_KEY, 'cards'], url: '/saved-spaces' });
+  return usePagedQuery({ queryKey: [...SAVED_SPACES_KEY, 'list'], url: '/saved-spaces' });
 }
 
 export function useSavedListingIds() {
