@@ -13,6 +13,15 @@ import {
 import { useEditorSteps } from './useEditorSteps';
 import { useSavedListing } from './useSavedListing';
 
+/** An unfinished upload replaces “Add at least one photo”, since the host has added one. */
+function addUploadProblem(problems, message) {
+  if (!message) return problems;
+  return [
+    ...problems.filter(({ field }) => field !== 'photoIds'),
+    { field: 'photoItems', message },
+  ];
+}
+
 /**
  * The state that the editor's steps share. Input is kept on the phone until the server has it. A
  * draft is also sent after each step; a published listing changes only on an explicit save.
@@ -31,8 +40,7 @@ export function useListingEditor(listingId) {
   const photoItems = uploads.items;
 
   const { fields, errors } = parseEditorInput({ values, photoItems });
-  const uploadProblems = uploads.missing ? [{ field: 'photoItems', message: uploads.missing }] : [];
-  const problems = [...listInputProblems({ fields, errors }), ...uploadProblems];
+  const problems = addUploadProblem(listInputProblems({ fields, errors }), uploads.missing);
   const isPublished = listing !== undefined && listing.status !== 'draft';
   const hasUnsavedChanges = hasUnsavedInput({ values, photoItems }, listing);
 

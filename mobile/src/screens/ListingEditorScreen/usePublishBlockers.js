@@ -2,8 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { isFullyVerified } from '@stowhood/domain/account';
 import { useCurrentUser } from '../../api/me';
 import { usePayoutAccount, useSetUpPayouts } from '../../api/payouts';
+import { useVerificationStatus } from '../../api/verification';
 import { showToast } from '../../components/overlay/Toast';
 import { findStepOfField } from './editorSteps';
+
+function describeVerification({ idVerified, phoneVerified }, idStatus) {
+  const needsId = !idVerified && idStatus !== 'in_review';
+  if (!needsId && phoneVerified) {
+    return { title: 'We’re checking your ID.', subtitle: 'We’ll tell you when you can publish' };
+  }
+  const checks = [needsId && 'ID', !phoneVerified && 'phone number'].filter(Boolean);
+  return { title: `Verify your ${checks.join(' and ')}.`, subtitle: 'Required of every host' };
+}
 
 /**
  * What still blocks publishing or saving, as ListRow props whose `onPress` leads to the fix.
@@ -13,6 +23,7 @@ export function usePublishBlockers({ problems, isPublished, openStep }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { data: payoutAccount } = usePayoutAccount();
+  const { data: verification } = useVerificationStatus();
   const setUpPayouts = useSetUpPayouts();
 
   const blockers = problems.map(({ field, message }) => ({
@@ -41,8 +52,7 @@ export function usePublishBlockers({ problems, isPublished, openStep }) {
   if (!isFullyVerified(user)) {
     blockers.push({
       icon: 'shield-checkmark-outline',
-      title: 'Verify your ID and phone number.',
-      subtitle: 'Required of every host',
+      ...describeVerification(user, verification?.idStatus),
       onPress: () => navigation.navigate('Verification', { reason: 'publish' }),
     });
   }

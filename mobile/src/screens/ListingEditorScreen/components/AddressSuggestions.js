@@ -5,6 +5,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
+import { OwnAddresses } from './OwnAddresses';
 
 const MAX_SUGGESTIONS = 4;
 const UNITED_STATES = { lat: 39.83, lng: -98.58, precision: 'country' };
@@ -30,11 +31,14 @@ export function AddressSuggestions({ address, previousPin, onSelectPlace, onKeep
 
   if (address.trim() === '') {
     return (
-      <Notice
-        icon="lock-closed"
-        title="Your address stays private"
-        message="Everyone else sees only a circle on the map, about half a mile across."
-      />
+      <>
+        <OwnAddresses onSelectPlace={onSelectPlace} />
+        <Notice
+          icon="lock-closed"
+          title="Your address stays private"
+          message="Everyone else sees only a circle on the map, about half a mile across."
+        />
+      </>
     );
   }
   return (
