@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { IdentityCheckCard } from './components/IdentityCheckCard';
+import { InterruptedTasks } from './components/InterruptedTasks';
 import { PhoneCheckCard } from './components/PhoneCheckCard';
 import { PhotoPolicy } from './components/PhotoPolicy';
 import { VerificationHeader } from './components/VerificationHeader';
@@ -34,6 +35,7 @@ export function VerificationScreen({ navigation, route }) {
         {() => (
           <>
             <VerificationHeader status={status} reason={reason} />
+            {!reason && isFullyVerified(status) && <InterruptedTasks />}
             <PhoneCheckCard status={status} />
             <IdentityCheckCard status={status} />
             <PhotoPolicy />

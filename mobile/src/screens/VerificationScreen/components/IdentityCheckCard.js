@@ -11,7 +11,8 @@ const CONTENT_BY_STATUS = {
   not_started: {
     description:
       'So hosts and renters know who they’re meeting. Use a US driver’s license, state ID or passport, and a selfie.',
-    actionLabel: 'Start ID check',
+    actionLabel: 'Start',
+    accessibleLabel: 'Start ID check',
   },
   in_progress: {
     description: 'Your photos haven’t been sent for review. If you closed the page, start again.',
@@ -39,7 +40,7 @@ function describeAttempts({ remainingAttempts, nextAttemptAt }) {
 
 export function IdentityCheckCard({ status }) {
   const { idStatus } = status;
-  const { description, actionLabel } = CONTENT_BY_STATUS[idStatus];
+  const { description, actionLabel, accessibleLabel = actionLabel } = CONTENT_BY_STATUS[idStatus];
   const startCheck = useStartIdentityCheck();
   const openHostedPage = useHostedPage(VERIFICATION_RESOURCES);
 
@@ -54,6 +55,7 @@ export function IdentityCheckCard({ status }) {
       {actionLabel && (
         <Button
           label={actionLabel}
+          aria-label={accessibleLabel}
           variant={status.phoneVerified ? 'primary' : 'secondary'}
           size="small"
           isDisabled={status.remainingAttempts === 0}
