@@ -9,6 +9,8 @@ import { Chip } from '../ui/Chip';
 import { TextField } from './TextField';
 
 const MAX_SUGGESTIONS = 5;
+// The city is public, so a street or an address is never suggested.
+const PRIVATE_PRECISIONS = ['street', 'address'];
 
 /**
  * The profile's city, bound to react-hook-form's `control` and `name`. Suggestions appear in one
@@ -23,7 +25,8 @@ export function CityField({ control, name = 'city', hint, ...textFieldProps }) {
     name,
     rules: { validate: (value) => validateText(value ?? '', ACCOUNT_RULES.city) },
   });
-  const suggestions = [...new Set(places.map(({ label }) => label))].slice(0, MAX_SUGGESTIONS);
+  const areas = places.filter(({ precision }) => !PRIVATE_PRECISIONS.includes(precision));
+  const suggestions = [...new Set(areas.map(({ label }) => label))].slice(0, MAX_SUGGESTIONS);
 
   function handleChangeText(text) {
     field.onChange(text);
