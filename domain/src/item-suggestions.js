@@ -17,13 +17,15 @@ const SUGGESTED_ITEMS = {
 };
 
 const WALK_IN_SPACE_TYPES = ['basement', 'closet', 'room'];
-const ITEM_NOUNS = {
+/** Each category as it reads inside a sentence. */
+export const ITEM_NOUNS = {
   vehicle: 'a vehicle',
   boat: 'a boat',
   rv: 'an RV',
   furniture: 'furniture',
   boxes: 'boxes',
   business_goods: 'business goods',
+  other: 'an item',
 };
 
 export function getSuggestedItems(spaceType) {

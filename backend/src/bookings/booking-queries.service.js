@@ -33,6 +33,19 @@ export class BookingQueriesService {
 
   async getBooking(userId, bookingId) {
     const booking = await findOwnBooking(this.prisma, userId, bookingId, DETAIL_INCLUDE);
-    return this.detailMapper.toDetail(booking, userId);
+    const detail = this.detailMapper.toDetail(booking, userId);
+    return {
+      ...detail,
+      competingRequestCount: await this.#countCompetingRequests(detail, booking.listing),
+    };
+  }
+
+  /** For the host: the other open requests that approving this one would decline. */
+  async #countCompetingRequests({ id, role, status, serverTime }, listing) {
+    const isLastSpot = listing.takenSpotCount + 1 >= listing.spotCount;
+    if (role !== 'host' || status !== 'requested' || !isLastSpot) return 0;
+    return this.prisma.booking.count({
+      where: { listingId: listing.id, status, id: { not: id }, expiresAt: { gt: serverTime } },
+    });
   }
 }

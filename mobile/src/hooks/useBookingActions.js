@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { listBookingActions } from '@stowhood/domain/booking-lifecycle';
 import { useState } from 'react';
 import { useBookingTransition } from '../api/bookings';
@@ -12,6 +13,7 @@ import { useDialog } from '../components/overlay/useDialog';
  * `actionSheet` once, whether or not there are actions.
  */
 export function useBookingActions(booking) {
+  const navigation = useNavigation();
   const dialog = useDialog();
   const transition = useBookingTransition(booking?.id);
   const [reasonPrompt, setReasonPrompt] = useState(null);
@@ -33,15 +35,26 @@ export function useBookingActions(booking) {
   async function sendEvent(event) {
     try {
       announceResult(event, await transition.mutateAsync({ event }));
-    } catch ({ isNetworkError, status, message }) {
-      const title = status === 402 ? 'The payment didn’t go through' : 'That didn’t go through';
-      if (!isNetworkError) await dialog.alert({ title, message });
-      else if (
-        await dialog.confirm({ title: 'No connection', message, confirmLabel: 'Try again' })
-      ) {
-        await sendEvent(event);
-      }
+    } catch (error) {
+      await (error.isNetworkError ? offerRetry(event, error) : explainRefusal(event, error));
     }
+  }
+
+  async function offerRetry(event, { message }) {
+    if (await dialog.confirm({ title: 'No connection', message, confirmLabel: 'Try again' })) {
+      await sendEvent(event);
+    }
+  }
+
+  async function explainRefusal(event, { status, message }) {
+    const title = status === 402 ? 'The payment didn’t go through' : 'That didn’t go through';
+    const isOwnCardRefused = status === 402 && event === 'pay';
+    if (!isOwnCardRefused) {
+      await dialog.alert({ title, message });
+      return;
+    }
+    const labels = { confirmLabel: 'Use another card', cancelLabel: 'Not now' };
+    if (await dialog.confirm({ title, message, ...labels })) navigation.navigate('PaymentMethods');
   }
 
   function sendEventWithReason(reason) {

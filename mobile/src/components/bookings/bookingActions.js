@@ -14,8 +14,7 @@ export const BOOKING_ACTIONS = {
     confirmLabel: 'Approve request',
     cancelLabel: 'Not yet',
     successMessage: 'Approved. Your payout is scheduled.',
-    describeEffect: ({ renter, monthlyPriceCents, startDateIfApproved }) =>
-      `We’ll charge ${renter.displayName} now and share your address. The rental starts on ${formatCalendarDate(startDateIfApproved)}, and you earn ${formatPrice(monthlyPriceCents)} every ${PERIOD_DAYS} days.`,
+    describeEffect: describeApproval,
   },
   decline: {
     label: 'Decline',
@@ -66,6 +65,18 @@ export const BOOKING_ACTIONS = {
       `${renter.displayName} gets all ${formatPrice(totalCents)} back, and you give up your ${formatPrice(monthlyPriceCents)} payout. This can’t be undone.`,
   },
 };
+
+function describeApproval({
+  renter,
+  monthlyPriceCents,
+  startDateIfApproved,
+  competingRequestCount,
+}) {
+  const effect = `We’ll charge ${renter.displayName} now and share your address. The rental starts on ${formatCalendarDate(startDateIfApproved)}, and you earn ${formatPrice(monthlyPriceCents)} every ${PERIOD_DAYS} days.`;
+  if (!competingRequestCount) return effect;
+  const requests = competingRequestCount === 1 ? 'request' : `${competingRequestCount} requests`;
+  return `${effect} This fills the space, so we’ll decline the other ${requests}.`;
+}
 
 function describeEnding({ role, renter, endDateIfEnded, isChargePending }) {
   const subject = role === 'host' ? `${renter.displayName} has` : 'You have';

@@ -11,7 +11,7 @@ import { parseItem } from './itemForm';
 
 const MEASURING_HINTS = {
   vehicle: 'Include any roof rack or hitch.',
-  boat: 'Measure the boat on its trailer, from the hitch to the motor.',
+  boat: 'Measure the boat on its trailer, from the hitch to the motor. That’s about 5 ft more than the hull.',
   rv: 'Include the hitch and anything on the roof.',
   other: 'Optional. Measure the largest piece to check the fit.',
 };

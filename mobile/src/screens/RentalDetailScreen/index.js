@@ -13,7 +13,9 @@ import { useBookingActions } from '../../hooks/useBookingActions';
 import { useAcknowledgeNotices } from '../../live/useAcknowledgeNotices';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { buildTimelineSteps } from './buildTimelineSteps';
+import { CompetingRequests } from './components/CompetingRequests';
 import { HandoverRecords } from './components/HandoverRecords';
+import { HelpLinks } from './components/HelpLinks';
 import { LocationCard } from './components/LocationCard';
 import { MoneyHistory } from './components/MoneyHistory';
 import { PartiesCard } from './components/PartiesCard';
@@ -21,6 +23,7 @@ import { PriceCard } from './components/PriceCard';
 import { RentalReviews } from './components/RentalReviews';
 import { RulesCard } from './components/RulesCard';
 import { StatusHeader } from './components/StatusHeader';
+import { isHandoverDue } from './isHandoverDue';
 
 const FOOTER_EVENTS = ['approve', 'decline', 'pay'];
 
@@ -62,16 +65,19 @@ function RentalSections({ booking }) {
   const isHost = booking.role === 'host';
   const isAwaitingHost = isHost && booking.status === 'requested';
   const isPast = BOOKING_STATUS_GROUPS.past.includes(booking.status);
+  const showsHandoverFirst = isHandoverDue(booking);
   return (
     <>
       <StatusHeader booking={booking} />
       {booking.status === 'completed' && <RentalReviews booking={booking} />}
+      {showsHandoverFirst && <HandoverRecords booking={booking} />}
       <PartiesCard booking={booking} />
       {isAwaitingHost && <ItemSummary booking={booking} />}
+      {booking.competingRequestCount > 0 && <CompetingRequests booking={booking} />}
       {!isHost && !isPast && <LocationCard booking={booking} />}
       <PriceCard booking={booking} />
       <MoneyHistory booking={booking} />
-      <HandoverRecords booking={booking} />
+      {!showsHandoverFirst && <HandoverRecords booking={booking} />}
       <BookingClaims booking={booking} />
       {isHost && !isPast && <LocationCard booking={booking} />}
       {!isAwaitingHost && <ItemSummary booking={booking} />}
@@ -79,6 +85,7 @@ function RentalSections({ booking }) {
       <Card title="Timeline">
         <Timeline steps={buildTimelineSteps(booking)} />
       </Card>
+      <HelpLinks booking={booking} />
     </>
   );
 }

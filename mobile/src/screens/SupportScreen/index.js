@@ -10,13 +10,14 @@ import { ContactCard } from './components/ContactCard';
 import { QuestionRow } from './components/QuestionRow';
 import { COMMON_QUESTIONS } from './questions';
 
-export function SupportScreen() {
+/** `route.params.bookingId` is the rental that the user needs help with, if they came from one. */
+export function SupportScreen({ route }) {
   const contactQuery = useSupportContact();
   return (
     <Screen title="Help and support">
       <SuspensionNotice />
       <QueryState query={contactQuery} skeleton={<SkeletonList count={1} />}>
-        {({ email }) => <ContactCard supportEmail={email} />}
+        {({ email }) => <ContactCard supportEmail={email} bookingId={route.params?.bookingId} />}
       </QueryState>
       <Notice tone="caution" message="If anyone is in danger, call 911 first." />
       <ListGroup title="Common questions">

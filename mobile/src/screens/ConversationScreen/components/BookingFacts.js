@@ -1,6 +1,6 @@
 import { PERIOD_DAYS } from '@stowhood/domain/booking-rules';
 import { formatCalendarDate } from '@stowhood/domain/calendar-dates';
-import { ITEM_CATEGORY_LABELS } from '@stowhood/domain/listing-options';
+import { getItemName } from '@stowhood/domain/item-presets';
 import { formatPrice } from '@stowhood/domain/money';
 import { formatTimeLeft } from '@stowhood/domain/relative-times';
 import { useEffect, useState } from 'react';
@@ -57,10 +57,15 @@ export function BookingTiming({ booking, fetchedAt }) {
 
 export function BookingTerms({ booking }) {
   return (
-    <Text variant="small" tone="quiet">
-      {ITEM_CATEGORY_LABELS[booking.itemCategory]} from {formatShortDate(booking.startDate)} ·{' '}
-      <Text variant="smallLabel">{formatPrice(getPeriodAmountCents(booking))}</Text> every{' '}
-      {PERIOD_DAYS} days
-    </Text>
+    <>
+      <Text variant="small" tone="quiet">
+        {getItemName(booking)} from {formatShortDate(booking.startDate)} ·{' '}
+        <Text variant="smallLabel">{formatPrice(getPeriodAmountCents(booking))}</Text> every{' '}
+        {PERIOD_DAYS} days
+      </Text>
+      <Text variant="small" numberOfLines={2}>
+        “{booking.itemDescription}”
+      </Text>
+    </>
   );
 }

@@ -55,6 +55,7 @@ function HandoverRecord({ booking, handover }) {
     });
     if (!isConfirmed) return;
     confirmation.mutate(handover.id, {
+      onSuccess: () => showToast('Record confirmed.'),
       onError: ({ message }) => showToast(message, { tone: 'bad' }),
     });
   }

@@ -27,7 +27,12 @@ export function PriceCard({ booking }) {
       {nextChargeDate && (
         <Notice
           icon="calendar"
-          message={`${isPastDue ? 'Next try' : 'Next charge'} on ${formatCalendarDate(nextChargeDate)}`}
+          title={`${isPastDue ? 'Next try' : 'Next charge'} on ${formatCalendarDate(nextChargeDate)}`}
+          message={
+            !isHost &&
+            !isPastDue &&
+            'Moving out? End the rental before then. You keep the days you’ve paid for.'
+          }
         />
       )}
     </Card>
