@@ -97,3 +97,6 @@ function splitName(name) {
   const plainName = name.normalize('NFD').replace(/['’]|[\u0300-\u036f]/g, '');
   return plainName.toUpperCase().match(/[A-Z]{2,}/g) ?? [];
 }
+
+/** The statuses of a check that reached staff or was decided. */
+export const STAFF_VISIBLE_CHECK_STATUSES = ['in_review', 'verified', 'rejected'];

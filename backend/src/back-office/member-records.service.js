@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { STAFF_VISIBLE_CHECK_STATUSES } from '@stowhood/domain/identity';
 import { findPage } from '../database/find-page.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
@@ -21,6 +22,13 @@ const HISTORY_ACTIONS = [
   'refund_payment',
 ];
 
+const LATEST_SUBMITTED_CHECK = {
+  where: { status: { in: STAFF_VISIBLE_CHECK_STATUSES } },
+  orderBy: [{ createdAt: 'desc' }, { id: 'desc' }],
+  take: 1,
+  select: { id: true, status: true, rejectionReason: true },
+};
+
 @Injectable()
 @Dependencies(PrismaService, Clock, UserMapper, AuditLogService)
 export class MemberRecordsService {
@@ -35,18 +43,19 @@ export class MemberRecordsService {
     return findCountedPage(this.prisma.user, {
       cursor,
       where: { status: view, ...(q && buildMemberFilter(q)) },
-      mapRow: (user) => this.userMapper.toOwnProfile(user),
+      mapRow: (user) => this.userMapper.toPrivateProfile(user),
     });
   }
 
   async getMember(id) {
     const user = await this.prisma.user.findUnique({
       where: { id },
-      include: { payoutAccount: true },
+      include: { payoutAccount: true, identityChecks: LATEST_SUBMITTED_CHECK },
     });
     if (!user) throw new NotFoundError('member');
     const hasPayoutAccount = user.payoutAccount?.status === 'ready';
-    return { ...this.userMapper.toOwnProfile(user), hasPayoutAccount };
+    const [latestIdentityCheck = null] = user.identityChecks;
+    return { ...this.userMapper.toPrivateProfile(user), hasPayoutAccount, latestIdentityCheck };
   }
 
   listHistory(userId, cursor) {

@@ -64,7 +64,7 @@ export class DataExportService {
     return {
       exportedAt: this.clock.now(),
       notes: NOTES,
-      profile: { ...this.userMapper.toOwnProfile(user), termsVersion: user.termsVersion },
+      profile: { ...this.userMapper.toPrivateProfile(user), termsVersion: user.termsVersion },
       ...(await readAccountRecords(this.prisma, userId)),
       ...(await readMarketplaceRecords(this.prisma, userId)),
       identityChecks: await this.#readIdentityChecks(userId),

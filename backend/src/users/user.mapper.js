@@ -40,6 +40,11 @@ export class UserMapper {
   }
 
   toOwnProfile(user) {
+    return { ...this.toPrivateProfile(user), authSubject: user.authSubject };
+  }
+
+  /** What staff and the member's data export show. */
+  toPrivateProfile(user) {
     return {
       ...this.toSummary(user),
       email: user.email,

@@ -16,6 +16,7 @@ import { RecordLink } from '../components/RecordLink';
 import { RecordView } from '../components/RecordView';
 import { getClaimStatus, getPayoutStatus } from '../components/statuses';
 import { ClaimActions } from './ClaimActions';
+import { OtherClaimsPanel } from './OtherClaimsPanel';
 
 export function ClaimCase({ record: claim, onDone }) {
   const bookingQuery = useGetOne('bookings', { id: claim.bookingId });
@@ -41,6 +42,7 @@ export function ClaimCase({ record: claim, onDone }) {
       >
         {claim.decidedAt && <DecisionPanel claim={claim} />}
         <EvidencePanel claim={claim} />
+        <OtherClaimsPanel claim={claim} />
         <QueryState query={bookingQuery}>
           {(booking) => <BookingEvidence booking={booking} />}
         </QueryState>

@@ -3,6 +3,7 @@ import { Box, ListItemButton, Stack, Typography } from '@mui/material';
 import { formatCappedCount } from '@stowhood/domain/staff-rules';
 import { Link, Navigate, useLocation, useMatch, useNavigate } from 'react-router-dom';
 import { useCursorList } from '../api/useCursorList';
+import { REFRESH_INTERVAL_MS } from '../api/useOverview';
 import { EmptyState } from './EmptyState';
 import { QueryState } from './QueryState';
 import { RecordLoader } from './RecordLoader';
@@ -24,7 +25,11 @@ export function QueuePage({ resource, title, emptyText, views, describeRow, Case
   const { search } = useLocation();
   const [{ view }] = useUrlFilter();
   const selectedId = useMatch(`/${resource}/:id`)?.params.id;
-  const { query, rows, totalCount } = useCursorList(resource, { view });
+  const { query, rows, totalCount } = useCursorList(
+    resource,
+    { view },
+    { refetchInterval: REFRESH_INTERVAL_MS },
+  );
 
   const selectedIndex = rows.findIndex(({ id }) => id === selectedId);
   const previousRow = rows[selectedIndex - 1];
@@ -34,7 +39,7 @@ export function QueuePage({ resource, title, emptyText, views, describeRow, Case
   useShortcut('j', () => nextRow && navigate(buildPath(nextRow)));
   useShortcut('k', () => previousRow && navigate(buildPath(previousRow)));
 
-  const needsSelection = !selectedId && query.isSuccess && !query.isFetching;
+  const needsSelection = !selectedId && query.isSuccess;
   return (
     <Stack direction="row" sx={{ height: '100%' }}>
       <Stack
@@ -85,7 +90,9 @@ export function QueuePage({ resource, title, emptyText, views, describeRow, Case
             {(record) => <CaseView record={record} onDone={openNextCase} />}
           </RecordLoader>
         )}
-        {needsSelection && rows.length > 0 && <Navigate to={buildPath(rows[0])} replace />}
+        {needsSelection && !query.isFetching && rows.length > 0 && (
+          <Navigate to={buildPath(rows[0])} replace />
+        )}
         {needsSelection && rows.length === 0 && (
           <EmptyState Icon={DoneAllOutlined} tone="good" title="All clear" message={emptyText} />
         )}

@@ -9,6 +9,12 @@ const MEMBER_STATUSES = {
   deleted: { label: 'Deleted' },
 };
 
+const IDENTITY_CHECK_STATUSES = {
+  in_review: { label: 'In review', tone: 'caution' },
+  verified: { label: 'Approved', tone: 'good' },
+  rejected: { label: 'Rejected', tone: 'bad' },
+};
+
 const BOOKING_STATUSES = {
   requested: { label: 'Requested', tone: 'accent' },
   approved: { label: 'Charging', tone: 'accent' },
@@ -35,6 +41,10 @@ const PAYOUT_STATUSES = {
 
 export function getMemberStatus({ status }) {
   return MEMBER_STATUSES[status];
+}
+
+export function getIdentityCheckStatus({ status }) {
+  return IDENTITY_CHECK_STATUSES[status];
 }
 
 export function getListingStatus({ status, takedownReason }) {

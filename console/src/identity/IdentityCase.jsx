@@ -4,17 +4,12 @@ import { Columns } from '../components/Columns';
 import { getMemberName, MemberAvatar } from '../components/MemberLink';
 import { RecordView } from '../components/RecordView';
 import { StatusChip } from '../components/StatusChip';
+import { getIdentityCheckStatus } from '../components/statuses';
 import { AccountPanels } from './AccountPanels';
 import { ApproveButton } from './ApproveButton';
 import { DocumentDetails } from './DocumentDetails';
 import { ImageViewer } from './ImageViewer';
 import { RejectButton } from './RejectButton';
-
-const STATUS_CHIPS = {
-  in_review: { label: 'In review', tone: 'caution' },
-  verified: { label: 'Approved', tone: 'good' },
-  rejected: { label: 'Rejected', tone: 'bad' },
-};
 
 export function IdentityCase({ record: check, onDone }) {
   return (
@@ -22,7 +17,7 @@ export function IdentityCase({ record: check, onDone }) {
       avatar={<MemberAvatar member={check.member} size={44} />}
       title={getMemberName(check.member)}
       subtitle={DOCUMENT_TYPES[check.documentType].label}
-      status={STATUS_CHIPS[check.status]}
+      status={getIdentityCheckStatus(check)}
       actions={
         check.status === 'in_review' && (
           <>

@@ -8,6 +8,11 @@ const REASON_CHOICES = Object.entries(REJECTION_REASONS).map(([id, { label }]) =
   name: label,
 }));
 
+// RadioButtonGroupInput has no autoFocus.
+function focusFirstInput(element) {
+  element?.querySelector('input').focus();
+}
+
 export function RejectButton({ check, onDone }) {
   return (
     <ActionButton
@@ -20,13 +25,15 @@ export function RejectButton({ check, onDone }) {
       color="error"
       onDone={onDone}
     >
-      <RadioButtonGroupInput
-        source="reason"
-        label="Reason"
-        choices={REASON_CHOICES}
-        validate={required('Choose a reason.')}
-        row={false}
-      />
+      <div ref={focusFirstInput}>
+        <RadioButtonGroupInput
+          source="reason"
+          label="Reason"
+          choices={REASON_CHOICES}
+          validate={required('Choose a reason.')}
+          row={false}
+        />
+      </div>
       <RuleTextInput
         source="note"
         rule={IDENTITY_RULES.rejectionNote}

@@ -4,8 +4,9 @@ import LogoutOutlined from '@mui/icons-material/LogoutOutlined';
 import { Box, IconButton, ListItemButton, Stack, Tooltip, Typography } from '@mui/material';
 import { formatCappedCount, STAFF_ROLE_LABELS } from '@stowhood/domain/staff-rules';
 import { CanAccess, useGetIdentity, useLogout, useTheme } from 'react-admin';
-import { Link, useLocation } from 'react-router-dom';
+import { Link, useLocation, useNavigate } from 'react-router-dom';
 import { useOverview } from '../api/useOverview';
+import { ShortcutKey, useShortcut } from '../components/shortcuts';
 import { StatusChip } from '../components/StatusChip';
 import { TwoLines } from '../components/TwoLines';
 import { Logo } from './Logo';
@@ -56,7 +57,9 @@ function SectionGroup({ title, sections }) {
   );
 }
 
-function SectionLink({ resource, label, Icon }) {
+function SectionLink({ resource, label, Icon, shortcut }) {
+  const navigate = useNavigate();
+  useShortcut(shortcut, () => navigate(`/${resource}`));
   const isCurrent = useLocation().pathname.split('/')[1] === resource;
   const waitingCount = useOverview('queues').data?.queues[resource]?.count;
   return (
@@ -64,6 +67,7 @@ function SectionLink({ resource, label, Icon }) {
       component={Link}
       to={`/${resource}`}
       selected={isCurrent}
+      aria-keyshortcuts={shortcut}
       aria-current={isCurrent ? 'page' : undefined}
       sx={{ height: 40, color: isCurrent ? 'tokens.accentText' : 'text.primary' }}
     >
@@ -72,6 +76,7 @@ function SectionLink({ resource, label, Icon }) {
         {label}
       </Typography>
       {waitingCount > 0 && <StatusChip tone="accent" label={formatCappedCount(waitingCount)} />}
+      {shortcut && <ShortcutKey shortcut={shortcut} />}
     </ListItemButton>
   );
 }

@@ -19,9 +19,9 @@ export const QUEUE_SECTIONS = [
 ];
 
 export const RECORD_SECTIONS = [
-  { resource: 'members', label: 'Members', Icon: PeopleOutlined },
-  { resource: 'listings', label: 'Listings', Icon: WarehouseOutlined },
-  { resource: 'bookings', label: 'Bookings', Icon: EventOutlined },
+  { resource: 'members', label: 'Members', Icon: PeopleOutlined, shortcut: 'm' },
+  { resource: 'listings', label: 'Listings', Icon: WarehouseOutlined, shortcut: 'l' },
+  { resource: 'bookings', label: 'Bookings', Icon: EventOutlined, shortcut: 'b' },
 ];
 
 export const ADMIN_SECTIONS = [

@@ -1,10 +1,25 @@
 import { formatPhone } from '@stowhood/domain/account';
+import { REJECTION_REASONS } from '@stowhood/domain/identity';
 import { Facts } from '../components/Facts';
 import { formatDate, formatQuantity } from '../components/formats';
+import { RecordLink } from '../components/RecordLink';
+import { getIdentityCheckStatus } from '../components/statuses';
 
 export function describeVerification({ idVerified, phoneVerified }) {
   if (idVerified) return phoneVerified ? 'ID and phone' : 'ID only';
   return phoneVerified ? 'Phone only' : 'No';
+}
+
+function IdentityCheckLink({ check }) {
+  const labels = [
+    getIdentityCheckStatus(check).label,
+    REJECTION_REASONS[check.rejectionReason]?.label,
+  ];
+  return (
+    <RecordLink resource="identity-checks" id={check.id}>
+      {labels.filter(Boolean).join(': ')}
+    </RecordLink>
+  );
 }
 
 export function ProfileFacts({ member }) {
@@ -16,6 +31,10 @@ export function ProfileFacts({ member }) {
         ['City', member.city],
         ['Joined', formatDate(member.createdAt)],
         ['Verified', describeVerification(member)],
+        [
+          'Last ID check',
+          member.latestIdentityCheck && <IdentityCheckLink check={member.latestIdentityCheck} />,
+        ],
         ['Payouts', member.hasPayoutAccount ? 'Ready' : 'Not set up'],
         [
           'Rating',

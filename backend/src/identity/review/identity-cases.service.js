@@ -1,12 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { STAFF_VISIBLE_CHECK_STATUSES } from '@stowhood/domain/identity';
 import { PrismaService } from '../../database/prisma.service.js';
 import { NotFoundError } from '../../http/api-errors.js';
 import { AuditLogService } from '../../staff/audit-log.service.js';
 import { findCountedPage } from '../../staff/find-counted-page.js';
 import { IdentityFilesService } from '../images/identity-files.service.js';
 import { CASE_INCLUDE, IdentityCaseMapper } from './identity-case.mapper.js';
-
-const STAFF_VISIBLE_STATUSES = ['in_review', 'verified', 'rejected'];
 
 /** What staff see of ID checks. Each view is logged before anything is returned. */
 @Injectable()
@@ -49,7 +48,7 @@ export class IdentityCasesService {
 
   async findCheck(checkId) {
     const check = await this.prisma.identityCheck.findFirst({
-      where: { id: checkId, status: { in: STAFF_VISIBLE_STATUSES } },
+      where: { id: checkId, status: { in: STAFF_VISIBLE_CHECK_STATUSES } },
       include: CASE_INCLUDE,
     });
     if (!check) throw new NotFoundError('ID check');
