@@ -25,12 +25,12 @@ const NOTICE_BUILDERS = {
       `You have less than a day to answer the request for ${space}.`,
     ],
   }),
+  // A host caused the decline, or is told of the takedown that did.
   decline: ({ space, reason }) => ({
     renter: [
       'Request declined',
       `Your request for ${space} was declined. You weren’t charged. ${reason}`,
     ],
-    host: ['Request declined', `The request for ${space} was declined. ${reason}`],
   }),
   withdraw: ({ space, reason }) => ({
     renter: [
@@ -64,7 +64,10 @@ const NOTICE_BUILDERS = {
     host: ['Booking cancelled', `The renter’s payment for ${space} didn’t go through. ${reason}`],
   }),
   renewal_notice: ({ space, total, nextChargeDate }) => ({
-    renter: ['Your rental renews soon', `We’ll charge ${total} for ${space} on ${nextChargeDate}.`],
+    renter: [
+      'Your rental renews soon',
+      `We’ll charge ${total} for ${space} on ${nextChargeDate}. Moving out? End the rental before then.`,
+    ],
   }),
   renew: ({ space, total, rent, paidThroughDate }) => ({
     renter: [

@@ -22,7 +22,7 @@ export class IdentityDecisionsService {
     await this.#closeCheck(transaction, check, { status: 'verified' });
     await this.#announceDecision(transaction, check, {
       title: 'Your ID is verified',
-      body: 'The badge now shows on your profile.',
+      body: 'The badge now shows on your profile. Pick up where you left off.',
     });
   }
 
