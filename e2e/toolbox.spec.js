@@ -163,6 +163,6 @@ test('the clock refuses to go back', async ({ stack }) => {
 });
 
 test('the toolbox has no accessibility violations', async ({ toolbox }) => {
-  await expect(toolbox.getByRole('heading', { name: 'Stowhood in five minutes' })).toBeVisible();
+  await expect(toolbox.getByRole('heading', { name: 'Stowhood in two minutes' })).toBeVisible();
   expect(await findAccessibilityViolations(toolbox)).toEqual([]);
 });

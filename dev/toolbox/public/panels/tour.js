@@ -6,10 +6,7 @@ const TOUR_STEPS = [
     'Use the e-mail address above each phone. Its code appears right beside it.',
   ],
   ['Find a space', 'As the renter, say what you’re storing and see what fits on the map.'],
-  [
-    'Request the host’s garage',
-    '“Dry, secure garage near the 606” is in the renter’s saved spaces.',
-  ],
+  ['Request the host’s garage', 'The heart on the map leads to “Dry, secure garage near the 606”.'],
   ['Approve it as the host', 'The card is charged, and the renter gets the exact address.'],
   ['Skip ahead a month', 'Under Clock, add 30 days. The rent renews and the host is paid.'],
   ['Join as someone new', 'Any e-mail address works. Get verified with a specimen under Identity.'],
@@ -17,7 +14,7 @@ const TOUR_STEPS = [
 
 export function renderTourPanel() {
   return html`
-    <h2>Stowhood in five minutes</h2>
+    <h2>Stowhood in two minutes</h2>
     <ol class="tour">
       ${TOUR_STEPS.map(([title, detail]) => html`<li><strong>${title}</strong><small>${detail}</small></li>`)}
     </ol>
