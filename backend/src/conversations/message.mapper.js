@@ -23,7 +23,12 @@ export class MessageMapper {
       body: message.body,
       photo,
       photoUrl: photo && photo.url,
-      reactions: message.reactions.map(({ userId, emoji }) => ({ userId, emoji })),
+      reactions: message.reactions.map(({ messageId, userId, emoji, createdAt }) => ({
+        messageId,
+        userId,
+        emoji,
+        createdAt,
+      })),
       sentAt: message.sentAt,
       readAt: message.readAt,
     };

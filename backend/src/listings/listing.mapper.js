@@ -21,7 +21,11 @@ export class ListingMapper {
       status: listing.status,
       title: listing.title,
       description: listing.description,
-      photos: listing.photos.map(({ photo }) => this.photoMapper.toPhoto(photo)),
+      photos: listing.photos.map(({ photo, listingId, position }) => ({
+        ...this.photoMapper.toPhoto(photo),
+        listingId,
+        position,
+      })),
       spaceType: listing.spaceType,
       widthFt: listing.widthFt,
       lengthFt: listing.lengthFt,

@@ -12,6 +12,7 @@ export function toPayout(payout, booking) {
     listingTitle: booking.listingTitle,
     amountCents: payout.amountCents,
     status: payout.status,
+    providerRef: payout.providerRef,
     periodStart,
     periodEnd: periodStart && getPeriodEnd(periodStart),
     scheduledDate: fromUtcDate(payout.scheduledDate),

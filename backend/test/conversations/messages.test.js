@@ -111,7 +111,7 @@ describe('reactions', () => {
 
     const { body } = await putReaction(host, message, '🔥');
 
-    expect(body.reactions).toEqual([{ userId: host.id, emoji: '🔥' }]);
+    expect(body.reactions).toMatchObject([{ userId: host.id, emoji: '🔥' }]);
   });
 
   test('a retry with the same Idempotency-Key does not toggle back', async () => {
@@ -121,7 +121,7 @@ describe('reactions', () => {
 
     const [{ reactions }] = await listMessages(renter, conversation);
 
-    expect(reactions).toEqual([{ userId: host.id, emoji: '👍' }]);
+    expect(reactions).toMatchObject([{ userId: host.id, emoji: '👍' }]);
   });
 
   test.each(['🎉', '', null])('the emoji %p is refused', async (emoji) => {

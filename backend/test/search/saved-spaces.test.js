@@ -23,6 +23,15 @@ test('a saved listing is listed as an available card', async () => {
   expect(await fetchSavedCards()).toMatchObject([{ id: listing.id, isAvailable: true }]);
 });
 
+test('a saved card has what the fit check needs', async () => {
+  const { heightFt, entranceWidthFt, entranceHeightFt, features, allowedItems } =
+    await stack.prisma.listing.findUniqueOrThrow({ where: { id: listing.id } });
+
+  expect(await fetchSavedCards()).toMatchObject([
+    { heightFt, entranceWidthFt, entranceHeightFt, features, allowedItems },
+  ]);
+});
+
 test('saving twice keeps one entry', async () => {
   await renter.api.put(`/saved-spaces/${listing.id}`);
   expect((await renter.api.get('/saved-spaces/ids')).body).toEqual({ listingIds: [listing.id] });
