@@ -1,5 +1,6 @@
 import { validateAccessHours } from '@stowhood/domain/access-hours';
 import { SPOT_HOLDING_STATUSES } from '@stowhood/domain/booking-lifecycle';
+import { formatCalendarDate, fromUtcDate } from '@stowhood/domain/calendar-dates';
 import { listPublishBlockers } from '@stowhood/domain/listing-rules';
 import { ConflictError, ForbiddenError, ValidationError } from '../http/api-errors.js';
 
@@ -39,13 +40,16 @@ export async function assertNotRented(transaction, listingId, action) {
   const booking = await transaction.booking.findFirst({
     where: { listingId, status: { in: SPOT_HOLDING_STATUSES } },
     // In the enum's order, a booking that the host still has to end precedes an ending one.
-    orderBy: { status: 'asc' },
-    select: { id: true },
+    orderBy: [{ status: 'asc' }, { endDate: 'desc' }],
+    select: { id: true, endDate: true },
   });
   if (booking) {
+    const advice = booking.endDate
+      ? `Try again after ${formatCalendarDate(fromUtcDate(booking.endDate))}, the rental’s last day.`
+      : 'End the rental first, and try again once the renter has moved out.';
     throw new ConflictError(
       'listing_has_rentals',
-      `You can’t ${action} this listing while it has an active rental. End the rental first, and try again once the renter has moved out.`,
+      `You can’t ${action} this listing while it has an active rental. ${advice}`,
       { bookingId: booking.id },
     );
   }

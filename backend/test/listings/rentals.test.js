@@ -8,6 +8,7 @@ import {
 } from '@stowhood/dev/fixtures/bookings.js';
 import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { formatCalendarDate } from '@stowhood/domain/calendar-dates';
 import { setUpTestStack } from '../support/test-stack.js';
 
 const PRIVATE_FIELDS = ['address', 'lat', 'lng', 'accessInstructions'];
@@ -94,6 +95,14 @@ describe.each([
 
     expect(responses.map(({ status }) => status).filter((status) => status >= 400)).toEqual([409]);
   });
+});
+
+test('pausing during a rental that is already ending names its last day', async () => {
+  const { host, listing, booking } = await createEndingBooking(stack);
+
+  const { body } = await host.api.post(`/listings/${listing.id}/pause`);
+
+  expect(body.message).toContain(`Try again after ${formatCalendarDate(booking.endDate)}`);
 });
 
 test('a past rental keeps its cover photo after the listing is deleted', async () => {
