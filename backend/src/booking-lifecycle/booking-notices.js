@@ -102,10 +102,10 @@ const NOTICE_BUILDERS = {
       `The renter of ${space} must move out by ${endDate}. You can claim the unpaid days under the host guarantee.`,
     ],
   }),
-  end: ({ space, endDate }) => ({
+  end: ({ space, endDate, reason }) => ({
     renter: [
       'Your rental is ending',
-      `Your rental of ${space} won’t renew. Please move out by ${endDate}.`,
+      `Your rental of ${space} won’t renew. Please move out by ${endDate}. ${reason}`,
     ],
     host: ['A rental is ending', `The rental of ${space} ends on ${endDate}.`],
   }),
@@ -129,7 +129,7 @@ const NOTICE_BUILDERS = {
     ],
     host: [
       'How was your renter?',
-      `The rental of ${space} is complete. Leave a review for your renter.`,
+      `The rental of ${space} is complete, and its spot is free again. Leave a review for your renter.`,
     ],
   }),
 };

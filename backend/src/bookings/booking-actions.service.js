@@ -99,14 +99,19 @@ export class BookingActionsService {
     });
   }
 
-  async endRental(userId, bookingId) {
+  async endRental(userId, bookingId, reason) {
     // Billing what is due first makes the end date the same whether or not the worker is late.
     await findOwnBooking(this.prisma, userId, bookingId);
     await this.renewals.chargeDuePeriods(bookingId);
 
     await this.#withLockedBooking(userId, bookingId, (transaction, booking, actor) => {
       const changes = buildEndingDeadlines(booking, this.#getToday(booking));
-      return this.transitions.applyEvent(transaction, booking, { event: 'end', actor, changes });
+      return this.transitions.applyEvent(transaction, booking, {
+        event: 'end',
+        actor,
+        reason,
+        changes,
+      });
     });
   }
 

@@ -78,9 +78,9 @@ export class BookingsController {
   @Post(':id/end')
   @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'End a rental when its paid period ends' })
-  @Bind(CurrentUser(), IdParam())
-  async endRental(user, bookingId) {
-    await this.actions.endRental(user.id, bookingId);
+  @Bind(CurrentUser(), IdParam(), ValidBody(BookingReasonDto))
+  async endRental(user, bookingId, { reason }) {
+    await this.actions.endRental(user.id, bookingId, reason || undefined);
     return this.queries.getBooking(user.id, bookingId);
   }
 

@@ -23,7 +23,7 @@ export function useBookingActions(booking) {
   async function startAction(event) {
     const action = BOOKING_ACTIONS[event];
     const effect = action.describeEffect(booking);
-    if (action.reasonSuggestions) {
+    if (action.reasonSuggestions && booking.role === 'host') {
       transition.reset();
       setReasonPrompt({ event, effect, isVisible: true });
       return;

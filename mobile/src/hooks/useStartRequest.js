@@ -6,9 +6,10 @@ import { setInterruptedListingId } from '../session/interruptedRequestStore';
 /** Returns a function that opens the request form, or Verification for an unverified user. */
 export function useStartRequest(listingId) {
   const navigation = useNavigation();
-  const isVerified = isFullyVerified(useCurrentUser());
+  const user = useCurrentUser();
 
   return function startRequest() {
+    const isVerified = isFullyVerified(user);
     setInterruptedListingId(isVerified ? null : listingId);
     if (isVerified) navigation.navigate('BookingRequest', { listingId });
     else navigation.navigate('Verification', { reason: 'book' });

@@ -4,7 +4,7 @@ import { formatPrice } from '@stowhood/domain/money';
 
 /**
  * How each lifecycle event is offered. `describeEffect(booking)` is shown before it is sent.
- * An action with `reasonSuggestions` also asks for an optional reason.
+ * An action with `reasonSuggestions` also asks a host for an optional reason.
  */
 export const BOOKING_ACTIONS = {
   approve: {
@@ -52,6 +52,7 @@ export const BOOKING_ACTIONS = {
     confirmLabel: 'End rental',
     cancelLabel: 'Keep rental',
     successMessage: 'The rental won’t renew.',
+    reasonSuggestions: ['I need the space back.', 'The rules weren’t followed.'],
     describeEffect: describeEnding,
   },
   cancel: {
