@@ -1,6 +1,6 @@
 import { HttpError } from './HttpError';
 
-function buildPage(items) {
+export function buildPage(items) {
   return { items, nextCursor: null };
 }
 

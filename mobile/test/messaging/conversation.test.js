@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, View } from 'react-native';
+import { setStoredItem } from '../../src/session/storedItemStore';
 import { HttpError } from '../fakeApi/HttpError';
 import { advanceTime } from '../support/renderApp';
 import { createFakeChat, launchApp, listBubbleTexts, pressButton, typeMessage } from './fakeChat';
@@ -21,6 +22,17 @@ describe('the composer', () => {
 
     await pressButton('Send');
     expect(renderList).toHaveBeenCalled();
+  });
+
+  test('offers a first message with the size of the stored item', async () => {
+    screen.unmount();
+    setStoredItem({ itemCategory: 'boat', itemLengthFt: 28 });
+    chat.conversation.id = 'new-conversation';
+    await launchApp(chat);
+
+    await pressButton('Would my things fit?');
+
+    expect(screen.getByDisplayValue(/a boat \(28 ft long\)/)).toBeOnTheScreen();
   });
 
   test('keeps a draft across a restart', async () => {

@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ARTICLES } from '@stowhood/domain/articles/index';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { nativePlatform } from '../../src/platform/nativePlatform';
 import { ArticleScreen } from '../../src/screens/ArticleScreen';
 import { HttpError } from '../fakeApi/HttpError';
 import { installFakeApi } from '../fakeApi/installFakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressText } from '../support/pressText';
+import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -16,11 +17,6 @@ let api;
 beforeEach(() => {
   api = installFakeApi();
 });
-
-async function pressText(text) {
-  fireEvent.press(screen.getAllByText(text).at(-1));
-  await advanceTime(1000);
-}
 
 async function openAccount(overrides) {
   const user = api.createUser(overrides);

@@ -2,27 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ListingDetailScreen } from '../../src/screens/ListingDetailScreen';
 import { installFakeApi } from '../fakeApi/installFakeApi';
+import { GARAGE } from '../fakeApi/rows';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const Stack = createNativeStackNavigator();
-
-const GARAGE = {
-  title: 'Dry garage in Bucktown',
-  status: 'active',
-  spaceType: 'garage',
-  widthFt: 10,
-  lengthFt: 20,
-  areaSqFt: 200,
-  entranceHeightFt: 6,
-  monthlyPriceCents: 10_000,
-  approxLat: 41.92,
-  approxLng: -87.68,
-  photos: [],
-  features: [],
-  allowedItems: ['vehicle'],
-  vehicleConditions: [],
-  isAvailable: true,
-};
 
 async function renderListing(overrides, bookings = []) {
   const api = installFakeApi();

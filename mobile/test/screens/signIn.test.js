@@ -104,6 +104,17 @@ describe('Profile setup', () => {
     fireEvent.press(screen.getByRole('checkbox'));
   });
 
+  test('suggests towns as the city, and no streets', async () => {
+    const town = { label: 'Oak Park, IL', precision: 'town' };
+    const street = { label: 'Oak St, Chicago, IL', precision: 'street' };
+    api.setRoute('GET /geocode', () => ({ items: [town, street] }));
+
+    await enterText('City', 'Oak');
+
+    expect(await screen.findByText(town.label)).toBeOnTheScreen();
+    expect(screen.queryByText(street.label)).toBeNull();
+  });
+
   test('keeps the form and retries after a timeout', async () => {
     api.failNextRequest('PATCH /me', 'timeout');
     await pressButton('Continue');

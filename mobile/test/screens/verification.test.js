@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
+import { VerificationScreen } from '../../src/screens/VerificationScreen';
 import { IdentityCheckCard } from '../../src/screens/VerificationScreen/components/IdentityCheckCard';
 import { installFakeApi } from '../fakeApi/installFakeApi';
+import { buildPage } from '../fakeApi/marketplaceRoutes';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { renderScreen } from '../support/renderScreen';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -42,4 +45,17 @@ test('with no tries left, the card says when the next one is', async () => {
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
   expect(screen.getByText('You can try again on Jan 12 at 9:30 AM.')).toBeOnTheScreen();
+});
+
+test('a verified host is led back to their draft', async () => {
+  api.setRoute('GET /verification/status', () => ({
+    idVerified: true,
+    phoneVerified: true,
+    idStatus: 'verified',
+  }));
+  api.setRoute('GET /me/listings', () => buildPage([{ status: 'draft' }]));
+
+  await renderScreen(VerificationScreen, { api, user: api.createUser() });
+
+  expect(await screen.findByText('Publish your listing')).toBeOnTheScreen();
 });

@@ -1,0 +1,58 @@
+import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
+import { createUnverifiedMember } from '@stowhood/dev/fixtures/members.js';
+import { createStaff } from '@stowhood/dev/fixtures/staff.js';
+import { expect, test } from './support/test.js';
+
+test('an agent sees that a loss was claimed twice, and denies one from the keyboard', async ({
+  stack,
+  openConsole,
+}) => {
+  const { renter, booking } = await createProtectedBooking(stack);
+  await fileClaim(renter, booking, { description: 'A branch tore the cover.' });
+  const { id } = await fileClaim(renter, booking);
+  const page = await openConsole(await createStaff(stack), { path: `/claims/${id}` });
+  await expect(page.getByRole('region', { name: 'Other claims on this booking' })).toContainText(
+    'A branch tore the cover.',
+  );
+
+  await page.keyboard.press('d');
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toBeFocused();
+  for (const key of ['ArrowDown', 'ArrowUp', 'Control+Enter']) await page.keyboard.press(key);
+
+  await expect(page.getByText('Claim denied.')).toBeVisible();
+  expect((await renter.api.get(`/claims/${id}`)).body.decisionReason).toBe(
+    'Prohibited items aren’t covered.',
+  );
+});
+
+test('an agent gets from a member’s name to their ID check, and rejects it from the keyboard', async ({
+  stack,
+  openConsole,
+}) => {
+  const member = await createUnverifiedMember(stack, { displayName: 'Odalys Quintero' });
+  const now = stack.clock.now();
+  await stack.prisma.identityCheck.create({
+    data: {
+      userId: member.id,
+      status: 'in_review',
+      documentType: 'license',
+      linkTokenHash: member.id,
+      expiresAt: now,
+      createdAt: now,
+      submittedAt: now,
+    },
+  });
+  const page = await openConsole(await createStaff(stack));
+  await page.getByText('Charged to renters').waitFor();
+
+  await page.keyboard.press('m');
+  await page.getByRole('searchbox').fill('quintero');
+  await page.getByText('1 found', { exact: true }).waitFor();
+  await page.getByRole('link', { name: member.displayName }).click();
+  await page.getByRole('link', { name: 'In review' }).click();
+  await page.getByRole('button', { name: 'Reject' }).press('r');
+  await expect(page.getByRole('radio').first()).toBeFocused();
+  for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
+
+  await expect(page.getByText('ID check rejected.')).toBeVisible();
+});
