@@ -133,6 +133,18 @@ test('a wrong clock on the phone does not expire a request', async ({ stack, ope
   await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
 });
 
+test('a double tap on Approve leaves its question open', async ({ stack, openApp }) => {
+  const { host, booking } = await createRequestedBooking(stack);
+  const page = await openApp(host, { path: `/conversations/${booking.conversationId}` });
+  await page.getByText(booking.itemDescription).waitFor();
+
+  await page.getByRole('button', { name: 'Approve' }).dblclick();
+  await confirmDialog(page, 'Approve request');
+
+  await expect(page.getByRole('region', { name: 'Booking' })).toContainText('Active');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+});
+
 test('the host declines a request with a reason', async ({ stack, openApp }) => {
   const { host, booking } = await createRequestedBooking(stack);
   const page = await openApp(host, buildRentalLink(booking));

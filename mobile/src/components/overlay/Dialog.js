@@ -26,7 +26,8 @@ export function Dialog({ title, message, options, selectedValue, actions, close,
 
   return (
     <Animated.View entering={FADE_IN} style={[styles.overlay, options && styles.menuOverlay]}>
-      <DismissArea onPress={dismiss} />
+      {/* A question stays open, or the second half of a double tap would answer it unseen. */}
+      <DismissArea onPress={options ? dismiss : undefined} />
       <View
         role="alertdialog"
         aria-modal
