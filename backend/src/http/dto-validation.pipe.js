@@ -16,8 +16,13 @@ export class DtoValidationPipe extends ValidationPipe {
     if (['body', 'query'].includes(metadata.type) && !metadata.metatype) {
       throw new Error(`The ${metadata.type} parameter has no DTO class and would skip validation`);
     }
-    return super.transform(value, metadata);
+    return super.transform(metadata.type === 'query' ? omitBlankValues(value) : value, metadata);
   }
+}
+
+// Forms and many HTTP clients send an unset filter as `?name=`.
+function omitBlankValues(query) {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 function listMessages(errors, pathPrefix = '') {
