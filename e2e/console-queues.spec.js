@@ -1,5 +1,7 @@
+import { createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { createUnverifiedMember } from '@stowhood/dev/fixtures/members.js';
+import { fileReport } from '@stowhood/dev/fixtures/reports.js';
 import { createStaff } from '@stowhood/dev/fixtures/staff.js';
 import { expect, test } from './support/test.js';
 
@@ -29,6 +31,7 @@ test('an agent gets from a member’s name to their ID check, and rejects it fro
   stack,
   openConsole,
 }) => {
+  await createUnverifiedMember(stack);
   const member = await createUnverifiedMember(stack, { displayName: 'Odalys Quintero' });
   const now = stack.clock.now();
   await stack.prisma.identityCheck.create({
@@ -47,12 +50,31 @@ test('an agent gets from a member’s name to their ID check, and rejects it fro
 
   await page.keyboard.press('m');
   await page.getByRole('searchbox').fill('quintero');
+  await expect(page).toHaveURL(/q=quintero/);
   await page.getByText('1 found', { exact: true }).waitFor();
-  await page.getByRole('link', { name: member.displayName }).click();
+  await page.keyboard.press('Enter');
   await page.getByRole('link', { name: 'In review' }).click();
   await page.getByRole('button', { name: 'Reject' }).press('r');
   await expect(page.getByRole('radio').first()).toBeFocused();
   for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
 
   await expect(page.getByText('ID check rejected.')).toBeVisible();
+});
+
+test('a report lists only the bookings between the two members', async ({ stack, openConsole }) => {
+  const { host, renter, booking } = await createRequestedBooking(stack);
+  await createRequestedBooking(stack, { renter });
+  const staff = await createStaff(stack);
+  const { id } = await fileReport(host, 'user', renter);
+  // Closed, because another test on this worker's stack expects to empty the queue.
+  await staff.api.post(`/staff/reports/${id}/close`, {
+    outcome: 'no_violation',
+    reason: 'Not enough evidence.',
+  });
+
+  const page = await openConsole(staff, { path: `/reports/${id}` });
+
+  await expect(
+    page.getByRole('region', { name: 'Bookings between them' }).getByRole('link'),
+  ).toHaveAttribute('href', `#/bookings/${booking.id}`);
 });

@@ -5,6 +5,7 @@ import { formatCappedCount, STAFF_RULES } from '@stowhood/domain/staff-rules';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebouncedEvent } from 'react-admin';
+import { useNavigate } from 'react-router-dom';
 import { useCursorList } from '../api/useCursorList';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
@@ -16,6 +17,7 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 /** A searchable table. `views` is as in QueuePage, and `children` are further filter controls. */
 export function SearchPage({ resource, title, searchHint, views, children, ...tableProps }) {
+  const navigate = useNavigate();
   const [filter, updateFilter] = useUrlFilter();
   const [searchError, setSearchError] = useState();
   const list = useCursorList(resource, filter, { placeholderData: keepPreviousData });
@@ -26,6 +28,13 @@ export function SearchPage({ resource, title, searchHint, views, children, ...ta
     if (!error) updateFilter({ q: text });
   }, SEARCH_DEBOUNCE_MS);
 
+  function openOnlyResult({ key, target }) {
+    const isCurrent = target.value.trim() === filter.q && !list.query.isPlaceholderData;
+    if (key === 'Enter' && isCurrent && list.rows.length === 1 && tableProps.getRowPath) {
+      navigate(tableProps.getRowPath(list.rows[0]));
+    }
+  }
+
   return (
     <Page title={title}>
       <Stack direction="row" alignItems="center" gap={1.5} flexWrap="wrap">
@@ -35,6 +44,7 @@ export function SearchPage({ resource, title, searchHint, views, children, ...ta
           placeholder={searchHint}
           defaultValue={filter.q}
           onChange={(event) => applySearch(event.target.value.trim())}
+          onKeyDown={openOnlyResult}
           slotProps={{
             htmlInput: { 'aria-label': 'Search' },
             input: {

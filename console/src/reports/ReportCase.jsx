@@ -2,6 +2,7 @@ import { Typography } from '@mui/material';
 import { REPORT_OUTCOME_LABELS, REPORT_TARGET_LABELS } from '@stowhood/domain/report-rules';
 import { formatCappedCount } from '@stowhood/domain/staff-rules';
 import { useCursorList } from '../api/useCursorList';
+import { BOOKING_COLUMNS } from '../bookings/BookingSearch';
 import { Columns } from '../components/Columns';
 import { ConversationPanel } from '../components/ConversationPanel';
 import { Entry } from '../components/Entry';
@@ -10,6 +11,7 @@ import { Panel } from '../components/Panel';
 import { RecordLink } from '../components/RecordLink';
 import { RecordLoader } from '../components/RecordLoader';
 import { RecordView } from '../components/RecordView';
+import { RelatedRecords } from '../components/RelatedRecords';
 import { StatusChip } from '../components/StatusChip';
 import { getReportStatus } from '../components/statuses';
 import { formatDate } from '../components/formats';
@@ -65,6 +67,12 @@ export function ReportCase({ record: report, onDone }) {
             members={[subject, reporter]}
           />
         )}
+        <RelatedRecords
+          title="Bookings between them"
+          resource="bookings"
+          filter={{ userId: subject.id, q: reporter.id }}
+          columns={[BOOKING_COLUMNS.summary, BOOKING_COLUMNS.status]}
+        />
       </Columns>
     </RecordView>
   );
