@@ -2,18 +2,16 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { clearPersistedQueries } from './api/queryPersistence';
 import { QueryProvider } from './api/QueryProvider';
 import { Banner } from './components/notifications/Banner';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { DialogProvider } from './components/overlay/useDialog';
+import { CrashBoundary } from './CrashBoundary';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { PlatformContext, usePlatform } from './platform/usePlatform';
-import { CrashScreen } from './screens/CrashScreen';
 import { restoreSession, useCurrentUserId } from './session/sessionStore';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
@@ -30,11 +28,11 @@ export function AppProviders({ platform, children }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen} onReset={clearPersistedQueries}>
+              <CrashBoundary>
                 <NavigationRoot>
                   <SessionScope>{children}</SessionScope>
                 </NavigationRoot>
-              </ErrorBoundary>
+              </CrashBoundary>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
