@@ -31,11 +31,16 @@ async function signInAs(nextUser) {
   await advanceTime();
 }
 
-test('a 401 clears the token and returns to Welcome', async () => {
+test('a 401 clears the token', async () => {
+  await receiveUnauthorizedResponse();
+
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('a 401 returns to Welcome', async () => {
   await receiveUnauthorizedResponse();
 
   expect(await screen.findByText('Storage next door.')).toBeOnTheScreen();
-  expect(await tokenStore.read()).toBeNull();
 });
 
 test('stored data waits for the same user after a 401', async () => {
@@ -72,13 +77,20 @@ test('signing out revokes the token', async () => {
   expect(api.usersByToken.size).toBe(0);
 });
 
-test('signing out erases the data of the user, also offline', async () => {
-  api.isReachable = false;
+describe('signing out offline', () => {
+  beforeEach(async () => {
+    api.isReachable = false;
+    await act(signOut);
+    await advanceTime(5000);
+  });
 
-  await act(signOut);
-  await advanceTime(5000);
+  test('erases the data of the user', async () => {
+    const keys = await AsyncStorage.getAllKeys();
 
-  const keys = await AsyncStorage.getAllKeys();
-  expect(keys.filter((key) => key.includes(user.id))).toEqual([]);
-  expect(await tokenStore.read()).toBeNull();
+    expect(keys.filter((key) => key.includes(user.id))).toEqual([]);
+  });
+
+  test('clears the token', async () => {
+    expect(await tokenStore.read()).toBeNull();
+  });
 });

@@ -200,14 +200,20 @@ describe('on another screen', () => {
     expect(listBubbleTexts()).toEqual(['Hello']);
   });
 
-  test('a row of the notification list opens its screen and is marked as read', async () => {
-    const notification = { ...buildNotice(), id: 'notice-1', createdAt: new Date() };
-    chat.api.setRoute('GET /notifications', () => ({ items: [notification] }));
-    await pressButton('Notifications');
+  describe('a pressed row of the notification list', () => {
+    beforeEach(async () => {
+      const notification = { ...buildNotice(), id: 'notice-1', createdAt: new Date() };
+      chat.api.setRoute('GET /notifications', () => ({ items: [notification] }));
+      await pressButton('Notifications');
+      await pressButton(/New booking request/);
+    });
 
-    await pressButton(/New booking request/);
+    test('opens its screen', () => {
+      expect(listBubbleTexts()).toEqual(['Hello']);
+    });
 
-    expect(listBubbleTexts()).toEqual(['Hello']);
-    expect(chat.api.getRequests('POST /notifications/notice-1/read')).toHaveLength(1);
+    test('is marked as read', () => {
+      expect(chat.api.getRequests('POST /notifications/notice-1/read')).toHaveLength(1);
+    });
   });
 });

@@ -1,11 +1,10 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CLAIM_KIND_BY_ROLE, computeClaimTerms } from '@stowhood/domain/claim-rules';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FileClaimScreen } from '../../src/screens/FileClaimScreen';
 import { installFakeApi } from '../fakeApi/installFakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/renderApp';
+import { renderScreen } from '../support/renderScreen';
 
-const Stack = createNativeStackNavigator();
 const TODAY = '2027-03-01';
 const RENTAL = {
   role: 'renter',
@@ -23,16 +22,11 @@ async function renderClaimForm(overrides) {
   const terms = computeClaimTerms(booking, CLAIM_KIND_BY_ROLE[booking.role], TODAY);
   api.setRoute('GET /bookings/:id', () => booking);
   api.setRoute('GET /bookings/:id/claims', () => ({ terms, items: [], nextCursor: null }));
-  const element = (
-    <Stack.Navigator>
-      <Stack.Screen
-        name="FileClaim"
-        component={FileClaimScreen}
-        initialParams={{ bookingId: booking.id }}
-      />
-    </Stack.Navigator>
-  );
-  await renderApp({ api, user: api.createUser(), element });
+  await renderScreen(FileClaimScreen, {
+    api,
+    user: api.createUser(),
+    params: { bookingId: booking.id },
+  });
   return api;
 }
 
@@ -42,11 +36,13 @@ async function fillForm(amountText) {
   await advanceTime();
 }
 
-test('shows the limit and the deadline', async () => {
+test.each([
+  ['limit', 'Up to $5,000'],
+  ['deadline', 'File by Mar 11, 2027'],
+])('shows the %s', async (_name, expectedText) => {
   await renderClaimForm();
 
-  expect(screen.getByText('Up to $5,000')).toBeOnTheScreen();
-  expect(screen.getByText('File by Mar 11, 2027')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each([
@@ -68,16 +64,22 @@ test('does not send an amount over the limit', async () => {
   expect(screen.getByRole('button', { name: 'Send claim' })).toBeDisabled();
 });
 
-test('keeps the form and offers a retry after a timeout', async () => {
-  const api = await renderClaimForm();
-  await fillForm('1200.5');
-  api.failNextRequest('POST /claims', 'timeout');
+describe('after a timeout', () => {
+  beforeEach(async () => {
+    const api = await renderClaimForm();
+    await fillForm('1200.5');
+    api.failNextRequest('POST /claims', 'timeout');
+    fireEvent.press(screen.getByText('Send claim'));
+    await advanceTime(16_000);
+  });
 
-  fireEvent.press(screen.getByText('Send claim'));
-  await advanceTime(16_000);
+  test('offers a retry', () => {
+    expect(screen.getByText('Try again')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Try again')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('1200.5')).toBeOnTheScreen();
+  test('keeps the input', () => {
+    expect(screen.getByDisplayValue('1200.5')).toBeOnTheScreen();
+  });
 });
 
 test('fills in a host’s unpaid rent', async () => {

@@ -72,13 +72,19 @@ test('a draft whose creation timed out is created under the same key by the next
   expect(savedDraft).toMatchObject({ spaceType: 'garage', widthFt: 10, lengthFt: 20 });
 });
 
-test('an ambiguous number blocks Continue and says why', async () => {
-  await pressControl('button', 'Continue');
+describe('an ambiguous number', () => {
+  beforeEach(async () => {
+    await pressControl('button', 'Continue');
+    await enterSize('1,5', '20');
+  });
 
-  await enterSize('1,5', '20');
+  test('blocks Continue', () => {
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
 
-  expect(screen.getByText(/comma could mean/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  test('is explained', () => {
+    expect(screen.getByText(/comma could mean/)).toBeOnTheScreen();
+  });
 });
 
 test('saving a draft with an invalid field still sends the valid ones', async () => {

@@ -1,5 +1,3 @@
-import { renderHook } from '@testing-library/react-native';
-import { useMountOrder } from '../../src/platform/useMountOrder';
 import { findBoundsToReveal } from '../../src/screens/SearchScreen/map/findBoundsToReveal';
 import { layOutPins } from '../../src/screens/SearchScreen/map/layOutPins';
 
@@ -28,14 +26,4 @@ test('the map stays still for a pin above the card', () => {
 test('the map pans only as far as a pin under the card needs', () => {
   const bounds = findBoundsToReveal({ lat: -1, lng: 1 }, BOUNDS, 0.5);
   expect(bounds).toMatchObject({ west: 0, south: expect.closeTo(-3.6) });
-});
-
-test('a new marker is appended after those already on the map', () => {
-  const { result, rerender } = renderHook(useMountOrder, {
-    initialProps: [{ key: 'a' }, { key: 'b' }],
-  });
-
-  rerender([{ key: 'c' }, { key: 'b' }, { key: 'a' }]);
-
-  expect(result.current.map(({ key }) => key)).toEqual(['a', 'b', 'c']);
 });

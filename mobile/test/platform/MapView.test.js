@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import NativeMap from 'react-native-maps';
 import { MapView } from '../../src/platform/MapView';
+import { useMountOrder } from '../../src/platform/useMountOrder';
 import { advanceTime } from '../support/renderApp';
 
 jest.mock('@react-navigation/native', () => ({
@@ -71,4 +72,14 @@ test('updates its markers after the screen is uncovered', async () => {
   await advanceTime(1000);
 
   expect(screen.getByLabelText('Second')).toBeOnTheScreen();
+});
+
+test('a new marker is appended after those already on the map', () => {
+  const { result, rerender } = renderHook(useMountOrder, {
+    initialProps: [{ key: 'a' }, { key: 'b' }],
+  });
+
+  rerender([{ key: 'c' }, { key: 'b' }, { key: 'a' }]);
+
+  expect(result.current.map(({ key }) => key)).toEqual(['a', 'b', 'c']);
 });
