@@ -28,6 +28,12 @@ const COLOR_LITERAL = {
   message: 'Color literals belong in the theme.',
 };
 
+const LINK_PATH_LITERAL = {
+  selector:
+    "ObjectExpression:has(> Property[key.name='topic']) > Property[key.name='path'] > :matches(Literal, TemplateLiteral)",
+  message: 'Build the path of a notice with buildAppPath(), whose paths are tested in the app.',
+};
+
 function restrictImports(paths) {
   return { 'no-restricted-imports': ['error', { paths, patterns: [DEV_IMPORTS] }] };
 }
@@ -97,6 +103,10 @@ export default defineConfig([
     files: ['{console,mobile}/src/**/*.{js,jsx}'],
     ignores: [...TEST_FILES, '*/src/theme/**'],
     rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL] },
+  },
+  {
+    files: ['backend/src/**/*.js'],
+    rules: { 'no-restricted-syntax': ['error', LINK_PATH_LITERAL] },
   },
   {
     files: ['backend/src/**/*.js'],
