@@ -6,9 +6,9 @@ import { Panel } from '../components/Panel';
 import { RecordView } from '../components/RecordView';
 import { RelatedRecords } from '../components/RelatedRecords';
 import { getBookingStatus } from '../components/statuses';
+import { describeParties } from './bookingColumns';
 import { BookingMoney } from './BookingMoney';
 import { BookingEvidence, BookingTerms } from './BookingPanels';
-import { describeParties } from './BookingSearch';
 
 export function BookingPage({ record: booking }) {
   return (

@@ -1,5 +1,5 @@
 import { Alert } from '@mui/material';
-import { BOOKING_COLUMNS } from '../bookings/BookingSearch';
+import { BOOKING_COLUMNS } from '../bookings/bookingColumns';
 import { ActionButton } from '../components/ActionButton';
 import { Columns } from '../components/Columns';
 import { formatDate } from '../components/formats';

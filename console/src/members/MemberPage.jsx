@@ -1,7 +1,7 @@
 import { Alert } from '@mui/material';
 import { AUDIT_ACTIONS } from '@stowhood/domain/audit-actions';
 import { useCursorList } from '../api/useCursorList';
-import { BOOKING_COLUMNS } from '../bookings/BookingSearch';
+import { BOOKING_COLUMNS } from '../bookings/bookingColumns';
 import { CLAIM_COLUMNS } from '../claims/claimColumns';
 import { ActionButton } from '../components/ActionButton';
 import { Columns } from '../components/Columns';
@@ -13,7 +13,7 @@ import { RecordView } from '../components/RecordView';
 import { RelatedRecords } from '../components/RelatedRecords';
 import { ShowMoreButton } from '../components/ShowMoreButton';
 import { getMemberStatus } from '../components/statuses';
-import { LISTING_COLUMNS } from '../listings/ListingSearch';
+import { LISTING_COLUMNS } from '../listings/listingColumns';
 import { REPORT_COLUMNS } from '../reports/reportColumns';
 import { NotesPanel } from './NotesPanel';
 import { ProfileFacts } from './ProfileFacts';

@@ -1,10 +1,10 @@
 import * as Linking from 'expo-linking';
 import { showToast } from '../overlay/Toast';
 
-export async function launchUrl(url) {
+export async function launchUrl(url, failureMessage = 'No app on this phone can open that.') {
   try {
     await Linking.openURL(url);
   } catch {
-    showToast('No app on this phone can open that.', { tone: 'bad' });
+    showToast(failureMessage, { tone: 'bad' });
   }
 }

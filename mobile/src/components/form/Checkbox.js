@@ -4,28 +4,20 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** A checkbox with its `label` and optional `description`. `onChange` receives the new boolean. */
-export function Checkbox({ label, description, value = false, onChange, isDisabled, style }) {
+/** A checkbox with its `label`. `onChange` receives the new boolean. */
+export function Checkbox({ label, value = false, onChange, style }) {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
       <View style={[styles.box, value && styles.checked]}>
         {value && <Icon name="checkmark" tone="onAccent" size={18} />}
       </View>
-      <View style={styles.copy}>
-        <Text>{label}</Text>
-        {description ? (
-          <Text variant="small" tone="quiet">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <Text style={styles.label}>{label}</Text>
     </Touchable>
   );
 }
@@ -42,5 +34,5 @@ const useStyles = createStyleHook(({ colors, sizes, spacing }) => ({
     borderColor: colors.outline,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  copy: { flex: 1 },
+  label: { flex: 1 },
 }));

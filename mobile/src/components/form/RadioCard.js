@@ -1,14 +1,12 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** One full-width option: `title`, with optional `description`, `icon` and `value` text (a price). */
+/** One full-width option: `title`, with optional `description` and `value` text (a price). */
 export function RadioCard({
   title,
   description,
-  icon,
   value,
   isSelected,
   style,
@@ -34,7 +32,6 @@ export function RadioCard({
         {children}
       </View>
       {value ? <Text variant="heading">{value}</Text> : null}
-      {icon && <Icon name={icon} tone={isSelected ? 'accent' : 'quiet'} size={24} />}
     </Touchable>
   );
 }

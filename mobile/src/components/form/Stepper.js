@@ -4,12 +4,11 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 /**
- * A row with a `label`, a `hint`, and buttons that move `value` by `step` between `min` and `max`.
+ * A row with a `label` and buttons that move `value` by `step` between `min` and `max`.
  * `valueWidth` should fit the widest value, so that the buttons do not move between presses.
  */
 export function Stepper({
   label,
-  hint,
   value,
   onChange,
   min,
@@ -21,14 +20,9 @@ export function Stepper({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <View style={styles.copy}>
-        <Text variant="label">{label}</Text>
-        {hint ? (
-          <Text variant="small" tone="quiet">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
@@ -57,6 +51,6 @@ export function Stepper({
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  copy: { flex: 1 },
+  label: { flex: 1 },
   value: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,11 +1,11 @@
 import { Button } from '../ui/Button';
 
 /** Loads the next page of a `usePagedQuery` result. Renders nothing after the last page. */
-export function ShowMoreButton({ query }) {
+export function ShowMoreButton({ query, label = 'Show more' }) {
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label="Show more"
+      label={label}
       variant="quiet"
       size="small"
       isLoading={query.isFetchingNextPage}

@@ -2,7 +2,7 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 
 /** Twice the pin's height, so that its tip is at the center. */
-export const PLACE_PIN_SIZE = { width: 40, height: 96 };
+const PLACE_PIN_SIZE = { width: 40, height: 96 };
 
 export function PlacePin() {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
 
-export const ROOT_LAYER_ID = 'root';
+const ROOT_LAYER_ID = 'root';
 
 /** The id of the native modal that contains the caller, or ROOT_LAYER_ID. */
 export const LayerContext = createContext(ROOT_LAYER_ID);

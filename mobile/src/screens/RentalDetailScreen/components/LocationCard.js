@@ -1,7 +1,8 @@
 import { formatAccessHours } from '@stowhood/domain/access-hours';
 import { ACCESS_METHOD_LABELS, ACCESS_TYPE_LABELS } from '@stowhood/domain/listing-options';
 import * as Clipboard from 'expo-clipboard';
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { launchUrl } from '../../../components/account/launchUrl';
 import { LocationMap } from '../../../components/map/LocationMap';
 import { showToast } from '../../../components/overlay/Toast';
 import { AmountRow } from '../../../components/ui/AmountRow';
@@ -41,13 +42,9 @@ function RenterLocation({ booking: { address, lat, lng, approxLat, approxLng } }
   const styles = useStyles();
   if (!address) return <LocationMap lat={approxLat} lng={approxLng} style={styles.map} />;
 
-  async function openDirections() {
+  function openDirections() {
     const url = Platform.OS === 'ios' ? `maps://?daddr=${lat},${lng}` : `geo:0,0?q=${lat},${lng}`;
-    try {
-      await Linking.openURL(url);
-    } catch {
-      showToast('No maps app was found. Copy the address instead.', { tone: 'bad' });
-    }
+    launchUrl(url, 'No maps app was found. Copy the address instead.');
   }
 
   async function copyAddress() {

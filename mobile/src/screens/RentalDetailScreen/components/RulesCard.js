@@ -1,4 +1,4 @@
-import { VEHICLE_CATEGORIES } from '@stowhood/domain/item-suggestions';
+import { listApplicableConditions } from '@stowhood/domain/item-rules';
 import { VEHICLE_CONDITION_LABELS } from '@stowhood/domain/listing-options';
 import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
@@ -8,7 +8,7 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 
 export function RulesCard({ booking: { houseRules, vehicleConditions, itemCategory } }) {
   const styles = useStyles();
-  const conditions = VEHICLE_CATEGORIES.includes(itemCategory) ? vehicleConditions : [];
+  const conditions = listApplicableConditions(itemCategory, vehicleConditions);
   if (!houseRules && conditions.length === 0) return null;
 
   return (

@@ -1,6 +1,7 @@
 import { SESSION_IDLE_DAYS } from '@stowhood/domain/account';
 import { format } from 'date-fns/format';
 import { useRevokeSessions } from '../../../api/sessions';
+import { ShowMoreButton } from '../../../components/layout/ShowMoreButton';
 import { showToast } from '../../../components/overlay/Toast';
 import { useDialog } from '../../../components/overlay/useDialog';
 import { Button } from '../../../components/ui/Button';
@@ -39,14 +40,7 @@ export function DeviceList({ query }) {
           <DeviceRow key={session.id} session={session} onSignOut={confirmSignOut} />
         ))}
       </ListGroup>
-      {query.hasNextPage && (
-        <Button
-          label="Show more devices"
-          variant="quiet"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} label="Show more devices" />
       {sessions.length > 1 && (
         <Button
           label="Sign out other devices"
