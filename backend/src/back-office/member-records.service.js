@@ -6,7 +6,7 @@ import { NotFoundError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { lockMember } from '../moderation/member-moderation.service.js';
 import { AuditLogService } from '../staff/audit-log.service.js';
-import { findCountedPage } from '../staff/find-counted-page.js';
+import { findSearchPage } from '../staff/find-search-page.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { buildMemberFilter } from './search-filters.js';
 
@@ -40,9 +40,10 @@ export class MemberRecordsService {
   }
 
   searchMembers({ cursor, q, view }) {
-    return findCountedPage(this.prisma.user, {
+    return findSearchPage(this.prisma.user, {
       cursor,
-      where: { status: view, ...(q && buildMemberFilter(q)) },
+      where: { status: view },
+      textFilter: q && buildMemberFilter(q),
       mapRow: (user) => this.userMapper.toPrivateProfile(user),
     });
   }
