@@ -1,9 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { millisecondsInWeek } from 'date-fns/constants';
 import Constants from 'expo-constants';
-import { createUserStorage } from '../session/userStorage';
-
-const STORAGE_KEY = 'queries';
+import { createUserStorage, QUERY_CACHE_KEY } from '../session/userStorage';
 
 // Android cannot read an AsyncStorage value over 2 MB.
 export const MAX_CACHE_LENGTH = 900_000;
@@ -33,7 +31,7 @@ export function createPersistOptions(userId) {
   return {
     persister: createAsyncStoragePersister({
       storage: createUserStorage(userId),
-      key: STORAGE_KEY,
+      key: QUERY_CACHE_KEY,
       serialize: serializeCache,
     }),
     maxAge: 4 * millisecondsInWeek,
@@ -44,5 +42,5 @@ export function createPersistOptions(userId) {
 
 /** Drops the saved cache, in case its content caused a crash. */
 export function clearPersistedQueries() {
-  return createUserStorage().removeItem(STORAGE_KEY);
+  return createUserStorage().removeItem(QUERY_CACHE_KEY);
 }

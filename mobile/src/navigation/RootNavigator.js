@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMeQuery } from '../api/me';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { useCurrentUserId } from '../session/sessionStore';
-import '../userStores';
 import { ONBOARDING_ROUTES, SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './stackRoutes';
 
 const Stack = createNativeStackNavigator();

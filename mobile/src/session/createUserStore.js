@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { createUserStorage } from './userStorage';
+import { createUserStorage, readStoreEntries } from './userStorage';
 
 const userStores = new Set();
-let hasLoadingStarted = false;
+// Read ahead, so that the store of a lazily loaded screen is hydrated as soon as it is created.
+let savedStateByName = new Map();
 
 const currentUserStorage = createJSONStorage(() => ({
-  getItem: (key) => createUserStorage().getItem(key),
+  getItem: (key) => savedStateByName.get(key) ?? null,
   setItem: (key, value) => createUserStorage().setItem(key, value),
   removeItem: (key) => createUserStorage().removeItem(key),
 }));
@@ -16,7 +17,6 @@ const currentUserStorage = createJSONStorage(() => ({
  * any signed-in screen mounts and erased at sign-out. After a 401 it waits for the same user.
  */
 export function createUserStore(name, createState, persistOptions) {
-  if (hasLoadingStarted) throw new Error(`src/userStores.js must import the "${name}" store.`);
   const store = create(
     persist(createState, { name, storage: currentUserStorage, ...persistOptions }),
   );
@@ -25,11 +25,13 @@ export function createUserStore(name, createState, persistOptions) {
 }
 
 export async function loadUserStores() {
-  hasLoadingStarted = true;
-  await Promise.all([...userStores].map((store) => store.persist.rehydrate()));
+  // Unreadable storage must not keep the app on its splash screen.
+  savedStateByName = new Map(await readStoreEntries().catch(() => []));
+  userStores.forEach((store) => store.persist.rehydrate());
 }
 
 /** Call only while no user's storage is active, or the initial state would be written to it. */
 export function resetUserStores() {
+  savedStateByName.clear();
   userStores.forEach((store) => store.setState(store.getInitialState(), true));
 }

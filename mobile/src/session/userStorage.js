@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+export const QUERY_CACHE_KEY = 'queries';
+
 let activeUserId = null;
 
 function getKeyPrefix(userId) {
@@ -30,7 +32,20 @@ export function createUserStorage(userId = activeUserId) {
   };
 }
 
-export async function eraseUserStorage(userId) {
+async function listUserKeys(userId) {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getKeyPrefix(userId))));
+  return keys.filter((key) => key.startsWith(getKeyPrefix(userId)));
+}
+
+/** Resolves to the signed-in user's `[key, value]` pairs, except for the large query cache. */
+export async function readStoreEntries() {
+  const prefix = getKeyPrefix(activeUserId);
+  const keys = (await listUserKeys(activeUserId)).filter((key) => key !== prefix + QUERY_CACHE_KEY);
+  return Promise.all(
+    keys.map(async (key) => [key.slice(prefix.length), await AsyncStorage.getItem(key)]),
+  );
+}
+
+export async function eraseUserStorage(userId) {
+  await AsyncStorage.multiRemove(await listUserKeys(userId));
 }

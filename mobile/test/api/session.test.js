@@ -51,6 +51,15 @@ test('stored data waits for the same user after a 401', async () => {
   expect(useDraftStore.getState().text).toBe('Unsent');
 });
 
+test('a store that is created after sign-in starts from its stored data', async () => {
+  await receiveUnauthorizedResponse();
+  await signInAs(user);
+
+  const useLazyStore = createUserStore('testDraft', () => ({ text: '' }));
+
+  expect(useLazyStore.getState().text).toBe('Unsent');
+});
+
 test('stored data is hidden from another user after a 401', async () => {
   await receiveUnauthorizedResponse();
 
