@@ -1,8 +1,12 @@
+import { existsSync } from 'node:fs';
 import { runCommand } from '@stowhood/backend/cli/run-command';
 import { createBrowserTarget, createPhoneTarget } from './launcher/app-targets.js';
 import { buildConsole, killOnExit, watchParentExit } from './launcher/processes.js';
 import { assertDatabaseIsReachable, assertPortsAreFree } from './launcher/preconditions.js';
 import { getDevDatabaseUrl } from './stack/databases.js';
+
+// Node's --env-file-if-exists prints a notice when the file is missing, which is the usual case.
+if (existsSync('.env')) process.loadEnvFile();
 
 const { APP_LINK_PREFIX, DEV_APP_PORT, DEV_HOST, DEV_TOOLBOX_PORT, PORT } = process.env;
 const apiPort = Number(PORT || 4000);

@@ -1,6 +1,7 @@
 import { formatAmount } from '@stowhood/domain/money';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -8,9 +9,10 @@ import { Touchable } from '../ui/Touchable';
 /** A row of a payment or payout history. `status` is a line of text under the `title`. */
 export function MoneyRow({ icon, tone, title, status, amountCents, onPress }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconDisc icon={icon} tone={tone} size={36} />
+      {!isNarrow && <IconDisc icon={icon} tone={tone} size={36} />}
       <View style={styles.titles}>
         <Text variant="smallLabel" numberOfLines={2}>
           {title}

@@ -1,12 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// Below this window width, divided by the font scale, the title needs the icon's room.
-const MIN_WIDTH_FOR_ICON = 280;
 
 /**
  * A row of a ListGroup: `icon` (or a `leading` node), `title`, `subtitle`, then `value` text or a
@@ -24,17 +22,15 @@ export function ListRow({
   ...containerProps
 }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = Boolean(icon) && width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const isNarrow = useIsNarrowLayout();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {hasIcon ? (
+      {icon && !isNarrow && (
         <IconDisc icon={icon} size={36} tone={isDestructive ? 'bad' : 'accent'} />
-      ) : (
-        leading
       )}
+      {isNarrow && trailing ? null : leading}
       <View style={styles.titles}>
         <Text tone={isDestructive ? 'bad' : 'default'} style={styles.title}>
           {title}

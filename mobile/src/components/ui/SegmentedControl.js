@@ -41,7 +41,7 @@ const useStyles = createStyleHook(({ colors, radii, sizes, spacing }) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.md,
   },
   thumb: { backgroundColor: colors.accent },
