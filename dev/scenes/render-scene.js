@@ -71,7 +71,7 @@ const VIEWS = {
   ],
 };
 
-export function countSceneViews(spaceType) {
+function countSceneViews(spaceType) {
   return VIEWS[spaceType].length;
 }
 

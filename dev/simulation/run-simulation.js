@@ -4,28 +4,11 @@ import { disableSynchronousCommit, getDatabaseName } from '../stack/databases.js
 import { startWorkerProcess } from '../stack/worker-process.js';
 import { createMarket } from './create-market.js';
 import { generateScenarios } from './generate-scenarios.js';
+import { injectGatewayFaults } from './inject-gateway-faults.js';
 import { CONTINUOUS_CHECKS, FINAL_CHECKS, findViolations } from './money-invariants.js';
 import { createScenarioActions } from './scenario-actions.js';
 
 const PARALLEL_SCENARIO_COUNT = 20;
-const FAULT_WEIGHTS = [
-  { weight: 85, value: undefined },
-  { weight: 5, value: 'slow' },
-  { weight: 5, value: 'server_error' },
-  { weight: 5, value: 'lost_reply' },
-];
-
-export function createRandom(seed) {
-  const random = new SimpleFaker();
-  random.seed(seed);
-  return random;
-}
-
-/** Lasts until `sandbox.resetFaults()`. */
-export function injectGatewayFaults(sandbox, random) {
-  sandbox.slowDelayMs = 20;
-  sandbox.chooseFault = () => random.helpers.weightedArrayElement(FAULT_WEIGHTS);
-}
 
 /**
  * Drives the real services and two worker processes through `dayCount` days, `stepDays` at a time,
@@ -36,7 +19,7 @@ export function injectGatewayFaults(sandbox, random) {
 export async function runSimulation(stack, options) {
   const { seed, bookingCount, dayCount, stepDays = 1, hasApiProcesses, onStep } = options;
   await disableSynchronousCommit(getDatabaseName(stack.settings.DATABASE_URL));
-  const random = createRandom(seed);
+  const random = new SimpleFaker({ seed });
   const market = await createMarket(stack, random, {
     listingCount: Math.ceil((bookingCount * 40) / dayCount),
     renterCount: Math.ceil(bookingCount / 3),

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
-import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
-import { ConflictError, UnauthorizedError } from '../http/api-errors.js';
+import { ConflictError } from '../http/api-errors.js';
 import { ListingStatusService } from '../listings/listing-status.service.js';
 import { DeletionMailService } from './deletion-mail.service.js';
 import { findBlockingRentals } from './find-blocking-rentals.js';
@@ -39,9 +39,7 @@ export class AccountDeletionService {
   async deleteAccount(userId) {
     const { email } = await this.prisma.$transaction(async (transaction) => {
       // A request or an approval locks both parties, so it comes wholly before or after this.
-      await lockRow(transaction, 'User', userId);
-      const user = await transaction.user.findUniqueOrThrow({ where: { id: userId } });
-      if (user.status === 'deleted') throw new UnauthorizedError();
+      const user = await lockOwnAccount(transaction, userId);
       await assertNoBlockingRentals(transaction, userId);
       await assertNoPayoutProblem(transaction, userId);
 

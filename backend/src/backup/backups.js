@@ -1,8 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { cp, mkdir, rename } from 'node:fs/promises';
+import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { UsageError } from '../cli/run-command.js';
 import { withConnection } from '../database/with-connection.js';
+import { copyDirectory } from './copy-directory.js';
 import { runPostgresTool } from './run-postgres-tool.js';
 
 const DUMP_FILE_NAME = 'database.dump';
@@ -34,10 +35,6 @@ export async function restoreBackup({ DATABASE_URL, PHOTO_DIRECTORY }, backupDir
   await copyDirectory(path.join(backupDirectory, PHOTO_DIRECTORY_NAME), PHOTO_DIRECTORY);
   // A dump holds no planner statistics, and search depends on index-only scans.
   await withConnection(DATABASE_URL, (client) => client.query('VACUUM ANALYZE'));
-}
-
-function copyDirectory(sourceDirectory, targetDirectory) {
-  return cp(sourceDirectory, targetDirectory, { recursive: true, dereference: true });
 }
 
 function assertEmptyDirectory(directory) {

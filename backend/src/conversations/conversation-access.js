@@ -1,13 +1,10 @@
+import { buildPartyFilter } from '../bookings/booking-access.js';
 import { NotFoundError } from '../http/api-errors.js';
-
-export function buildParticipantFilter(userId) {
-  return { OR: [{ renterId: userId }, { hostId: userId }] };
-}
 
 /** Throws a 404 unless `userId` takes part in the conversation. */
 export async function findOwnConversation(prisma, userId, conversationId, include) {
   const conversation = await prisma.conversation.findFirst({
-    where: { id: conversationId, ...buildParticipantFilter(userId) },
+    where: { id: conversationId, ...buildPartyFilter(userId) },
     include,
   });
   if (!conversation) throw new NotFoundError('conversation');

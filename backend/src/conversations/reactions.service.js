@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { toggleReaction } from '@stowhood/domain/messages';
+import { buildPartyFilter } from '../bookings/booking-access.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { LiveEventsService } from '../live/live-events.service.js';
-import { buildParticipantFilter } from './conversation-access.js';
 import { MESSAGE_INCLUDE, MessageMapper } from './message.mapper.js';
 import { RESTRICTION_INCLUDE, RestrictionsService } from './restrictions.service.js';
 
@@ -43,7 +43,7 @@ export class ReactionsService {
 
   async #findConversation(userId, messageId) {
     const message = await this.prisma.message.findFirst({
-      where: { id: messageId, bookingStatus: null, conversation: buildParticipantFilter(userId) },
+      where: { id: messageId, bookingStatus: null, conversation: buildPartyFilter(userId) },
       select: { conversation: { include: RESTRICTION_INCLUDE } },
     });
     if (!message) throw new NotFoundError('message');

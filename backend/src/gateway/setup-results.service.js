@@ -59,10 +59,12 @@ export class SetupResultsService {
     await this.prisma.$transaction(async (transaction) => {
       await lockRow(transaction, 'User', setup.userId);
       const { count } = await transaction.gatewaySetup.deleteMany({ where: { id: setup.id } });
+      if (count === 0 || result.status !== 'completed') return;
+
       const user = await transaction.user.findUniqueOrThrow({ where: { id: setup.userId } });
-      if (count === 1 && result.status === 'completed' && user.status !== 'deleted') {
-        await this.#applyResult(transaction, setup, result);
-      }
+      if (user.status !== 'deleted') await this.#applyResult(transaction, setup, result);
+      else if (result.card)
+        await this.paymentMethods.enqueueCardDeletion(transaction, result.card.id);
     });
   }
 

@@ -1,4 +1,5 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
+import { areSecretsEqual } from '../keyring/keyring.service.js';
 
 export const EVENT_SIGNATURE_HEADER = 'gateway-signature';
 
@@ -15,7 +16,5 @@ export function signEvent(rawBody, secret) {
 
 /** Signatures carry no expiry: events may arrive late, and handling one twice changes nothing. */
 export function isValidEventSignature(rawBody, signature, secret) {
-  const expected = Buffer.from(signEvent(rawBody, secret));
-  const actual = Buffer.from(signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected);
+  return areSecretsEqual(signature, signEvent(rawBody, secret));
 }

@@ -1,8 +1,8 @@
 import { SetMetadata } from '@nestjs/common';
 
 export const TASK_METADATA = Symbol('task');
-export const EVERY_MINUTE = '* * * * *';
 export const HOURLY = '0 * * * *';
+const EVERY_MINUTE = '* * * * *';
 
 /** Marks a provider method as the handler of the job `name`. It may run twice, even at once. */
 export function JobHandler(name) {

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { computeArea } from '@stowhood/domain/listing-rules';
 import { instanceToPlain } from 'class-transformer';
+import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { PrismaService } from '../database/prisma.service.js';
@@ -13,7 +14,7 @@ import {
 } from './listing-assertions.js';
 import { ListingLocationService } from './listing-location.service.js';
 import { ListingPhotosService } from './listing-photos.service.js';
-import { LISTING_INCLUDE, listPhotoIds, lockHost, lockOwnListing } from './listing-queries.js';
+import { LISTING_INCLUDE, listPhotoIds, lockOwnListing } from './listing-queries.js';
 import { ListingMapper } from './listing.mapper.js';
 
 const COLUMNS_NOT_DUPLICATED = {
@@ -49,7 +50,7 @@ export class ListingEditorService {
   async createDraft(hostId, fields) {
     const changes = await this.#prepareChanges(hostId, fields);
     return this.prisma.$transaction(async (transaction) => {
-      await lockHost(transaction, hostId);
+      await lockOwnAccount(transaction, hostId);
       const draft = await this.#insertDraft(transaction, { hostId });
       return this.#applyChanges(transaction, draft, changes);
     });

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { computeDistanceMeters } from '@stowhood/domain/geo';
+import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { PlacesService } from '../places/places.service.js';
 import { drawPublicPoint } from './draw-public-point.js';
-import { lockHost } from './listing-queries.js';
 
 const REUSE_RADIUS_METERS = 50;
 const UNSET_LOCATION = { approxLat: null, approxLng: null, locality: null, timeZone: null };
@@ -25,7 +25,7 @@ export class ListingLocationService {
     if (exactPoint.lat === null) return UNSET_LOCATION;
 
     const { lat, lng } = await this.prisma.$transaction(async (transaction) => {
-      await lockHost(transaction, hostId);
+      await lockOwnAccount(transaction, hostId);
       return this.#findOrCreatePublicPoint(transaction, hostId, exactPoint);
     });
     return {

@@ -82,6 +82,10 @@ export class PaymentMethodsService {
     }
   }
 
+  enqueueCardDeletion(transaction, cardRef) {
+    return enqueueJob(transaction, DELETE_CARD_JOB, { cardRef });
+  }
+
   @JobHandler(DELETE_CARD_JOB)
   async deleteGatewayCard({ cardRef }) {
     await this.gateway.deleteCard(cardRef);
@@ -95,7 +99,7 @@ export class PaymentMethodsService {
 
   async #deleteCard(transaction, { id, userId, providerRef }) {
     await transaction.paymentMethod.delete({ where: { id } });
-    await enqueueJob(transaction, DELETE_CARD_JOB, { cardRef: providerRef });
+    await this.enqueueCardDeletion(transaction, providerRef);
     await this.liveEvents.publishChange(transaction, [userId], ['paymentMethods']);
   }
 }

@@ -5,11 +5,10 @@ import { lockParties } from '../booking-lifecycle/lock-booking.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
+import { DeadlinesService } from '../jobs/deadlines.service.js';
 import { Sweep } from '../jobs/job.decorators.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
-
-const SWEEP_BATCH_SIZE = 200;
 
 /** Locks the rows whose ratings the reviews of `booking` change. */
 export async function lockRatedRows(transaction, booking) {
@@ -19,32 +18,25 @@ export async function lockRatedRows(transaction, booking) {
 
 /** A review counts toward ratings only once published; an earlier change would reveal its stars. */
 @Injectable()
-@Dependencies(PrismaService, Clock, LiveEventsService, NotificationsService)
+@Dependencies(PrismaService, Clock, DeadlinesService, LiveEventsService, NotificationsService)
 export class ReviewPublishingService {
-  constructor(prisma, clock, liveEvents, notifications) {
+  constructor(prisma, clock, deadlines, liveEvents, notifications) {
     this.prisma = prisma;
     this.clock = clock;
+    this.deadlines = deadlines;
     this.liveEvents = liveEvents;
     this.notifications = notifications;
   }
 
   @Sweep('reviews:publish-due')
-  async publishDueReviews() {
-    let reviews;
-    do {
-      reviews = await this.prisma.review.findMany({
-        where: { publishDueAt: { lte: this.clock.now() }, publishedAt: null },
-        select: { booking: true },
-        orderBy: { publishDueAt: 'asc' },
-        take: SWEEP_BATCH_SIZE,
-      });
-      for (const { booking } of reviews) {
-        await this.prisma.$transaction(async (transaction) => {
-          await lockRatedRows(transaction, booking);
-          await this.publishReviews(transaction, booking);
-        });
-      }
-    } while (reviews.length === SWEEP_BATCH_SIZE);
+  publishDueReviews() {
+    return this.deadlines.processDueRows(this.prisma.review, 'publishDueAt', (id) =>
+      this.prisma.$transaction(async (transaction) => {
+        const booking = await transaction.review.findUniqueOrThrow({ where: { id } }).booking();
+        await lockRatedRows(transaction, booking);
+        await this.publishReviews(transaction, booking);
+      }),
+    );
   }
 
   /** Publishes the hidden reviews of `booking`. The caller has called `lockRatedRows`. */

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { hasAcceptedCurrentTerms, TERMS_VERSION } from '@stowhood/domain/account';
-import { lockRow } from '../database/lock-row.js';
+import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { PrismaService } from '../database/prisma.service.js';
-import { UnauthorizedError, ValidationError } from '../http/api-errors.js';
+import { ValidationError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { UserMapper } from './user.mapper.js';
@@ -24,9 +24,7 @@ export class OwnProfileService {
 
   updateProfile(userId, { displayName, city, bio, photoId, acceptTerms }) {
     return this.prisma.$transaction(async (transaction) => {
-      await lockRow(transaction, 'User', userId);
-      const user = await transaction.user.findUniqueOrThrow({ where: { id: userId } });
-      if (user.status === 'deleted') throw new UnauthorizedError();
+      const user = await lockOwnAccount(transaction, userId);
 
       const data = { displayName, city, bio, photoId };
       if (acceptTerms && !hasAcceptedCurrentTerms(user)) {

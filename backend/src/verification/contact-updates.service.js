@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { lockRow } from '../database/lock-row.js';
+import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { isUniqueViolation, PrismaService } from '../database/prisma.service.js';
-import { ConflictError, UnauthorizedError } from '../http/api-errors.js';
+import { ConflictError } from '../http/api-errors.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 import { UserMapper } from '../users/user.mapper.js';
 import { ContactAlertsService } from './contact-alerts.service.js';
@@ -34,9 +34,7 @@ export class ContactUpdatesService {
   }
 
   async #updateUser(transaction, userId, channel, destination) {
-    await lockRow(transaction, 'User', userId);
-    const previousUser = await transaction.user.findUniqueOrThrow({ where: { id: userId } });
-    if (previousUser.status === 'deleted') throw new UnauthorizedError();
+    const previousUser = await lockOwnAccount(transaction, userId);
 
     const user = await transaction.user.update({
       where: { id: userId },

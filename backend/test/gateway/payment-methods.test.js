@@ -74,6 +74,19 @@ describe('adding a card', () => {
     expect(await listCards()).toEqual([]);
   });
 
+  test('deletes the card at the gateway when the account was deleted meanwhile', async () => {
+    const url = await startCardSetup();
+    await member.api.delete('/me');
+
+    await submitHostedPage(url);
+    await stack.runDueWork();
+
+    expect(stack.sandbox.listRecords('cards').at(-1)).toMatchObject({
+      customerId: member.id,
+      isDeleted: true,
+    });
+  });
+
   test('makes the new card the only default', async () => {
     await addCard(stack, member, 'declines');
 
