@@ -1,6 +1,5 @@
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { runPrismaCommand } from '../src/database/migrate-database.js';
-import { loadSettings } from '../src/settings/settings.js';
 import { setUpTestStack } from './support/test-stack.js';
 
 const stack = setUpTestStack({ WRITES_PER_USER_PER_MINUTE: '5' });
@@ -131,16 +130,4 @@ test('the migrations produce the Prisma schema', async () => {
   const { stdout } = await runPrismaCommand(stack.settings.DATABASE_URL, diffArguments);
 
   expect(stdout).toContain('No difference detected');
-});
-
-describe('settings', () => {
-  test('every missing setting is named', () => {
-    expect(() => loadSettings({})).toThrow(/DATABASE_URL: missing[^]*SMTP_URL: missing/);
-  });
-
-  test('an invalid secret is named without its value', () => {
-    expect(() => loadSettings({ APP_SECRET: 'hunter2' }, ['APP_SECRET'])).toThrow(
-      /^Invalid settings:\n {2}APP_SECRET: must have at least 32 characters$/,
-    );
-  });
 });

@@ -33,6 +33,11 @@ test('a record cannot be replaced', async () => {
   await postHandover(renter);
 
   expect((await postHandover(renter, { note: 'Wet.' })).body.code).toBe('handover_exists');
+});
+
+test('the database rejects an edit to a record', async () => {
+  await postHandover(renter);
+
   await expect(stack.prisma.handover.updateMany({ data: { note: 'Wet.' } })).rejects.toThrow(
     'immutable',
   );

@@ -32,18 +32,30 @@ const stack = setUpBookingStack();
 const HIDDEN_LOCATION = { address: null, lat: null, lng: null, accessInstructions: null };
 
 describe('approval', () => {
-  test('charges the total and schedules the full price for the host', async () => {
-    const { host, renter, booking } = await createActiveBooking(stack);
+  describe('with a good card', () => {
+    let host, renter, booking;
 
-    expect(booking).toMatchObject({
-      status: 'active',
-      paidThroughDate: '2027-02-09',
-      nextChargeDate: '2027-02-10',
+    beforeAll(async () => {
+      ({ host, renter, booking } = await createActiveBooking(stack));
     });
-    expect(listGatewayCharges(stack, renter)).toMatchObject([{ amountCents: 11_000 }]);
-    expect(await listPayouts(host)).toMatchObject([
-      { amountCents: 10_000, status: 'scheduled', scheduledDate: '2027-01-12' },
-    ]);
+
+    test('activates the booking for one period', () => {
+      expect(booking).toMatchObject({
+        status: 'active',
+        paidThroughDate: '2027-02-09',
+        nextChargeDate: '2027-02-10',
+      });
+    });
+
+    test('charges the total', () => {
+      expect(listGatewayCharges(stack, renter)).toMatchObject([{ amountCents: 11_000 }]);
+    });
+
+    test('schedules the full price for the host', async () => {
+      expect(await listPayouts(host)).toMatchObject([
+        { amountCents: 10_000, status: 'scheduled', scheduledDate: '2027-01-12' },
+      ]);
+    });
   });
 
   test('after the requested start date moves the start to that day', async () => {
@@ -177,17 +189,24 @@ describe('an open request', () => {
     ]);
   });
 
-  test('expires after 48 hours, and the renter is told', async () => {
-    const { renter, booking } = await createExpiredBooking(stack);
+  describe('that gets no answer', () => {
+    let host, renter, booking;
 
-    expect(booking).toMatchObject({ status: 'expired', serverTime: '2027-01-13T15:00:00.000Z' });
-    expect(await listNotificationTitles(stack, renter)).toContain('Request expired');
-  });
+    beforeAll(async () => {
+      ({ host, renter, booking } = await createExpiredBooking(stack));
+    });
 
-  test('sends no reminder once it has expired', async () => {
-    const { host } = await createExpiredBooking(stack);
+    test('expires after 48 hours', () => {
+      expect(booking).toMatchObject({ status: 'expired', serverTime: '2027-01-13T15:00:00.000Z' });
+    });
 
-    expect(await listNotificationTitles(stack, host)).not.toContain('A request expires soon');
+    test('tells the renter', async () => {
+      expect(await listNotificationTitles(stack, renter)).toContain('Request expired');
+    });
+
+    test('sends no reminder once it has expired', async () => {
+      expect(await listNotificationTitles(stack, host)).not.toContain('A request expires soon');
+    });
   });
 });
 
@@ -290,12 +309,15 @@ describe('a completed rental', () => {
   });
 
   test('cannot be read by a third member', async () => {
-    const otherMember = await createMember(stack);
+    const { api } = await createMember(stack);
 
-    expect((await otherMember.api.get(`/bookings/${booking.id}`)).status).toBe(404);
-    expect(
-      (await otherMember.api.get(`/bookings?listingId=${booking.listingId}`)).body.items,
-    ).toEqual([]);
+    expect((await api.get(`/bookings/${booking.id}`)).status).toBe(404);
+  });
+
+  test('is not listed for a third member', async () => {
+    const { api } = await createMember(stack);
+
+    expect((await api.get(`/bookings?listingId=${booking.listingId}`)).body.items).toEqual([]);
   });
 
   test.each(['approve', 'decline', 'cancel', 'end', 'pay'])(

@@ -25,7 +25,6 @@ import {
 } from './support.js';
 
 const stack = setUpBookingStack();
-const CRASH_TEST_TIMEOUT_MS = 90_000;
 
 test.each(['lost_reply', 'server_error'])(
   'an approval that meets a %s is finished by the sweep, with one charge',
@@ -96,32 +95,38 @@ describe('a worker killed with SIGKILL', () => {
     await gateway.stop();
   }
 
-  test(
-    'has its charge, refund and transfer finished by the sweeps a minute later',
-    async () => {
-      const { app, clock, prisma } = crashStack;
-      const renewing = await createActiveBooking(crashStack);
-      clock.advanceTime({ days: 30 });
-      const cancelled = await createActiveBooking(crashStack, { startsInDays: 5 });
-      await postAction(cancelled.host, cancelled.booking, 'cancel');
-      await enqueueJob(prisma, 'billing:renew-bookings', {});
-      await enqueueJob(prisma, 'payouts:send-due-payouts', {});
-      await killWorkerMidCall();
-      const violationsAfterCrash = await findViolations(crashStack, FINAL_CHECKS);
+  let renewing, cancelled, violationsAfterCrash;
 
-      clock.advanceTime({ minutes: 1 });
-      await app.get(ChargesService).collectPendingPayments();
-      await app.get(RefundSenderService).sendDueRefunds();
-      await app.get(PayoutSenderService).sendDuePayouts();
+  beforeAll(async () => {
+    const { app, clock, prisma } = crashStack;
+    renewing = await createActiveBooking(crashStack);
+    clock.advanceTime({ days: 30 });
+    cancelled = await createActiveBooking(crashStack, { startsInDays: 5 });
+    await postAction(cancelled.host, cancelled.booking, 'cancel');
+    await enqueueJob(prisma, 'billing:renew-bookings', {});
+    await enqueueJob(prisma, 'payouts:send-due-payouts', {});
 
-      expect(
-        violationsAfterCrash.filter(({ check }) => check === 'findUnmatchedMovements'),
-      ).toHaveLength(3);
-      expect(await findViolations(crashStack, FINAL_CHECKS)).toEqual([]);
-      expect(listGatewayCharges(crashStack, renewing.renter)).toHaveLength(2);
-      expect(listGatewayTransfers(crashStack, renewing.host)).toHaveLength(1);
-      expect(listGatewayRefunds(crashStack, cancelled.renter)).toHaveLength(1);
-    },
-    CRASH_TEST_TIMEOUT_MS,
-  );
+    await killWorkerMidCall();
+    violationsAfterCrash = await findViolations(crashStack, FINAL_CHECKS);
+    clock.advanceTime({ minutes: 1 });
+    await app.get(ChargesService).collectPendingPayments();
+    await app.get(RefundSenderService).sendDueRefunds();
+    await app.get(PayoutSenderService).sendDuePayouts();
+  });
+
+  test('leaves a charge, a refund and a transfer unrecorded', () => {
+    expect(
+      violationsAfterCrash.filter(({ check }) => check === 'findUnmatchedMovements'),
+    ).toHaveLength(3);
+  });
+
+  test('has them recorded by the sweeps a minute later', async () => {
+    expect(await findViolations(crashStack, FINAL_CHECKS)).toEqual([]);
+  });
+
+  test('moves no money twice', () => {
+    expect(listGatewayCharges(crashStack, renewing.renter)).toHaveLength(2);
+    expect(listGatewayTransfers(crashStack, renewing.host)).toHaveLength(1);
+    expect(listGatewayRefunds(crashStack, cancelled.renter)).toHaveLength(1);
+  });
 });

@@ -117,17 +117,26 @@ test('a question takes a claim out of the queue until it is answered', async () 
   expect(await countQueuedClaims(agent, renter)).toBe(1);
 });
 
-test('a denial reaches the filer with its reason', async () => {
-  const { agent, renter, claim } = await createOpenClaim();
+describe('a denial', () => {
+  const reason = 'It predates the rental.';
+  let agent, renter, claim;
 
-  await agent.api.post(`/staff/claims/${claim.id}/deny`, { reason: 'It predates the rental.' });
-
-  expect(await fetchClaim(renter, claim)).toMatchObject({
-    status: 'denied',
-    decisionReason: 'It predates the rental.',
-    payout: null,
+  beforeAll(async () => {
+    ({ agent, renter, claim } = await createOpenClaim());
+    await agent.api.post(`/staff/claims/${claim.id}/deny`, { reason });
   });
-  expect(await listNotificationTitles(stack, renter)).toContain('Your claim was denied');
+
+  test('closes the claim with its reason and no payout', async () => {
+    expect(await fetchClaim(renter, claim)).toMatchObject({
+      status: 'denied',
+      decisionReason: reason,
+      payout: null,
+    });
+  });
+
+  test('notifies the filer', async () => {
+    expect(await listNotificationTitles(stack, renter)).toContain('Your claim was denied');
+  });
 });
 
 describe('approving', () => {

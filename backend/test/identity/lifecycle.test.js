@@ -4,6 +4,7 @@ import { confirmContact } from '@stowhood/dev/fixtures/verification.js';
 import sharp from 'sharp';
 import { IdentityErasureService } from '../../src/identity/identity-erasure.service.js';
 import { readDocument } from '../../src/identity/reading/read-document.js';
+import { ReadingQueueService } from '../../src/identity/reading/reading-queue.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
 import { buildDocumentFields, submitLicense, uploadLicense } from './stubbed-reading.js';
 import { createBlankPhoto, getVerificationStatus, readStoredFiles } from './support.js';
@@ -69,6 +70,17 @@ describe('a reading', () => {
     await advanceTime({ minutes: 1 });
 
     expect(await getFlowState(flow)).toEqual(SELFIE_STATE);
+  });
+
+  test('that is lost is retried once by overlapping sweeps', async () => {
+    await uploadLicense(member);
+    await dropQueuedJobs();
+    stack.clock.advanceTime({ minutes: 1 });
+    const readingQueue = stack.app.get(ReadingQueueService);
+
+    await Promise.all([readingQueue.retryLostReadings(), readingQueue.retryLostReadings()]);
+
+    expect((await findLatestCheck(stack, member)).readingAttemptCount).toBe(2);
   });
 
   test('that is lost for the third time counts as unreadable', async () => {

@@ -41,10 +41,15 @@ test('a listing takes 20 photos and refuses the 21st', async () => {
   expect(body.fields.photoIds).toBe('A listing can have at most 20 photos.');
 });
 
-test('another user’s upload is refused, and no draft is left behind', async () => {
+test('another user’s upload is refused', async () => {
   const photo = await uploadPhoto(await createHost(stack), 'listing');
 
   expect((await host.api.post('/listings', { photoIds: [photo.id] })).status).toBe(422);
+});
+
+test('a refused photo leaves no draft behind', async () => {
+  await host.api.post('/listings', { photoIds: [crypto.randomUUID()] });
+
   expect((await host.api.get('/me/listings')).body.items).toEqual([]);
 });
 

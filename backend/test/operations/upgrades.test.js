@@ -39,6 +39,19 @@ describe.each(readdirSync(DUMP_DIRECTORY))('after migrating the release dump %s'
     expect(statuses).toEqual(['active', 'active', 'completed', 'requested']);
   });
 
+  test('search returns a card for each searchable listing', async () => {
+    const user = await stack.prisma.booking.findFirstOrThrow().renter();
+    const { api } = await startMemberSession(stack, user);
+    const listings = await stack.prisma.$queryRaw`
+      SELECT title FROM "Listing" WHERE status = 'active' AND "takenSpotCount" < "spotCount"`;
+    const listTitles = (rows) => rows.map(({ title }) => title).sort();
+
+    const { items } = await requireSuccess(api.get('/listings?bbox=-180,-90,180,90'));
+
+    expect(items).not.toEqual([]);
+    expect(listTitles(items)).toEqual(listTitles(listings));
+  });
+
   test('staff read the encrypted fields of an ID check', async () => {
     const staff = await startStaffSession(stack, await stack.prisma.staffMember.findFirstOrThrow());
     const where = { encryptedFields: { not: null } };

@@ -101,16 +101,23 @@ describe('the audit log', () => {
       { action: 'view_conversation' },
     ]);
   });
+});
 
-  test('records a note without its text', async () => {
-    const [agent, { id }] = [await createStaff(stack), await createMember(stack)];
+describe('a note on a member', () => {
+  const text = 'Jordan called us.';
+  let member;
 
-    await agent.api.post(`/staff/members/${id}/notes`, { text: 'Jordan called us.' });
+  beforeAll(async () => {
+    member = await createMember(stack);
+    await (await createStaff(stack)).api.post(`/staff/members/${member.id}/notes`, { text });
+  });
 
-    expect((await fetchAsAdmin(`members/${id}/notes`)).items).toMatchObject([
-      { text: 'Jordan called us.' },
-    ]);
-    expect((await fetchAsAdmin('audit-log', { q: id })).items).toMatchObject([
+  test('is listed with that member', async () => {
+    expect((await fetchAsAdmin(`members/${member.id}/notes`)).items).toMatchObject([{ text }]);
+  });
+
+  test('is audited without its text', async () => {
+    expect((await fetchAsAdmin('audit-log', { q: member.id })).items).toMatchObject([
       { action: 'add_note', reason: null },
     ]);
   });
