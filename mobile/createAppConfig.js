@@ -68,7 +68,8 @@ exports.createAppConfig = (assetDirectory) => ({
         locationWhenInUsePermission: 'Stowhood uses your location to show storage spaces near you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Stowhood does not read your motion activity.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],

@@ -52,6 +52,7 @@ test('iOS has the app’s own text for each permission, and no other permission'
   expect(Object.fromEntries(entries)).toEqual({
     NSCameraUsageDescription: expect.stringMatching(/^Stowhood uses the camera/),
     NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Stowhood uses your location/),
+    NSMotionUsageDescription: expect.stringMatching(/^Stowhood does not/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Stowhood uses the photos/),
   });
 });
