@@ -1,4 +1,5 @@
 const NETWORK_ERROR_MESSAGE = 'We couldn’t reach Stowhood. Check your connection and try again.';
+const MISSING_PHOTO_MESSAGE = 'This photo is no longer on your phone.';
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
 /** A failed API call. `message` is safe to display. `status` is 0 when no response arrived. */
@@ -16,6 +17,11 @@ export class ApiError extends Error {
 
 export function createNetworkError() {
   return new ApiError({ status: 0, code: 'network_error', message: NETWORK_ERROR_MESSAGE });
+}
+
+/** For a local file that is gone. Like a refused upload, it cannot be retried. */
+export function createMissingPhotoError() {
+  return new ApiError({ status: 422, code: 'photo_missing', message: MISSING_PHOTO_MESSAGE });
 }
 
 /** `body` lacks the API's error shape when a proxy sent the response. */

@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 import { useCallback } from 'react';
 import { usePlatform } from '../platform/usePlatform';
+import { ApiError } from './ApiError';
 import { apiClient, sendRequest } from './client';
 
 // An upload can take minutes on a slow connection, so only a lack of progress times out.
@@ -36,6 +37,7 @@ function createUploadAdapter(uploadFile, upload) {
       url: apiClient.getUri(config),
       headers: { Authorization: config.headers.Authorization },
     }).catch((error) => {
+      if (error instanceof ApiError) throw error;
       throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
     });
 

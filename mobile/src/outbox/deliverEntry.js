@@ -1,3 +1,4 @@
+import { createMissingPhotoError } from '../api/ApiError';
 import { waitBeforeRetry, waitUntilOnline } from '../api/backoff';
 import { postMessage } from '../api/messages';
 import { invalidateResources } from '../api/queryClient';
@@ -19,7 +20,7 @@ function isRetryable({ isNetworkError, status }, attemptCount) {
 async function uploadLocalPhoto({ clientId, localPhoto }, { files, uploadPhoto, signal }) {
   const { fileName, mimeType } = localPhoto;
   const uri = await files.findFileUri(fileName);
-  if (!uri) throw new Error('This photo is no longer on your phone.');
+  if (!uri) throw createMissingPhotoError();
 
   const { id: photoId } = await uploadPhoto({
     asset: { uri, mimeType },

@@ -4,6 +4,7 @@ import { useUploadPhoto } from '../../src/api/photos';
 import { useApiMutation } from '../../src/api/useApiMutation';
 import { SubmitBar } from '../../src/components/form/SubmitBar';
 import { Button } from '../../src/components/ui/Button';
+import { nativePlatform } from '../../src/platform/nativePlatform';
 import { HttpError } from '../fakeApi/HttpError';
 import { installFakeApi } from '../fakeApi/installFakeApi';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -107,6 +108,12 @@ describe('a photo upload', () => {
     await startUpload(async () => ({ status: 413, body: '{"message":"That photo is too big."}' }));
 
     expect(await screen.findByText('That photo is too big.')).toBeOnTheScreen();
+  });
+
+  test('of a file that the system has purged is not taken for a network error', async () => {
+    await startUpload(nativePlatform.uploadFile);
+
+    expect(await screen.findByText('This photo is no longer on your phone.')).toBeOnTheScreen();
   });
 
   test('times out 30 seconds after its last progress', async () => {
