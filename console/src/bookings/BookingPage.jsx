@@ -7,8 +7,9 @@ import { RecordView } from '../components/RecordView';
 import { RelatedRecords } from '../components/RelatedRecords';
 import { getBookingStatus } from '../components/statuses';
 import { describeParties } from './bookingColumns';
+import { BookingEvidence } from './BookingEvidence';
 import { BookingMoney } from './BookingMoney';
-import { BookingEvidence, BookingTerms } from './BookingPanels';
+import { BookingTerms } from './BookingTerms';
 
 export function BookingPage({ record: booking }) {
   return (

@@ -44,9 +44,14 @@ describe('the composer', () => {
     expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
 
-  test('warns about a phone number and still sends it', async () => {
+  test('warns about a phone number', () => {
     typeMessage('Call 312-555-0142');
+
     expect(screen.getByText('Sharing contact details?')).toBeOnTheScreen();
+  });
+
+  test('sends a phone number despite the warning', async () => {
+    typeMessage('Call 312-555-0142');
 
     await pressButton('Send');
 
@@ -75,13 +80,22 @@ describe('from the screen reader’s action on a message', () => {
     expect(chat.greeting.reactions).toEqual([{ userId: chat.renter.id, emoji: '❤️' }]);
   });
 
-  test('a reaction that the server refuses is undone', async () => {
-    chat.api.failNextRequest('PUT /messages/:id/reaction', new HttpError(403, { message: 'No.' }));
+  describe('a reaction that the server refuses', () => {
+    beforeEach(async () => {
+      chat.api.failNextRequest(
+        'PUT /messages/:id/reaction',
+        new HttpError(403, { message: 'No.' }),
+      );
+      await pressButton('Heart');
+      await advanceTime(500);
+    });
 
-    await pressButton('Heart');
-    await advanceTime(500);
+    test('is undone', () => {
+      expect(screen.queryByLabelText(/reacted/, { includeHiddenElements: true })).toBeNull();
+    });
 
-    expect(screen.getByText('No.')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/reacted/, { includeHiddenElements: true })).toBeNull();
+    test('shows the reason', () => {
+      expect(screen.getByText('No.')).toBeOnTheScreen();
+    });
   });
 });

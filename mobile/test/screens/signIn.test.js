@@ -72,13 +72,19 @@ describe('code entry', () => {
     expect(await screen.findByText('Profile setup')).toBeOnTheScreen();
   });
 
-  test('clears a wrong code and shows the reason', async () => {
-    api.codesByDestination.clear();
+  describe('after a wrong code', () => {
+    beforeEach(async () => {
+      api.codesByDestination.clear();
+      await enterText('Code', '123456');
+    });
 
-    await enterText('Code', '123456');
+    test('shows the reason', async () => {
+      expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    test('clears the field', () => {
+      expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    });
   });
 
   test('offers a new code only after the countdown', async () => {

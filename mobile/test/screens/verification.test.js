@@ -32,19 +32,28 @@ test('starting the ID check opens its link in the in-app browser', async () => {
   expect(WebBrowser.openAuthSessionAsync.mock.lastCall[0]).toBe(FLOW_URL);
 });
 
-test('a rejection shows its reason and the tries left', async () => {
+test.each([
+  ['its reason', 'That ID has expired.'],
+  ['the tries left', '1 try left today'],
+])('a rejection shows %s', async (_name, expectedText) => {
   await renderCard({ ...REJECTION, remainingAttempts: 1 });
 
-  expect(screen.getByText('That ID has expired.')).toBeOnTheScreen();
-  expect(screen.getByText('1 try left today')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('with no tries left, the card says when the next one is', async () => {
-  const nextAttemptAt = new Date(2027, 0, 12, 9, 30).toISOString();
-  await renderCard({ ...REJECTION, remainingAttempts: 0, nextAttemptAt });
+describe('with no tries left, the card', () => {
+  beforeEach(async () => {
+    const nextAttemptAt = new Date(2027, 0, 12, 9, 30).toISOString();
+    await renderCard({ ...REJECTION, remainingAttempts: 0, nextAttemptAt });
+  });
 
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
-  expect(screen.getByText('You can try again on Jan 12 at 9:30 AM.')).toBeOnTheScreen();
+  test('disables its button', () => {
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  });
+
+  test('says when the next one is', () => {
+    expect(screen.getByText('You can try again on Jan 12 at 9:30 AM.')).toBeOnTheScreen();
+  });
 });
 
 test('a verified host is led back to their draft', async () => {
