@@ -11,6 +11,13 @@ beforeEach(async () => {
 
 describe('validation', () => {
   test.each([
+    ['an optional', '/listings?bbox=-88,41,-87,42&spaceType=&maxPriceCents=', 200],
+    ['a required', '/listings?bbox=', 422],
+  ])('%s query parameter that is blank counts as missing', async (_name, url, expectedStatus) => {
+    expect((await member.api.get(url)).status).toBe(expectedStatus);
+  });
+
+  test.each([
     ['too short', { displayName: 'J' }, 'Name needs at least 2 characters.'],
     ['too long', { displayName: 'J'.repeat(41) }, 'Name can have at most 40 characters.'],
     ['of the wrong type', { displayName: { a: 1 } }, 'Name must be text.'],

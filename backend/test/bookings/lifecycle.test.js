@@ -338,3 +338,13 @@ test('the list filters by role and group', async () => {
   expect(await listIds('role=renter&group=pending')).toEqual([request.id]);
   expect(await listIds('role=host')).toEqual([]);
 });
+
+test('the reason for ending a rental reaches the renter', async () => {
+  const reason = 'I need the space back.';
+  const { host, renter, booking } = await createActiveBooking(stack);
+
+  await host.api.post(`/bookings/${booking.id}/end`, { reason });
+
+  expect((await fetchBooking(renter, booking)).closeReason).toBe(reason);
+  expect((await listNotifications(stack, renter)).at(-1).body).toContain(reason);
+});

@@ -5,6 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '../../src/api/client';
 import { useCurrentUser } from '../../src/api/me';
 import { hostingRoutes } from '../../src/navigation/routes/hosting';
 import { installFakeApi } from '../fakeApi/installFakeApi';
+import { GARAGE } from '../fakeApi/rows';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const Stack = createNativeStackNavigator();
@@ -102,6 +103,31 @@ test('the suggested items follow a change of type', async () => {
   await pressControl('button', 'Continue');
 
   expect(savedDraft.allowedItems).toEqual(['boxes']);
+});
+
+test('a second listing takes the address and pin of the first', async () => {
+  const location = { address: '2140 N Damen Ave, Chicago, IL', lat: 41.92, lng: -87.68 };
+  api.setRoute('GET /me/listings', () => ({ items: [{ ...GARAGE, ...location }] }));
+  await pressControl('button', 'Continue');
+  await enterSize('10', '20');
+  await pressControl('button', 'Continue');
+
+  await pressControl('button', /2140 N Damen/);
+  await pressControl('button', 'Continue');
+
+  expect(savedDraft).toMatchObject(location);
+});
+
+test.each([
+  ['not_started', 'Verify your ID and phone number.'],
+  ['in_review', 'Verify your phone number.'],
+])('with an ID check that is %s, Review asks "%s"', async (idStatus, expectedTitle) => {
+  api.setRoute('GET /verification/status', () => ({ idStatus }));
+
+  await pressControl('button', 'Step 1 of 7: Type');
+  await pressControl('button', /Review/);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 describe('Android’s back button', () => {
