@@ -48,6 +48,7 @@ async function createAccounts(stack, { accounts, staff, hostRentals }) {
     unverified: await createNewcomer(),
     rejected: await createNewcomer(),
     withValidId: await createNewcomer(),
+    withExpiredId: await createNewcomer(),
     withBlurredId: await createNewcomer(),
     withoutProfile: await createUnverifiedMember(stack, EMPTY_PROFILE),
     withOldTerms: await createMember(stack, { displayName: 'Robin Hale', termsVersion: 0 }),

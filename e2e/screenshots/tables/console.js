@@ -1,4 +1,4 @@
-import { pressControl } from '../steps.js';
+import { fillFields, pressControl, waitForText } from '../steps.js';
 
 const closeDialog = pressControl('Cancel');
 
@@ -12,13 +12,25 @@ const SIGNED_IN_SCREENS_BY_PATH = {
   '/reports': { reports: [], 'reports-warn': [pressControl(/^Warn/)] },
   '/claims': { claims: [], 'claims-approve': [pressControl(/^Approve(?!d)/)] },
   '/failed-payouts': { 'failed-payouts': [] },
-  '/members': { members: [] },
+  '/members': { members: [], 'members-empty': [pressControl('Deleted')] },
   '/members/{hostId}': { member: [], 'member-suspend': [pressControl(/^Suspend/)] },
   '/listings': { listings: [] },
   '/listings/{listingId}': { listing: [] },
   '/bookings': { bookings: [] },
   '/bookings/{activeBookingId}': { booking: [], 'booking-refund': [pressControl(/^Refund/)] },
-  '/team': { team: [], 'team-add': [pressControl(/^Add staff member/)] },
+  '/team': {
+    team: [],
+    'team-add': [pressControl(/^Add staff member/)],
+    'team-enrollment': [
+      fillFields({
+        Name: 'Priya Shah',
+        'E-mail address': 'priya@example.com',
+        Reason: 'Joined the support team.',
+      }),
+      (page) => pressControl(/^Add staff member/)(page.getByRole('dialog')),
+      waitForText('Authenticator for'),
+    ],
+  },
   '/audit-log': { 'audit-log': [] },
   '/unknown-page': { 'not-found': [] },
 };

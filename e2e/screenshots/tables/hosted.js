@@ -13,6 +13,17 @@ import {
 
 const acceptPhoto = pressControl(/Use this photo|Send for review/);
 
+function submitLicense(specimen) {
+  return [
+    pressControl(/license/),
+    chooseIdImage('front', specimen),
+    acceptPhoto,
+    waitForText('Back of your ID'),
+    chooseIdImage('back', specimen),
+    acceptPhoto,
+  ];
+}
+
 /** The pages that the backend and the sandbox gateway serve. */
 export const HOSTED_ROWS = [
   {
@@ -37,14 +48,22 @@ export const HOSTED_ROWS = [
       ],
       'identity-unreadable': [
         pressControl('Choose a different ID'),
-        pressControl(/license/),
-        chooseIdImage('front', 'unreadable'),
-        acceptPhoto,
-        waitForText('Back of your ID'),
-        chooseIdImage('back', 'unreadable'),
-        acceptPhoto,
+        ...submitLicense('unreadable'),
         waitForText('We couldn’t read that photo'),
       ],
+    },
+  },
+  {
+    account: 'withExpiredId',
+    screens: {
+      'identity-reading': [
+        (page) => page.route('**/state', (route) => route.fulfill({ json: { step: 'reading' } })),
+        openHostedPage('/verification/start'),
+        pressControl('Agree and continue'),
+        ...submitLicense('expired'),
+        waitForText('Reading your ID'),
+      ],
+      'identity-rejected': [(page) => page.unroute('**/state'), waitForText('That ID has expired')],
     },
   },
   {

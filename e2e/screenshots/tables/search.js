@@ -25,7 +25,11 @@ export const SEARCH_ROWS = [
       'search-empty': [pressControl(/Springfield, IL/)],
     },
   },
-  { account: 'renter', path: '/saved', screens: { 'saved-spaces': [] } },
+  {
+    account: 'renter',
+    path: '/saved',
+    screens: { 'saved-spaces': [], 'saved-spaces-compare': [pressControl(/^Compare/)] },
+  },
   {
     account: 'renter',
     path: '/listings/{listingId}',
