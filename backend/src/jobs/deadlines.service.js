@@ -29,14 +29,23 @@ export class DeadlinesService {
    * are thrown together at the end.
    */
   async processRows(rows, processRow) {
+    const errors = [];
     const results = await pMap(
       this.#takeUntilShutdown(rows),
       async (row) => {
-        await processRow(row);
+        try {
+          await processRow(row);
+        } catch (error) {
+          errors.push(error);
+        }
       },
-      { concurrency: this.settings.WORKER_CONCURRENCY, stopOnError: false },
+      { concurrency: this.settings.WORKER_CONCURRENCY },
     );
-    return results.length;
+    if (errors.length === 0) return results.length;
+
+    // graphile-worker logs and stores only the message.
+    const summary = `${errors.length} of ${results.length} rows failed`;
+    throw new AggregateError(errors, `${summary}. First error: ${errors[0].stack}`);
   }
 
   /** The first step of a shutdown. Running sweeps leave their remaining rows to the next ones. */

@@ -80,3 +80,11 @@ test('a sweep takes no more rows once shutdown has begun', async () => {
 
   expect(rowCount).toBe(1);
 });
+
+test('a sweep goes on after a failed row, and then reports the cause', async () => {
+  const processRow = jest.fn().mockRejectedValueOnce(new Error('Invalid row'));
+
+  await expect(stack.app.get(DeadlinesService).processRows([1, 2, 3], processRow)).rejects.toThrow(
+    '1 of 3 rows failed. First error: Error: Invalid row',
+  );
+});
