@@ -10,7 +10,8 @@ const TIMEOUT_MS = 25_000;
  * frees its heap, so each call gets its own worker.
  */
 export async function decodeHeic(bytes, maxPixelCount) {
-  const worker = new Worker(WORKER_URL, { workerData: { bytes, maxPixelCount } });
+  // `stdout: true` keeps the decoder's plain-text errors out of our JSON log.
+  const worker = new Worker(WORKER_URL, { workerData: { bytes, maxPixelCount }, stdout: true });
   try {
     const [image] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
     return image;

@@ -88,6 +88,8 @@ describe('the job runner', () => {
   let events, runner;
 
   beforeEach(() => {
+    // graphile-worker prints a fetch that fails during its shutdown, bypassing its logger.
+    jest.spyOn(console, 'trace').mockImplementation(() => {});
     events = new EventEmitter();
     runner = new RestartingRunner({
       pgPool: server.app.get(DatabasePool),
