@@ -1,27 +1,20 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ListingDetailScreen } from '../../src/screens/ListingDetailScreen';
 import { installFakeApi } from '../fakeApi/installFakeApi';
 import { GARAGE } from '../fakeApi/rows';
-import { advanceTime, renderApp } from '../support/renderApp';
-
-const Stack = createNativeStackNavigator();
+import { advanceTime } from '../support/renderApp';
+import { renderScreen } from '../support/renderScreen';
 
 async function renderListing(overrides, bookings = []) {
   const api = installFakeApi();
   const listing = api.insertRow('listings', { ...GARAGE, host: api.createUser(), ...overrides });
   api.setRoute('GET /listings/:id', () => listing);
   api.setRoute('GET /bookings', () => ({ items: bookings, nextCursor: null }));
-  const element = (
-    <Stack.Navigator>
-      <Stack.Screen
-        name="ListingDetail"
-        component={ListingDetailScreen}
-        initialParams={{ listingId: listing.id }}
-      />
-    </Stack.Navigator>
-  );
-  await renderApp({ api, user: api.createUser(), element });
+  await renderScreen(ListingDetailScreen, {
+    api,
+    user: api.createUser(),
+    params: { listingId: listing.id },
+  });
 }
 
 async function pickItem(...optionLabels) {

@@ -95,6 +95,19 @@ test('the hardware back button returns from the list to the map', async () => {
   expect(screen.getByRole('button', { name: 'Show list' })).toBeOnTheScreen();
 });
 
+test('the list leaves the hardware back button to a screen that covers it', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  api.setRoute('GET /listings', () => ({ items: [], matchCount: 0, isCountCapped: false }));
+  await openSearch();
+  fireEvent.press(screen.getByRole('button', { name: 'Show list' }));
+  const [, pressBack] = addBackListener.mock.lastCall;
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
+  await advanceTime();
+
+  expect(pressBack()).toBe(false);
+});
+
 test('a marker stops tracking view changes once it is drawn', async () => {
   await openSearch();
   await advanceTime(1000);

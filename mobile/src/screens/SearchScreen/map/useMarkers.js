@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSavedListingIds } from '../../../api/savedSpaces';
 import { buildPlaceMarker } from '../../../components/map/PlacePin';
@@ -17,9 +18,12 @@ export function useMarkers({ area, cards, selectedCard, onSelect }) {
     return seenIds.includes(id) ? 'seen' : 'unseen';
   }
 
-  const otherCards = cards.filter(({ id }) => id !== selectedCard?.id);
-  const cardsByPriority = selectedCard ? [selectedCard, ...otherCards] : cards;
-  const pinMarkers = layOutPins(cardsByPriority, area.bounds, width).map((pin) =>
+  const pins = useMemo(() => {
+    const otherCards = cards.filter(({ id }) => id !== selectedCard?.id);
+    const cardsByPriority = selectedCard ? [selectedCard, ...otherCards] : cards;
+    return layOutPins(cardsByPriority, area.bounds, width);
+  }, [cards, selectedCard, area.bounds, width]);
+  const pinMarkers = pins.map((pin) =>
     buildPinMarker(pin, {
       state: getPinState(pin.card),
       isSaved: savedIds.includes(pin.card.id),
