@@ -1,4 +1,4 @@
-import { createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
+import { createRenter, createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
 import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { createUnverifiedMember } from '@stowhood/dev/fixtures/members.js';
 import { fileReport } from '@stowhood/dev/fixtures/reports.js';
@@ -77,4 +77,20 @@ test('a report lists only the bookings between the two members', async ({ stack,
   await expect(
     page.getByRole('region', { name: 'Bookings between them' }).getByRole('link'),
   ).toHaveAttribute('href', `#/bookings/${booking.id}`);
+});
+
+test('a queue that is left open picks up a new case', async ({ stack, openConsole }) => {
+  const renter = await createRenter(stack, { displayName: 'Wren Abernathy' });
+  const { booking } = await createProtectedBooking(stack, { renter });
+  const page = await openConsole(await createStaff(stack));
+  await page.clock.install();
+  await page.getByRole('navigation').getByRole('link', { name: 'Claims' }).click();
+  await page.getByRole('heading', { name: /All clear|What happened/ }).waitFor();
+
+  await fileClaim(renter, booking);
+  await page.clock.fastForward('01:00');
+
+  await expect(page.getByRole('region', { name: 'Claims queue' })).toContainText(
+    renter.displayName,
+  );
 });

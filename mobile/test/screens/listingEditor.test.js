@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/client';
 import { useCurrentUser } from '../../src/api/me';
 import { hostingRoutes } from '../../src/navigation/routes/hosting';
+import { addUploadProblem } from '../../src/screens/ListingEditorScreen/listingForm';
 import { installFakeApi } from '../fakeApi/installFakeApi';
 import { GARAGE } from '../fakeApi/rows';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -128,6 +129,12 @@ test.each([
   await pressControl('button', /Review/);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a host whose first photo is uploading is not asked to add one', () => {
+  const problems = addUploadProblem([{ field: 'title' }, { field: 'photoIds' }], 'Uploading.');
+
+  expect(problems.map(({ field }) => field)).toEqual(['title', 'photoItems']);
 });
 
 describe('Android’s back button', () => {

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as WebBrowser from 'expo-web-browser';
 import { Linking } from 'react-native';
+import { PaymentMethodsScreen } from '../../src/screens/PaymentMethodsScreen';
 import { isHandoverDue } from '../../src/screens/RentalDetailScreen/isHandoverDue';
 import { RentalsScreen } from '../../src/screens/RentalsScreen';
 import { HttpError } from '../fakeApi/HttpError';
@@ -7,8 +9,10 @@ import { installFakeApi } from '../fakeApi/installFakeApi';
 import { buildPage } from '../fakeApi/marketplaceRoutes';
 import { ACTIVE_BOOKING, GARAGE } from '../fakeApi/rows';
 import { pressText } from '../support/pressText';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { renderScreen } from '../support/renderScreen';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const HOST_REQUEST = {
   ...ACTIVE_BOOKING,
@@ -83,6 +87,22 @@ test('a refused payment leads to the payment methods', async () => {
   for (const text of ['Pay now', 'Charge my card', 'Use another card']) await pressText(text);
 
   expect(screen.getByText('Payment methods')).toBeOnTheScreen();
+});
+
+test('a double tap on "Add a card" opens one hosted page', async () => {
+  WebBrowser.openAuthSessionAsync.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 500)),
+  );
+  api.setRoute('GET /payment-methods', () => buildPage([]));
+  api.setRoute('POST /payment-methods/setup', () => ({ url: 'https://gateway.example/setup' }));
+  await renderScreen(PaymentMethodsScreen, { api, user: api.createUser() });
+  const button = await screen.findByRole('button', { name: 'Add a card' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(1000);
+
+  expect(WebBrowser.openAuthSessionAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a host gives a reason for ending a rental', async () => {

@@ -80,6 +80,15 @@ export function listInputProblems({ fields, errors }) {
   return problems;
 }
 
+/** An unfinished upload replaces “Add at least one photo”, since the host has added one. */
+export function addUploadProblem(problems, message) {
+  if (!message) return problems;
+  return [
+    ...problems.filter(({ field }) => field !== 'photoIds'),
+    { field: 'photoItems', message },
+  ];
+}
+
 export function hasUnsavedInput(input, listing) {
   const savedInput = buildEditorInput(listing);
   const hasPendingPhoto = input.photoItems.some(({ photo }) => !photo);

@@ -5,6 +5,7 @@ import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { deleteLocalDraft, getLocalDraft, saveLocalDraft } from '../../session/listingDraftStore';
 import { findFirstIncompleteStep } from './editorSteps';
 import {
+  addUploadProblem,
   buildEditorInput,
   hasUnsavedInput,
   listInputProblems,
@@ -12,15 +13,6 @@ import {
 } from './listingForm';
 import { useEditorSteps } from './useEditorSteps';
 import { useSavedListing } from './useSavedListing';
-
-/** An unfinished upload replaces “Add at least one photo”, since the host has added one. */
-function addUploadProblem(problems, message) {
-  if (!message) return problems;
-  return [
-    ...problems.filter(({ field }) => field !== 'photoIds'),
-    { field: 'photoItems', message },
-  ];
-}
 
 /**
  * The state that the editor's steps share. Input is kept on the phone until the server has it. A

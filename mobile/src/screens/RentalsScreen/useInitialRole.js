@@ -15,8 +15,7 @@ export function useInitialRole() {
     { role: 'host', query: useOwnListings() },
   ];
 
-  if (!initialRole && candidates.every(({ query }) => !query.isPending)) {
-    setInitialRole(candidates.find(({ query }) => query.data?.items.length > 0)?.role ?? 'renter');
-  }
+  const candidate = candidates.find(({ query }) => query.isPending || query.data?.items.length > 0);
+  if (!initialRole && !candidate?.query.isPending) setInitialRole(candidate?.role ?? 'renter');
   return initialRole;
 }
