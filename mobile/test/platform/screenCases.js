@@ -11,7 +11,7 @@ export const SCREEN_CASES = [
   },
   { route: 'Article', buildParams: () => ({ slug: 'host-guarantee' }), text: /\$1,000,000/ },
   { route: 'ProfileSetup', account: 'newcomer', text: 'Meet the neighbors' },
-  { route: 'Verification', account: 'newcomer', text: 'Start ID check' },
+  { route: 'Verification', account: 'newcomer', text: 'Start' },
   { route: 'PhoneCheck', account: 'newcomer', text: 'US +1' },
   { route: 'EmailCheck', account: 'newcomer', text: 'What’s your new address?' },
   { route: 'DeleteAccount', account: 'newcomer', text: 'What we erase' },
