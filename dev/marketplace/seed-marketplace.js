@@ -10,11 +10,10 @@ import { runBulkStatements } from './run-bulk-statements.js';
 
 const SAMPLE_MESSAGE_COUNT = 60;
 
-// These two do the work of triggers, which a bulk load turns off.
-const FILL_SEARCH_TABLES_SQL = `
-  ANALYZE "Listing" (id, "hostId", status), "User" (id, status);
-  SELECT refresh_searchable_listings(array_agg(id)), refresh_listing_cards(array_agg(id))
-  FROM "Listing" GROUP BY "createdAt"::date`;
+// These do the work of triggers, which a bulk load turns off. Each function is called once, because
+// later calls would reuse a plan that was made for an empty table.
+const FILL_SEARCH_TABLE_SQL = 'SELECT refresh_searchable_listings(ARRAY(SELECT id FROM "Listing"))';
+const FILL_CARD_TABLE_SQL = 'SELECT refresh_listing_cards(ARRAY(SELECT id FROM "Listing"))';
 const FILL_LEDGER_TOTALS_SQL = `
   TRUNCATE "LedgerDailyTotal", "PendingLedgerLine";
   INSERT INTO "LedgerDailyTotal" (date, kind, account, "amountCents")
@@ -40,7 +39,8 @@ export async function seedMarketplace(stack, records, listingCount) {
   );
   await runBulkStatements(stack, await Promise.all(inserts));
   await runBulkStatements(stack, [
-    FILL_SEARCH_TABLES_SQL,
+    FILL_SEARCH_TABLE_SQL,
+    FILL_CARD_TABLE_SQL,
     FILL_LEDGER_TOTALS_SQL,
     buildSampleMessagesSql(records.conversation.id),
   ]);
