@@ -2,7 +2,7 @@ import { Typography } from '@mui/material';
 import { REPORT_OUTCOME_LABELS, REPORT_TARGET_LABELS } from '@stowhood/domain/report-rules';
 import { formatCappedCount } from '@stowhood/domain/staff-rules';
 import { useCursorList } from '../api/useCursorList';
-import { BOOKING_COLUMNS } from '../bookings/BookingSearch';
+import { BOOKING_COLUMNS } from '../bookings/bookingColumns';
 import { Columns } from '../components/Columns';
 import { ConversationPanel } from '../components/ConversationPanel';
 import { Entry } from '../components/Entry';
