@@ -1,14 +1,4 @@
-import {
-  cleanEnv,
-  email,
-  EnvMissingError,
-  host,
-  makeValidator,
-  num,
-  port,
-  str,
-  url,
-} from 'envalid';
+import { cleanEnv, email, EnvMissingError, host, makeValidator, port, str, url } from 'envalid';
 
 /** Injection token for the object that `loadSettings` returns. */
 export const SETTINGS = Symbol('settings');
@@ -33,12 +23,33 @@ function defineSecretUrl({ placeholders = [], ...spec }) {
   })(spec);
 }
 
-const list = makeValidator((value) => value.split(/[\s,]+/).filter(Boolean));
-const origin = makeValidator((value) => new URL(value).origin);
+function defineInteger({ min = 1, ...spec }) {
+  return makeValidator((value) => {
+    const number = Number(value);
+    if (!Number.isInteger(number) || number < min) {
+      throw new Error(`must be an integer of at least ${min}`);
+    }
+    return number;
+  })(spec);
+}
+
+function splitList(value) {
+  return value.split(/[\s,]+/).filter(Boolean);
+}
+
+function parseOrigin(value) {
+  if (!/^https?:\/\//i.test(value)) throw new Error('must start with http:// or https://');
+  return new URL(value).origin;
+}
+
+const list = makeValidator(splitList);
+const origin = makeValidator(parseOrigin);
+const originList = makeValidator((value) => splitList(value).map(parseOrigin));
 
 const SETTING_SPECS = {
   DATABASE_URL: defineSecretUrl({ desc: 'PostgreSQL connection URL' }),
-  DATABASE_POOL_SIZE: num({ default: 10 }),
+  // A worker keeps one connection for LISTEN.
+  DATABASE_POOL_SIZE: defineInteger({ min: 2, default: 10 }),
   APP_SECRET: secret({ desc: 'root of the signing, hashing and encryption keys' }),
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 4000 }),
@@ -47,7 +58,7 @@ const SETTING_SPECS = {
   WORKER_METRICS_PORT: port({ default: undefined }),
   PUBLIC_URL: origin({ desc: 'origin at which phones and browsers reach the API' }),
   APP_LINK_PREFIX: str({ default: 'stowhood://' }),
-  CORS_ORIGINS: list({ default: [] }),
+  CORS_ORIGINS: originList({ default: [] }),
   TRUSTED_PROXIES: list({ default: [] }),
   PHOTO_DIRECTORY: str({ desc: 'directory for uploaded images' }),
   SMTP_URL: defineSecretUrl({ desc: 'smtp:// or smtps:// URL of the mail server' }),
@@ -61,10 +72,10 @@ const SETTING_SPECS = {
   GATEWAY_URL: url({ desc: 'base URL of the payment gateway' }),
   GATEWAY_API_KEY: secret({ desc: 'bearer token for the payment gateway' }),
   GATEWAY_EVENT_SECRET: secret({ desc: 'key with which the payment gateway signs events' }),
-  GATEWAY_TIMEOUT_MS: num({ default: 10_000 }),
-  CODES_PER_IP_PER_HOUR: num({ default: 30 }),
-  WRITES_PER_USER_PER_MINUTE: num({ default: 240 }),
-  WORKER_CONCURRENCY: num({ default: 24 }),
+  GATEWAY_TIMEOUT_MS: defineInteger({ default: 10_000 }),
+  CODES_PER_IP_PER_HOUR: defineInteger({ default: 30 }),
+  WRITES_PER_USER_PER_MINUTE: defineInteger({ default: 240 }),
+  WORKER_CONCURRENCY: defineInteger({ default: 24 }),
   LOG_LEVEL: str({ choices: LOG_LEVELS, default: 'info' }),
 };
 

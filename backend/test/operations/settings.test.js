@@ -9,3 +9,22 @@ test('an invalid secret is named without its value', () => {
     /^Invalid settings:\n {2}APP_SECRET: must have at least 32 characters$/,
   );
 });
+
+test.each([
+  ['DATABASE_POOL_SIZE', '1', 'must be an integer of at least 2'],
+  ['WORKER_CONCURRENCY', '0', 'must be an integer of at least 1'],
+  ['GATEWAY_TIMEOUT_MS', '10s', 'must be an integer of at least 1'],
+  ['PUBLIC_URL', 'localhost:4000', 'must start with http:// or https://'],
+  ['CORS_ORIGINS', '*', 'must start with http:// or https://'],
+])('%s=%s is refused', (name, value, expectedMessage) => {
+  expect(() => loadSettings({ [name]: value }, [name])).toThrow(`${name}: ${expectedMessage}`);
+});
+
+test('CORS_ORIGINS takes the form in which browsers send an origin', () => {
+  const environment = { CORS_ORIGINS: 'https://App.example.com/, http://localhost:8081' };
+
+  expect(loadSettings(environment, ['CORS_ORIGINS']).CORS_ORIGINS).toEqual([
+    'https://app.example.com',
+    'http://localhost:8081',
+  ]);
+});
