@@ -1,4 +1,5 @@
-import { normalizeEmail, normalizePhone } from '@stowhood/domain/account';
+import { normalizeEmail } from '@stowhood/domain/account';
+import { normalizePhone } from '@stowhood/domain/phone-numbers';
 import express from 'express';
 import { extractCode } from '../inbox/inbox.js';
 import { ToolboxError } from './toolbox-error.js';

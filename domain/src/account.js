@@ -1,12 +1,8 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { validateText } from './field-rules.js';
-
 export const CODE_LENGTH = 6;
 export const CODE_TTL_MINUTES = 10;
 export const CODE_MAX_ATTEMPTS = 5;
 export const CODE_RESEND_SECONDS = 30;
 export const SESSION_IDLE_DAYS = 90;
-export const DEFAULT_PHONE_COUNTRY = 'US';
 
 /** Raising it makes every member accept the terms and the privacy notice again. */
 export const TERMS_VERSION = 1;
@@ -38,35 +34,6 @@ export const ACCOUNT_RULES = {
 
 export function normalizeEmail(text) {
   return text.trim().toLowerCase();
-}
-
-/** Returns the E.164 form of `text`, or null when it is not a valid phone number. */
-export function normalizePhone(text, defaultCountry = DEFAULT_PHONE_COUNTRY) {
-  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
-}
-
-export function validatePhoneNumber(value, defaultCountry) {
-  const textError = validateText(value, ACCOUNT_RULES.phone);
-  if (textError) return textError;
-  if (!normalizePhone(value, defaultCountry)) return 'Enter a phone number with its area code.';
-  return undefined;
-}
-
-/** Returns the ISO 3166 country code of an E.164 number. */
-export function getPhoneCountry(phone) {
-  return parsePhoneNumberFromString(phone).country;
-}
-
-/** Returns the digits of an E.164 number that follow its country code. */
-export function getNationalNumber(phone) {
-  return parsePhoneNumberFromString(phone).nationalNumber;
-}
-
-export function formatPhone(phone) {
-  const phoneNumber = parsePhoneNumberFromString(phone);
-  const isNorthAmerican = phoneNumber.countryCallingCode === '1';
-  return isNorthAmerican ? phoneNumber.formatNational() : phoneNumber.formatInternational();
 }
 
 export function hasAcceptedCurrentTerms(user) {

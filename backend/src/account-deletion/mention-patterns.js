@@ -1,4 +1,4 @@
-import { getNationalNumber } from '@stowhood/domain/account';
+import { getNationalNumber } from '@stowhood/domain/phone-numbers';
 
 // About 11,000 of the most common English words.
 const WORD_LIST_NAMES = ['english/10', 'english/20', 'english/american/10', 'english/american/20'];

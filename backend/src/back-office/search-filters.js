@@ -1,4 +1,5 @@
-import { ACCOUNT_RULES, normalizeEmail, normalizePhone } from '@stowhood/domain/account';
+import { ACCOUNT_RULES, normalizeEmail } from '@stowhood/domain/account';
+import { normalizePhone } from '@stowhood/domain/phone-numbers';
 import { isUUID } from 'class-validator';
 import { buildSubstringFilter } from '../staff/build-substring-filter.js';
 

@@ -1,4 +1,4 @@
-import { getPhoneCountry } from '@stowhood/domain/account';
+import { getPhoneCountry } from '@stowhood/domain/phone-numbers';
 import { DeliveryError } from './delivery-error.js';
 
 const TIMEOUT_MS = 10_000;

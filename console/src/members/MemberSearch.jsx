@@ -1,4 +1,4 @@
-import { formatPhone } from '@stowhood/domain/account';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { buildCreatedColumn, buildStatusColumn } from '../components/tableColumns';
 import { MemberLink } from '../components/MemberLink';
 import { SearchPage } from '../components/SearchPage';

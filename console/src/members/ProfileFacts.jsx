@@ -1,5 +1,5 @@
-import { formatPhone } from '@stowhood/domain/account';
 import { REJECTION_REASONS } from '@stowhood/domain/identity';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { Facts } from '../components/Facts';
 import { formatDate, formatQuantity } from '../components/formats';
 import { RecordLink } from '../components/RecordLink';

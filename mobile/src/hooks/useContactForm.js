@@ -1,10 +1,6 @@
-import {
-  ACCOUNT_RULES,
-  normalizeEmail,
-  normalizePhone,
-  validatePhoneNumber,
-} from '@stowhood/domain/account';
+import { ACCOUNT_RULES, normalizeEmail } from '@stowhood/domain/account';
 import { validateText } from '@stowhood/domain/field-rules';
+import { normalizePhone, validatePhoneNumber } from '@stowhood/domain/phone-numbers';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useSmsCountries } from '../api/smsCountries';

@@ -1,4 +1,5 @@
-import { CODE_LENGTH, CODE_TTL_MINUTES, formatPhone } from '@stowhood/domain/account';
+import { CODE_LENGTH, CODE_TTL_MINUTES } from '@stowhood/domain/account';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { CodeInput } from './CodeInput';

@@ -1,4 +1,4 @@
-import { DEFAULT_PHONE_COUNTRY } from '@stowhood/domain/account';
+import { DEFAULT_PHONE_COUNTRY } from '@stowhood/domain/phone-numbers';
 import { AsYouType, parseIncompletePhoneNumber } from 'libphonenumber-js';
 
 /** Formats `text`, the content of a phone number input that held `previousText` before the edit. */

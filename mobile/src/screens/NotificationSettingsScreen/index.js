@@ -1,6 +1,6 @@
-import { formatPhone } from '@stowhood/domain/account';
 import { UNREAD_MAIL_DELAY_MINUTES } from '@stowhood/domain/messages';
 import { selectDeliveryChannel } from '@stowhood/domain/notifications';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { useCurrentUser } from '../../api/me';
 import {
   useNotificationPreferences,

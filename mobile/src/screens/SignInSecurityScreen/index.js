@@ -1,4 +1,5 @@
-import { ACCOUNT_RULES, formatPhone } from '@stowhood/domain/account';
+import { ACCOUNT_RULES } from '@stowhood/domain/account';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { useCurrentUser } from '../../api/me';
 import { useSessions } from '../../api/sessions';
 import { QueryState } from '../../components/layout/QueryState';

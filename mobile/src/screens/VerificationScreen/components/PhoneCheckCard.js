@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatPhone } from '@stowhood/domain/account';
+import { formatPhone } from '@stowhood/domain/phone-numbers';
 import { Button } from '../../../components/ui/Button';
 import { CheckCard } from './CheckCard';
 
