@@ -25,7 +25,8 @@ async function findSeriousViolations(page, axeOptions) {
   const hasAxe = await page.evaluate(() => 'axe' in window);
   const axeSource = hasAxe ? '/* already evaluated */' : undefined;
   const { violations } = await new AxeBuilder({ page, axeSource })
-    .options({ resultTypes: ['violations'], ...axeOptions })
+    // Preloading fetches the map's cross-origin style sheet, which logs a console error.
+    .options({ resultTypes: ['violations'], preload: false, ...axeOptions })
     // No screen has a cross-origin frame, and the default mode opens a second page for each run.
     .setLegacyMode()
     .analyze();
