@@ -15,7 +15,7 @@ export function EmptyState({ icon, illustration, tone, title, message, action, s
           {title}
         </Text>
         {message ? (
-          <Text tone="quiet" align="center">
+          <Text tone="quiet" align="center" style={styles.message}>
             {message}
           </Text>
         ) : null}
@@ -34,5 +34,6 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingVertical: spacing.gutter,
     paddingHorizontal: spacing.sm,
   },
-  copy: { maxWidth: 300, gap: spacing.sm },
+  copy: { maxWidth: 320, alignItems: 'center', gap: spacing.sm },
+  message: { maxWidth: 300 },
 }));
