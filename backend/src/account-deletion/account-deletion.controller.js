@@ -1,6 +1,7 @@
 import { Bind, Controller, Delete, Dependencies, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { DeletionPreviewService } from './deletion-preview.service.js';
 
@@ -20,6 +21,7 @@ export class AccountDeletionController {
   }
 
   @Delete()
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Delete my account' })
   @Bind(CurrentUser())

@@ -2,6 +2,7 @@ import { Bind, Controller, Delete, Dependencies, Get, HttpCode } from '@nestjs/c
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { CurrentUser } from './access.decorators.js';
 import { OwnSessionsService } from './own-sessions.service.js';
 
@@ -20,6 +21,7 @@ export class SessionsController {
   }
 
   @Delete()
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Sign out every device but this one' })
   @Bind(CurrentUser())
@@ -28,6 +30,7 @@ export class SessionsController {
   }
 
   @Delete(':id')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Sign out one device' })
   @Bind(CurrentUser(), IdParam())

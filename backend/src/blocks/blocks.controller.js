@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { BlocksService } from './blocks.service.js';
 
 @Controller()
@@ -28,6 +29,7 @@ export class BlocksController {
   }
 
   @Post('users/:id/block')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Block a member' })
   @Bind(CurrentUser(), IdParam())
@@ -36,6 +38,7 @@ export class BlocksController {
   }
 
   @Delete('users/:id/block')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Unblock a member' })
   @Bind(CurrentUser(), IdParam())

@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding, assertVerified } from '../auth/member-requirements.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { BookingActionsService } from './booking-actions.service.js';
 import { BookingQueriesService } from './booking-queries.service.js';
 import { BookingRequestsService } from './booking-requests.service.js';
@@ -20,6 +21,7 @@ export class BookingsController {
   }
 
   @Post()
+  @SafeToRerun()
   @Requires(assertGoodStanding, assertVerified)
   @ApiOperation({ summary: 'Request to book a space' })
   @Bind(CurrentUser(), ValidBody(BookingRequestDto))
@@ -43,6 +45,7 @@ export class BookingsController {
   }
 
   @Post(':id/approve')
+  @SafeToRerun()
   @HttpCode(HttpStatus.OK)
   @Requires(assertGoodStanding)
   @ApiOperation({
@@ -56,6 +59,7 @@ export class BookingsController {
   }
 
   @Post(':id/decline')
+  @SafeToRerun()
   @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Decline a request' })
   @Bind(CurrentUser(), IdParam(), ValidBody(BookingReasonDto))
@@ -65,6 +69,7 @@ export class BookingsController {
   }
 
   @Post(':id/cancel')
+  @SafeToRerun()
   @HttpCode(HttpStatus.OK)
   @ApiOperation({
     summary: 'Withdraw a request (renter), or cancel and refund before the start (host)',
@@ -76,6 +81,7 @@ export class BookingsController {
   }
 
   @Post(':id/end')
+  @SafeToRerun()
   @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'End a rental when its paid period ends' })
   @Bind(CurrentUser(), IdParam(), ValidBody(BookingReasonDto))

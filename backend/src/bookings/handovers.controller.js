@@ -2,6 +2,7 @@ import { Bind, Controller, Dependencies, HttpCode, HttpStatus, Post } from '@nes
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { IdParam, ValidBody } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { BookingQueriesService } from './booking-queries.service.js';
 import { HandoverDto } from './dto/handover.dto.js';
 import { HandoversService } from './handovers.service.js';
@@ -15,6 +16,7 @@ export class HandoversController {
   }
 
   @Post()
+  @SafeToRerun()
   @ApiOperation({ summary: 'Add my move-in or move-out record' })
   @Bind(CurrentUser(), IdParam(), ValidBody(HandoverDto))
   async addHandover(user, bookingId, body) {
@@ -23,6 +25,7 @@ export class HandoversController {
   }
 
   @Post(':handoverId/confirm')
+  @SafeToRerun()
   @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Confirm the other side’s record' })
   @Bind(CurrentUser(), IdParam(), IdParam('handoverId'))

@@ -4,6 +4,7 @@ import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { ConversationsService } from './conversations.service.js';
 import { MarkConversationReadDto, OpenConversationDto } from './dto/conversation.dto.js';
 import { ReadMarksService } from './read-marks.service.js';
@@ -24,6 +25,7 @@ export class ConversationsController {
   }
 
   @Post()
+  @SafeToRerun()
   @Requires(assertGoodStanding)
   @ApiOperation({ summary: 'Open my conversation with the host of a listing' })
   @Bind(CurrentUser(), ValidBody(OpenConversationDto))
@@ -46,6 +48,7 @@ export class ConversationsController {
   }
 
   @Post(':id/read')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Mark a conversation’s messages as read' })
   @Bind(CurrentUser(), IdParam(), ValidBody(MarkConversationReadDto))

@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { MessagePageQueryDto, ReactionDto, SendMessageDto } from './dto/message.dto.js';
 import { MessagesService } from './messages.service.js';
 import { ReactionsService } from './reactions.service.js';
@@ -24,6 +25,7 @@ export class MessagesController {
 
   // The service checks the sender's standing, so that it can still answer a repeat.
   @Post('conversations/:id/messages')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Send a message, once per clientId' })
   @Bind(CurrentUser(), IdParam(), ValidBody(SendMessageDto))
   sendMessage(user, conversationId, body) {

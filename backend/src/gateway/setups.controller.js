@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { buildAppPath } from '@stowhood/domain/app-paths';
 import { CurrentUser, Public } from '../auth/access.decorators.js';
 import { IdParam } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { SETTINGS } from '../settings/settings.js';
 import { SetupResultsService } from './setup-results.service.js';
 import { SetupsService } from './setups.service.js';
@@ -17,6 +18,7 @@ export class SetupsController {
   }
 
   @Post('payment-methods/setup')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Get the URL of a hosted page that adds a card' })
   @Bind(CurrentUser())
   startCardSetup(user) {
@@ -33,6 +35,7 @@ export class SetupsController {
   }
 
   @Post('payouts/onboarding')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Get the URL of a hosted page that sets my payout account' })
   @Bind(CurrentUser())
   startPayoutOnboarding(user) {

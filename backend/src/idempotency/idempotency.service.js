@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { isDatabaseUnavailable } from '../database/is-database-unavailable.js';
 import { PrismaService } from '../database/prisma.service.js';
-import { ConflictError, PaymentDeclinedError } from '../http/api-errors.js';
+import { ConflictError, NotFoundError, PaymentDeclinedError } from '../http/api-errors.js';
 import { Clock } from '../integrations/clock.js';
 import { HOURLY, Sweep } from '../jobs/job.decorators.js';
 import { KeyringService } from '../keyring/keyring.service.js';
@@ -20,13 +20,13 @@ export class IdempotencyService {
     this.keyring = keyring;
   }
 
-  /** Calls `handleRequest` once for equal requests, and gives each of them its outcome. */
-  async executeRequestOnce({ userId, key, route, body }, handleRequest) {
+  /** Applies equal requests once, through `handleRequest`, and gives each of them the outcome. */
+  async executeRequestOnce({ userId, key, route, body, isSafeToRerun }, handleRequest) {
     const scopeHash = this.keyring.computeHash('idempotency-scope', userId, key, route, body);
     const isFirstRequest = await this.#claimScope(scopeHash, userId);
     const outcome = isFirstRequest
-      ? await this.#recordOutcome(scopeHash, handleRequest)
-      : await this.#readOutcome(scopeHash);
+      ? await this.#handleFirstRequest(scopeHash, handleRequest)
+      : await this.#handleRetry(scopeHash, handleRequest, isSafeToRerun);
 
     if (outcome.declineReason) throw new PaymentDeclinedError(outcome.declineReason);
     return outcome.body;
@@ -48,18 +48,56 @@ export class IdempotencyService {
     return rowCount === 1;
   }
 
+  async #handleFirstRequest(scopeHash, handleRequest) {
+    try {
+      return await this.#recordOutcome(scopeHash, handleRequest);
+    } catch (error) {
+      // A write may have committed before its connection was lost, so then the key stays claimed.
+      if (!isDatabaseUnavailable(error)) {
+        await this.prisma.idempotentRequest.deleteMany({ where: { scopeHash, outcome: null } });
+      }
+      throw error;
+    }
+  }
+
+  async #handleRetry(scopeHash, handleRequest, isSafeToRerun) {
+    const stored = await this.prisma.idempotentRequest.findUnique({ where: { scopeHash } });
+    if (stored?.outcome) {
+      return JSON.parse(this.keyring.decryptBytes('idempotency-outcome', stored.outcome));
+    }
+    // The first request may have committed, and the state that refuses a rerun may be gone by now.
+    if (stored && stored.createdAt < subMinutes(this.clock.now(), MAX_REQUEST_MINUTES)) {
+      throw new ConflictError(
+        'request_interrupted',
+        'We couldn’t confirm whether that went through. Check before you try again.',
+      );
+    }
+    const outcome = isSafeToRerun && (await this.#rerunRequest(scopeHash, handleRequest));
+    if (outcome) return outcome;
+
+    throw new ConflictError(
+      'request_in_progress',
+      'Your last try may have gone through. If it doesn’t show in a minute, try again.',
+    );
+  }
+
+  /** Resolves to null on a refusal that the first request's success could have caused. */
+  async #rerunRequest(scopeHash, handleRequest) {
+    try {
+      return await this.#recordOutcome(scopeHash, handleRequest);
+    } catch (error) {
+      if (error instanceof ConflictError || error instanceof NotFoundError) return null;
+      throw error;
+    }
+  }
+
   async #recordOutcome(scopeHash, handleRequest) {
     let outcome;
     try {
       outcome = { body: await handleRequest() };
     } catch (error) {
-      // The write may have committed before the connection was lost, so the key stays claimed.
-      if (isDatabaseUnavailable(error)) throw error;
       // A declined payment is the one error that changes state, so only it is replayed.
-      if (!(error instanceof PaymentDeclinedError)) {
-        await this.prisma.idempotentRequest.deleteMany({ where: { scopeHash } });
-        throw error;
-      }
+      if (!(error instanceof PaymentDeclinedError)) throw error;
       outcome = { declineReason: error.message };
     }
 
@@ -68,23 +106,5 @@ export class IdempotencyService {
       data: { outcome: this.keyring.encryptBytes('idempotency-outcome', JSON.stringify(outcome)) },
     });
     return outcome;
-  }
-
-  async #readOutcome(scopeHash) {
-    const stored = await this.prisma.idempotentRequest.findUnique({ where: { scopeHash } });
-    if (stored?.outcome) {
-      return JSON.parse(this.keyring.decryptBytes('idempotency-outcome', stored.outcome));
-    }
-    // The first request's process died, perhaps after its commit, so a rerun could write twice.
-    if (stored && stored.createdAt < subMinutes(this.clock.now(), MAX_REQUEST_MINUTES)) {
-      throw new ConflictError(
-        'request_interrupted',
-        'We couldn’t confirm whether that went through. Check before you try again.',
-      );
-    }
-    throw new ConflictError(
-      'request_in_progress',
-      'We’re still working on that. Try again shortly.',
-    );
   }
 }

@@ -2,6 +2,7 @@ import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertNotSuspended } from '../auth/member-requirements.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { IdentityStartService } from './identity-start.service.js';
 import { IdentityStatusService } from './identity-status.service.js';
 
@@ -21,6 +22,7 @@ export class IdentityController {
   }
 
   @Post('start')
+  @SafeToRerun()
   @Requires(assertNotSuspended)
   @ApiOperation({ summary: 'Get a single-use link to the hosted ID check' })
   @Bind(CurrentUser())

@@ -4,6 +4,7 @@ import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding, assertVerified } from '../auth/member-requirements.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { ListingFieldsDto } from './dto/listing.dto.js';
 import { ListingEditorService } from './listing-editor.service.js';
 import { ListingReaderService } from './listing-reader.service.js';
@@ -43,6 +44,7 @@ export class ListingsController {
   }
 
   @Patch('listings/:id')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Edit my listing; a published one must stay complete' })
   @Bind(CurrentUser(), IdParam(), ValidBody(ListingFieldsDto))
   updateListing(user, listingId, fields) {
@@ -57,6 +59,7 @@ export class ListingsController {
   }
 
   @Post('listings/:id/publish')
+  @SafeToRerun()
   @HttpCode(200)
   @Requires(assertGoodStanding, assertVerified)
   @ApiOperation({ summary: 'Publish my draft or resume my paused listing' })
@@ -66,6 +69,7 @@ export class ListingsController {
   }
 
   @Post('listings/:id/pause')
+  @SafeToRerun()
   @HttpCode(200)
   @ApiOperation({ summary: 'Take my listing out of search', description: RENTED_LISTING_NOTE })
   @Bind(CurrentUser(), IdParam())
@@ -74,6 +78,7 @@ export class ListingsController {
   }
 
   @Delete('listings/:id')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Delete my listing', description: RENTED_LISTING_NOTE })
   @Bind(CurrentUser(), IdParam())

@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { MarkNotificationsReadDto, UpdatePreferenceDto } from './dto/notification.dto.js';
 import { NotificationListService } from './notification-list.service.js';
 import { PreferencesService } from './preferences.service.js';
@@ -30,6 +31,7 @@ export class NotificationsController {
   }
 
   @Post('read')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Mark my notifications as read' })
   @Bind(CurrentUser(), ValidBody(MarkNotificationsReadDto))
@@ -38,6 +40,7 @@ export class NotificationsController {
   }
 
   @Post(':id/read')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Mark a notification as read' })
   @Bind(CurrentUser(), IdParam())
@@ -53,6 +56,7 @@ export class NotificationsController {
   }
 
   @Patch('preferences')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Turn a topic’s banner, e-mail or SMS on or off' })
   @Bind(CurrentUser(), ValidBody(UpdatePreferenceDto))
   updatePreference(user, body) {

@@ -2,6 +2,7 @@ import { Bind, Controller, Delete, Dependencies, Get, HttpCode, Post } from '@ne
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { IdParam } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { PaymentMethodsService } from './payment-methods.service.js';
 
 @Controller('payment-methods')
@@ -19,6 +20,7 @@ export class PaymentMethodsController {
   }
 
   @Post(':id/default')
+  @SafeToRerun()
   @HttpCode(200)
   @ApiOperation({ summary: 'Choose the card that pays for my rentals' })
   @Bind(CurrentUser(), IdParam())
@@ -27,6 +29,7 @@ export class PaymentMethodsController {
   }
 
   @Delete(':id')
+  @SafeToRerun()
   @ApiOperation({ summary: 'Remove a card' })
   @Bind(CurrentUser(), IdParam())
   removeCard(user, cardId) {

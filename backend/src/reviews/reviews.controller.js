@@ -4,6 +4,7 @@ import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { CreateReviewDto } from './dto/create-review.dto.js';
 import { ReviewsService } from './reviews.service.js';
 
@@ -15,6 +16,7 @@ export class ReviewsController {
   }
 
   @Post('bookings/:id/reviews')
+  @SafeToRerun()
   @Requires(assertGoodStanding)
   @ApiOperation({ summary: 'Review the other side of a completed rental' })
   @Bind(CurrentUser(), IdParam(), ValidBody(CreateReviewDto))

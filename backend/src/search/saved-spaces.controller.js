@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidQuery } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { SavedSpacesService } from './saved-spaces.service.js';
 
 @Controller('saved-spaces')
@@ -27,6 +28,7 @@ export class SavedSpacesController {
   }
 
   @Put(':listingId')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Save a listing' })
   @Bind(CurrentUser(), IdParam('listingId'))
@@ -35,6 +37,7 @@ export class SavedSpacesController {
   }
 
   @Delete(':listingId')
+  @SafeToRerun()
   @HttpCode(204)
   @ApiOperation({ summary: 'Remove a listing from my saved spaces' })
   @Bind(CurrentUser(), IdParam('listingId'))

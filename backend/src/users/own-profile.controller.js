@@ -2,6 +2,7 @@ import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { ValidBody } from '../http/parameters.js';
+import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { UpdateOwnProfileDto } from './dto/update-profile.dto.js';
 import { OwnProfileService } from './own-profile.service.js';
 
@@ -20,6 +21,7 @@ export class OwnProfileController {
   }
 
   @Patch()
+  @SafeToRerun()
   @ApiOperation({ summary: 'Edit my profile or accept the terms' })
   @Bind(CurrentUser(), ValidBody(UpdateOwnProfileDto))
   updateProfile(user, body) {

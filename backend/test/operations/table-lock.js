@@ -17,3 +17,9 @@ export async function interruptRequest(stack, tableName, sendRequest, whileBlock
   });
   return pendingResponse;
 }
+
+export function terminateBlockedBackends({ prisma }) {
+  return prisma.$executeRaw`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+}
