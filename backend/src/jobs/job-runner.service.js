@@ -1,7 +1,7 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
 import { Logger as WorkerLogger, parseCronItems, runOnce } from 'graphile-worker';
 import { DatabasePool } from '../database/database-pool.js';
-import { SETTINGS } from '../settings/settings.js';
+import { SETTINGS, SettingsError } from '../settings/settings.js';
 import { RestartingRunner } from './restarting-runner.js';
 import { isSweep } from './task-registry.service.js';
 
@@ -19,6 +19,11 @@ export class JobRunnerService {
 
   /** Runs jobs as they are enqueued, and sweeps on their schedules, until shutdown. */
   async startWorker(tasks) {
+    if (this.settings.DATABASE_POOL_SIZE < 2) {
+      throw new SettingsError(
+        'DATABASE_POOL_SIZE must be at least 2: a worker holds one connection for LISTEN',
+      );
+    }
     const cronItems = tasks.filter(isSweep).map(({ name, schedule }) => ({
       task: name,
       match: schedule,

@@ -1,9 +1,11 @@
-import { cleanEnv, email, EnvMissingError, host, makeValidator, port, str, url } from 'envalid';
+import { cleanEnv, email, EnvMissingError, host, makeValidator, port, str } from 'envalid';
+import proxyAddress from 'proxy-addr';
 
 /** Injection token for the object that `loadSettings` returns. */
 export const SETTINGS = Symbol('settings');
 
 const MIN_SECRET_LENGTH = 32;
+const HTTP_SCHEMES = ['http', 'https'];
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 
 const secret = makeValidator((value) => {
@@ -13,43 +15,64 @@ const secret = makeValidator((value) => {
   return value;
 });
 
-// envalid's url() echoes an invalid value, and these URLs hold passwords.
-function defineSecretUrl({ placeholders = [], ...spec }) {
+function assertUrl(value, schemes) {
+  const prefixes = schemes.map((scheme) => `${scheme}://`);
+  if (!prefixes.some((prefix) => value.toLowerCase().startsWith(prefix))) {
+    throw new Error(`must start with ${prefixes.join(' or ')}`);
+  }
+  if (!URL.canParse(value)) throw new Error('must be a URL');
+}
+
+// envalid's url() accepts any scheme, and echoes an invalid value, which may hold a password.
+function defineUrl({ schemes, placeholders = [], ...spec }) {
   return makeValidator((value) => {
-    if (!URL.canParse(value)) throw new Error('must be a URL');
+    assertUrl(value, schemes);
     const missing = placeholders.filter((placeholder) => !value.includes(placeholder));
     if (missing.length > 0) throw new Error(`must contain ${missing.join(' and ')}`);
     return value;
   })(spec);
 }
 
-function defineInteger({ min = 1, ...spec }) {
-  return makeValidator((value) => {
-    const number = Number(value);
-    if (!Number.isInteger(number) || number < min) {
-      throw new Error(`must be an integer of at least ${min}`);
-    }
-    return number;
-  })(spec);
-}
+const positiveInteger = makeValidator((value) => {
+  const number = Number(value);
+  if (!Number.isInteger(number) || number < 1) throw new Error('must be an integer of at least 1');
+  return number;
+});
 
 function splitList(value) {
   return value.split(/[\s,]+/).filter(Boolean);
 }
 
-function parseOrigin(value) {
-  if (!/^https?:\/\//i.test(value)) throw new Error('must start with http:// or https://');
+function parseHttpOrigin(value) {
+  assertUrl(value, HTTP_SCHEMES);
   return new URL(value).origin;
 }
 
+// Web views and extensions have schemes of their own, for which `URL.origin` is "null".
+function parseBrowserOrigin(value) {
+  const url = URL.parse(value);
+  if (!url?.host) throw new Error('must list origins such as https://app.example.com');
+  return `${url.protocol}//${url.host}`;
+}
+
+function parseProxyList(value) {
+  const proxies = splitList(value);
+  // Throws on an entry that Express would refuse.
+  proxyAddress.compile(proxies);
+  return proxies;
+}
+
+const proxyList = makeValidator(parseProxyList);
 const list = makeValidator(splitList);
-const origin = makeValidator(parseOrigin);
-const originList = makeValidator((value) => splitList(value).map(parseOrigin));
+const origin = makeValidator(parseHttpOrigin);
+const originList = makeValidator((value) => splitList(value).map(parseBrowserOrigin));
 
 const SETTING_SPECS = {
-  DATABASE_URL: defineSecretUrl({ desc: 'PostgreSQL connection URL' }),
-  // A worker keeps one connection for LISTEN.
-  DATABASE_POOL_SIZE: defineInteger({ min: 2, default: 10 }),
+  DATABASE_URL: defineUrl({
+    schemes: ['postgres', 'postgresql'],
+    desc: 'PostgreSQL connection URL',
+  }),
+  DATABASE_POOL_SIZE: positiveInteger({ default: 10 }),
   APP_SECRET: secret({ desc: 'root of the signing, hashing and encryption keys' }),
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 4000 }),
@@ -59,23 +82,24 @@ const SETTING_SPECS = {
   PUBLIC_URL: origin({ desc: 'origin at which phones and browsers reach the API' }),
   APP_LINK_PREFIX: str({ default: 'stowhood://' }),
   CORS_ORIGINS: originList({ default: [] }),
-  TRUSTED_PROXIES: list({ default: [] }),
+  TRUSTED_PROXIES: proxyList({ default: [] }),
   PHOTO_DIRECTORY: str({ desc: 'directory for uploaded images' }),
-  SMTP_URL: defineSecretUrl({ desc: 'smtp:// or smtps:// URL of the mail server' }),
+  SMTP_URL: defineUrl({ schemes: ['smtp', 'smtps'], desc: 'URL of the mail server' }),
   MAIL_FROM: str({ desc: 'From header of outgoing mail' }),
   SUPPORT_EMAIL: email({ desc: 'address at which members reach support' }),
-  SMS_URL_TEMPLATE: defineSecretUrl({
+  SMS_URL_TEMPLATE: defineUrl({
+    schemes: HTTP_SCHEMES,
     desc: 'URL of the SMS gateway',
     placeholders: ['{to}', '{text}'],
   }),
   SMS_COUNTRIES: list({ default: ['US', 'CA'] }),
-  GATEWAY_URL: url({ desc: 'base URL of the payment gateway' }),
+  GATEWAY_URL: defineUrl({ schemes: HTTP_SCHEMES, desc: 'base URL of the payment gateway' }),
   GATEWAY_API_KEY: secret({ desc: 'bearer token for the payment gateway' }),
   GATEWAY_EVENT_SECRET: secret({ desc: 'key with which the payment gateway signs events' }),
-  GATEWAY_TIMEOUT_MS: defineInteger({ default: 10_000 }),
-  CODES_PER_IP_PER_HOUR: defineInteger({ default: 30 }),
-  WRITES_PER_USER_PER_MINUTE: defineInteger({ default: 240 }),
-  WORKER_CONCURRENCY: defineInteger({ default: 24 }),
+  GATEWAY_TIMEOUT_MS: positiveInteger({ default: 10_000 }),
+  CODES_PER_IP_PER_HOUR: positiveInteger({ default: 30 }),
+  WRITES_PER_USER_PER_MINUTE: positiveInteger({ default: 240 }),
+  WORKER_CONCURRENCY: positiveInteger({ default: 24 }),
   LOG_LEVEL: str({ choices: LOG_LEVELS, default: 'info' }),
 };
 

@@ -1,6 +1,7 @@
 import { DeadlinesService } from '../../src/jobs/deadlines.service.js';
 import { enqueueJob } from '../../src/jobs/enqueue-job.js';
 import { JobRecoveryService } from '../../src/jobs/job-recovery.service.js';
+import { JobRunnerService } from '../../src/jobs/job-runner.service.js';
 import { MetricsService } from '../../src/metrics/metrics.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
 
@@ -87,4 +88,10 @@ test('a sweep goes on after a failed row, and then reports the cause', async () 
   await expect(stack.app.get(DeadlinesService).processRows([1, 2, 3], processRow)).rejects.toThrow(
     '1 of 3 rows failed. First error: Error: Invalid row',
   );
+});
+
+test('a worker refuses a pool of one connection', async () => {
+  const jobRunner = new JobRunnerService({ DATABASE_POOL_SIZE: 1 });
+
+  await expect(jobRunner.startWorker([])).rejects.toThrow('DATABASE_POOL_SIZE must be at least 2');
 });

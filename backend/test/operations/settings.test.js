@@ -11,11 +11,15 @@ test('an invalid secret is named without its value', () => {
 });
 
 test.each([
-  ['DATABASE_POOL_SIZE', '1', 'must be an integer of at least 2'],
+  ['TRUSTED_PROXIES', 'loopback, nginx', 'invalid IP address: nginx'],
   ['WORKER_CONCURRENCY', '0', 'must be an integer of at least 1'],
   ['GATEWAY_TIMEOUT_MS', '10s', 'must be an integer of at least 1'],
   ['PUBLIC_URL', 'localhost:4000', 'must start with http:// or https://'],
-  ['CORS_ORIGINS', '*', 'must start with http:// or https://'],
+  ['GATEWAY_URL', 'localhost:4100', 'must start with http:// or https://'],
+  ['SMTP_URL', 'localhost:25', 'must start with smtp:// or smtps://'],
+  ['DATABASE_URL', 'localhost:5432', 'must start with postgres:// or postgresql://'],
+  ['CORS_ORIGINS', '*', 'must list origins'],
+  ['CORS_ORIGINS', 'localhost:8081', 'must list origins'],
 ])('%s=%s is refused', (name, value, expectedMessage) => {
   expect(() => loadSettings({ [name]: value }, [name])).toThrow(`${name}: ${expectedMessage}`);
 });
@@ -27,4 +31,12 @@ test('CORS_ORIGINS takes the form in which browsers send an origin', () => {
     'https://app.example.com',
     'http://localhost:8081',
   ]);
+});
+
+test('CORS_ORIGINS takes the origin of a web view', () => {
+  const { CORS_ORIGINS } = loadSettings({ CORS_ORIGINS: 'capacitor://localhost' }, [
+    'CORS_ORIGINS',
+  ]);
+
+  expect(CORS_ORIGINS).toEqual(['capacitor://localhost']);
 });
