@@ -23,6 +23,8 @@ const ANNOUNCED_NUMBER_PATTERN =
 
 // A list of amounts can have the shape of a phone number: "200/250/1000" or "225 450 1200".
 const NUMBER_TRIPLE_PATTERN = /\b(1[ .-])?\d{3}[ ./-]{1,3}\d{3}[ ./-]{1,3}[1-9]\d{3}\b/g;
+const ROUND_END_PATTERN = /(0|25|75)$/;
+const PRICE_END_PATTERN = /[059]$/;
 
 const CONTACT_PATTERNS = [
   // North American numbers: (312) 555-0142, 312.555.0142, 1 312 555 0142, 3125550142.
@@ -54,11 +56,15 @@ export function hasContactDetails(text) {
 }
 
 function removeAmountLists(text) {
-  return text.replace(NUMBER_TRIPLE_PATTERN, (triple, countryCode) => {
-    const isRound = (digits) => Number(digits) % 10 === 0 || Number(digits) % 25 === 0;
-    const isList = triple.split('/').length === 3 || triple.match(/\d+/g).every(isRound);
-    return isList && !countryCode ? '' : triple;
-  });
+  return text.replace(NUMBER_TRIPLE_PATTERN, (triple, countryCode) =>
+    !countryCode && isAmountList(triple) ? '' : triple,
+  );
+}
+
+// Slashes separate amounts more often than the parts of a phone number.
+function isAmountList(triple) {
+  const amountPattern = triple.split('/').length === 3 ? PRICE_END_PATTERN : ROUND_END_PATTERN;
+  return triple.match(/\d+/g).every((digits) => amountPattern.test(digits));
 }
 
 /** `bookingStatus` is that of the conversation's booking, or undefined when it has none. */
