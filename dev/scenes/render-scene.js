@@ -28,27 +28,22 @@ const VIEWS = {
   garage: [
     defineOutdoorView(buildGarageExterior, [12, 6, -28], [0, 6.4, 0]),
     defineIndoorView(buildGarageInterior, [3, 5.4, -19], [-0.8, 4.2, 0]),
-    defineIndoorView(buildGarageInterior, [-4, 5.6, -16], [2.5, 4, 0]),
   ],
   driveway: [
     defineOutdoorView(buildDriveway, [7, 8, -38], [-6, 6, 4]),
     defineOutdoorView(buildDriveway, [-6, 6, -30], [1, 5.5, 6]),
-    defineOutdoorView(buildDriveway, [18, 16, -38], [-5, 4, 0]),
   ],
   parking: [
     defineOutdoorView(buildParking, [6, 8, -43], [-2.5, 7, -4]),
     defineOutdoorView(buildParking, [-3, 6.5, -31], [1, 4.5, 0]),
-    defineOutdoorView(buildParking, [-20, 15, -42], [-1, 3.5, -6]),
   ],
   outdoor_lot: [
     defineOutdoorView(buildOutdoorLot, [13, 8, -44], [-1.5, 6.5, -9]),
     defineOutdoorView(buildOutdoorLot, [-8, 7, -38], [7, 5.5, -6]),
-    defineOutdoorView(buildOutdoorLot, [3, 15, -50], [-2, 4, -4]),
   ],
   basement: [
     defineIndoorView(buildBasement, [2.5, 5, -18], [-0.5, 3.6, 0]),
     defineIndoorView(buildBasement, [5, 5, -14.5], [-4.5, 3.7, -2]),
-    defineIndoorView(buildBasement, [-4.5, 5, -15], [2.5, 3.7, -1]),
   ],
   closet: [
     defineIndoorView(buildCloset, [1.6, 4.8, -12.6], [0, 3.6, 0]),
@@ -57,30 +52,23 @@ const VIEWS = {
   shed: [
     defineOutdoorView(buildShedExterior, [11, 5.5, -20], [0, 5.2, 1]),
     defineIndoorView(buildShedInterior, [2, 4.8, -12], [-0.5, 3.6, 0]),
-    defineOutdoorView(buildShedExterior, [-15, 7, -23], [-1, 5, 2]),
   ],
   warehouse: [
     defineIndoorView(buildWarehouse, [4, 7, -35], [-1, 8, 0]),
     defineIndoorView(buildWarehouse, [8, 6, -28], [-9, 7.5, -4]),
-    defineIndoorView(buildWarehouse, [-7, 11, -32], [5, 7, -2]),
   ],
   room: [
     defineIndoorView(buildRoom, [2.6, 5, -15.5], [-0.6, 4, 0]),
     defineIndoorView(buildRoom, [-4, 5, -13.5], [2, 4, -1]),
-    defineIndoorView(buildRoom, [4, 4.6, -12], [-3.5, 4, -2]),
   ],
 };
 
-function countSceneViews(spaceType) {
-  return VIEWS[spaceType].length;
-}
-
 /**
  * Resolves to a 1200 × 900 JPEG of a space. `seed` decides its materials, props and time of day.
- * View 0 is the cover; `viewIndex` wraps around at `countSceneViews(spaceType)`.
+ * `viewIndex` is 0 or 1.
  */
 export function renderScene({ spaceType, seed, viewIndex = 0 }) {
-  const view = VIEWS[spaceType][viewIndex % countSceneViews(spaceType)];
+  const view = VIEWS[spaceType][viewIndex];
   const scene = new Scene(`${spaceType}:${seed}`, view);
   view.build(scene);
   return scene.renderJpeg();
