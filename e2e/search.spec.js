@@ -1,4 +1,5 @@
 import { createMember } from '@stowhood/dev/fixtures/members.js';
+import { SEARCH_PAGE_SIZE } from '@stowhood/domain/search-rules';
 import { findAccessibilityViolations } from './support/accessibility.js';
 import { createSearchArea, getAllPins, getPin } from './support/search-area.js';
 import { expect, test } from './support/test.js';
@@ -100,6 +101,23 @@ test('the list sorts by distance or by price', async ({ stack, openApp }) => {
   await pressButton(page, 'Sort:');
   await pressButton(page, 'Cheapest first');
   await expect(page.getByRole('link')).toContainText([SHED.title, GARAGE.title]);
+});
+
+test('scrolling the list loads its next page', async ({ stack, openApp }) => {
+  const { renter, listings } = await createSearchArea(stack, 'Laramie, WY', [GARAGE, SHED]);
+  const garageColumns = await stack.prisma.listing.findUnique({
+    where: { id: listings[0].id },
+    omit: { id: true },
+  });
+  await stack.prisma.listing.createMany({ data: Array(SEARCH_PAGE_SIZE).fill(garageColumns) });
+  const page = await openApp(renter);
+  await pressButton(page, 'Show list');
+  await page.getByRole('link').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await page.getByRole('link', { name: SHED.title }).count()).toBe(1);
+  }).toPass({ intervals: [100] });
 });
 
 test('an empty area leads to the nearest match', async ({ stack, openApp }) => {

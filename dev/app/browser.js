@@ -3,6 +3,7 @@ import './browser/closeHostedPagePopup.js';
 import './browser/ignoreNativeOnlyLogs.js';
 import './browser/isolateFrameHistory.js';
 import './browser/page.css';
+import './browser/scheduleListRendering.js';
 import { App } from '@stowhood/mobile/src/App';
 import { showToast } from '@stowhood/mobile/src/components/overlay/Toast';
 import { registerRootComponent } from 'expo';
