@@ -18,6 +18,8 @@ export const SUMMARY_INCLUDE = {
       approxLat: true,
       approxLng: true,
       accessInstructions: true,
+      spotCount: true,
+      takenSpotCount: true,
       photos: { where: { position: 0 }, include: { photo: true } },
     },
   },
