@@ -1,8 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_MATCH_COUNT } from '@stowhood/domain/search-rules';
 import { SearchPool } from './search-pool.js';
-import { addCardFields, buildPageQuery } from './sql/page-query.js';
+import { buildPageQuery } from './sql/page-query.js';
 import { buildCountQuery } from './sql/sample-query.js';
+import { buildSortedQuery } from './sql/sorted-query.js';
 
 /** Queries SearchableListing. `criteria` is `{ bounds, origin, filters }`. */
 @Injectable()
@@ -12,26 +13,29 @@ export class MatchesService {
     this.pool = pool;
   }
 
-  /** `page` is `{ sort, limit, after? }`. Returns `{ matches, matchCount, isCountCapped }`. */
-  findMatches(criteria, page) {
-    return this.#findPage(buildPageQuery(criteria, page), criteria, page);
+  /**
+   * `page` is `{ sort, limit, after? }`. Returns `{ matches, matchCount, isCountCapped }`, in which
+   * each match has the `fields` of its ListingCard.
+   */
+  async findPage(criteria, page) {
+    const matches = await this.#runQuery(buildPageQuery(criteria, page));
+    // The count arrives on the rows, and a page past the last match has none.
+    if (matches.length === 0 && page.after) {
+      return { matches, ...(await this.countMatches(criteria)) };
+    }
+    return { matches, ...toCount(matches[0]?.sampleSize ?? 0) };
   }
 
-  /** Like `findMatches`, and each match also has the `fields` of its ListingCard. */
-  findMatchesWithCards(criteria, page) {
-    return this.#findPage(addCardFields(buildPageQuery(criteria, page)), criteria, page);
+  /** Returns the `listingId` and `monthlyPriceCents` of the `limit` nearest matches. */
+  findNearestPrices(criteria, limit) {
+    return this.#runQuery(
+      buildSortedQuery(criteria, { sort: 'distance', limit, maxMatchCount: limit }),
+    );
   }
 
   async countMatches(criteria) {
     const [{ sampleSize }] = await this.#runQuery(buildCountQuery(criteria));
     return toCount(sampleSize);
-  }
-
-  async #findPage(pageQuery, criteria, { after }) {
-    const matches = await this.#runQuery(pageQuery);
-    // The count arrives on the rows, and a page past the last match has none.
-    if (matches.length === 0 && after) return { matches, ...(await this.countMatches(criteria)) };
-    return { matches, ...toCount(matches[0]?.sampleSize ?? 0) };
   }
 
   // Not a prepared statement: the best index depends on the values.

@@ -36,9 +36,9 @@ export class PriceSuggestionService {
       minAreaSqFt: areaSqFt / MAX_AREA_RATIO,
       maxAreaSqFt: areaSqFt * MAX_AREA_RATIO,
     };
-    const { matches } = await this.matches.findMatches(
+    const matches = await this.matches.findNearestPrices(
       { origin, filters, bounds: buildBoundsAround(origin, SEARCH_RADIUS_METERS) },
-      { sort: 'distance', limit: MAX_COMPARABLES },
+      MAX_COMPARABLES,
     );
     const listings = await this.prisma.listing.findMany({
       where: { id: { in: matches.map(({ listingId }) => listingId) }, hostId: { not: hostId } },

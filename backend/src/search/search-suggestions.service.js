@@ -24,7 +24,7 @@ export class SearchSuggestionsService {
   }
 
   async #findNearestMatch(criteria) {
-    const { matches } = await this.matches.findMatchesWithCards(
+    const { matches } = await this.matches.findPage(
       { ...criteria, bounds: WORLD_BOUNDS },
       { sort: 'distance', limit: 1 },
     );

@@ -16,7 +16,7 @@ export class SearchService {
 
   async searchListings({ sort = 'distance', cursor, ...query }) {
     const isPaged = sort !== 'spread';
-    const { matches, ...count } = await this.matches.findMatchesWithCards(readCriteria(query), {
+    const { matches, ...count } = await this.matches.findPage(readCriteria(query), {
       sort,
       after: cursor ? decodeCursor(sort, cursor) : undefined,
       limit: isPaged ? SEARCH_PAGE_SIZE + 1 : SEARCH_PAGE_SIZE,
@@ -33,9 +33,9 @@ export class SearchService {
   /** The histogram ignores `maxPriceCents`, and covers the nearest matches when they are capped. */
   async summarizeMatches(query) {
     const anyPriceCriteria = readCriteria({ ...query, maxPriceCents: undefined });
-    const [count, { matches }] = await Promise.all([
+    const [count, matches] = await Promise.all([
       this.matches.countMatches(readCriteria(query)),
-      this.matches.findMatches(anyPriceCriteria, { sort: 'distance', limit: MAX_MATCH_COUNT }),
+      this.matches.findNearestPrices(anyPriceCriteria, MAX_MATCH_COUNT),
     ]);
     const prices = matches.map(({ monthlyPriceCents }) => monthlyPriceCents);
     return { ...count, priceHistogram: buildPriceHistogram(prices) };

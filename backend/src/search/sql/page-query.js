@@ -4,14 +4,10 @@ import { buildSpreadQuery } from './spread-query.js';
 
 const { sql } = Prisma;
 
+/** Selects a page of matches with their cards. A scalar subquery, unlike a join, keeps the order. */
 export function buildPageQuery(criteria, page) {
-  const buildQuery = page.sort === 'spread' ? buildSpreadQuery : buildSortedQuery;
-  return buildQuery(criteria, page);
-}
-
-// A scalar subquery, unlike a join, keeps the rows in the order of `pageQuery`.
-export function addCardFields(pageQuery) {
+  const buildMatchQuery = page.sort === 'spread' ? buildSpreadQuery : buildSortedQuery;
   return sql`
     SELECT page.*, (SELECT fields FROM "ListingCard" WHERE "listingId" = page."listingId")
-    FROM (${pageQuery}) page`;
+    FROM (${buildMatchQuery(criteria, page)}) page`;
 }

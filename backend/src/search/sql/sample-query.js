@@ -7,7 +7,7 @@ import { splitIntoSegments } from './segments.js';
 const { join, sql } = Prisma;
 
 export const SAMPLE_SIZE = sql`(SELECT size FROM sample_size)`;
-export const IS_SAMPLE_COMPLETE = sql`(${SAMPLE_SIZE} <= ${MAX_MATCH_COUNT})`;
+export const IS_SAMPLE_COMPLETE = sql`(SELECT is_complete FROM sample_size)`;
 
 export function unionAll(queries) {
   return join(
@@ -25,9 +25,9 @@ export function buildSegmentCondition({ minX, maxX, minY, maxY }) {
 
 /**
  * The WITH clause that starts every search. `sample` holds the matches in no order and stops at
- * MAX_MATCH_COUNT + 1, so that its cost does not grow with the number of matches.
+ * `maxMatchCount` + 1, so that its cost does not grow with the number of matches.
  */
-export function buildSampleClause(segments, filterCondition) {
+export function buildSampleClause(segments, filterCondition, maxMatchCount = MAX_MATCH_COUNT) {
   const scans = segments.map(
     (segment, segmentIndex) => sql`
       SELECT "listingId", "monthlyPriceCents", x, y, ${segmentIndex}::int AS "segmentIndex"
@@ -35,8 +35,10 @@ export function buildSampleClause(segments, filterCondition) {
       WHERE ${buildSegmentCondition(segment)} AND ${filterCondition}`,
   );
   return sql`
-    WITH sample AS MATERIALIZED (${unionAll(scans)} LIMIT ${MAX_MATCH_COUNT + 1}),
-         sample_size AS MATERIALIZED (SELECT count(*)::int AS size FROM sample)`;
+    WITH sample AS MATERIALIZED (${unionAll(scans)} LIMIT ${maxMatchCount + 1}),
+    sample_size AS MATERIALIZED (
+      SELECT count(*)::int AS size, count(*) <= ${maxMatchCount} AS is_complete FROM sample
+    )`;
 }
 
 export function buildCountQuery({ bounds, origin, filters }) {

@@ -31,7 +31,10 @@ const SORTS = {
  * Selects the first `limit` matches in `sort` order that come `after` `{ sortKey, listingId }`.
  * A complete sample is sorted. Otherwise matches are plentiful, and an index walk soon meets enough.
  */
-export function buildSortedQuery({ bounds, origin, filters }, { sort, after, limit }) {
+export function buildSortedQuery(
+  { bounds, origin, filters },
+  { sort, after, limit, maxMatchCount },
+) {
   const { buildSampleKey, buildIndexWalk } = SORTS[sort];
   const segments = splitIntoSegments(bounds, origin);
   const filterCondition = buildFilterCondition(filters);
@@ -48,7 +51,7 @@ export function buildSortedQuery({ bounds, origin, filters }, { sort, after, lim
   ]);
 
   return sql`
-    ${buildSampleClause(segments, filterCondition)}
+    ${buildSampleClause(segments, filterCondition, maxMatchCount)}
     SELECT candidate.*, ${SAMPLE_SIZE} AS "sampleSize"
     FROM (${unionAll(candidates)}) candidate
     ORDER BY "sortKey", "listingId"
