@@ -37,10 +37,11 @@ function buildPrefixRanges(words) {
   const abbreviations = listAbbreviationsByPrefix(lastWord).filter(
     (key) => !key.startsWith(lastWord),
   );
-  return [
-    ...buildSplitRanges([...leadingKeys, lastWord], PREFIX_END),
-    ...abbreviations.flatMap((key) => buildSplitRanges([...leadingKeys, key], WORD_PREFIX_END)),
-  ];
+  const abbreviatedRanges = abbreviations
+    .flatMap((key) => buildSplitRanges([...leadingKeys, key], WORD_PREFIX_END))
+    // "mo" starts "mount", whose abbreviation is Montana's code.
+    .filter(({ regionKey }) => !(findStateCode(lastWord) && findStateCode(regionKey)));
+  return [...buildSplitRanges([...leadingKeys, lastWord], PREFIX_END), ...abbreviatedRanges];
 }
 
 /** Ranges for every spelling one edit away from `words`. */

@@ -14,7 +14,7 @@ const MAX_WORD_COUNT = 12;
 const MAX_ADDRESS_SPLITS = 3;
 
 /**
- * Splits typed text into `{ houseNumber?, words, zipCode?, addressSplits }`.
+ * Splits typed text into `{ houseNumber?, words, zipCode?, endsWithState, addressSplits }`.
  * `addressSplits` are the ways to read `words` as `{ streetWords, townWords }`, likeliest first.
  */
 export function parsePlaceQuery(text) {
@@ -34,7 +34,18 @@ export function parsePlaceQuery(text) {
     .filter((index) => index > 0 && index < words.length)
     .slice(0, MAX_ADDRESS_SPLITS)
     .map((index) => ({ streetWords: words.slice(0, index), townWords: words.slice(index) }));
-  return { houseNumber, words, zipCode, addressSplits };
+  return {
+    houseNumber,
+    words,
+    zipCode,
+    endsWithState: hasStateAfterComma(nameText),
+    addressSplits,
+  };
+}
+
+function hasStateAfterComma(text) {
+  const parts = text.split(',');
+  return parts.length > 1 && findStateCode(parts.at(-1)) !== undefined;
 }
 
 function removePartialZip(words) {

@@ -1,4 +1,5 @@
 /** The geocoder's SQL. `database` is a pg pool or client. */
+import { STATE_NAMES } from './us-states.js';
 
 export const MAX_RESULT_COUNT = 8;
 
@@ -44,9 +45,17 @@ const SCORE_SQL = `log(population + 100.0::float8)
   - CASE WHEN "isAlias" THEN 1 ELSE 0 END
   + coalesce(3 / (1 + ${CENTER_DISTANCE_SQL} / 60), 0)`;
 
+const STATE_KEYS_SQL = `'{${Object.keys(STATE_NAMES).join(',').toLowerCase()}}'::text[]`;
+
+// "mi" starts "missouri" too, but means Michigan. The penalty outweighs population and nearness.
+const OTHER_STATE_PENALTY_SQL = `CASE
+  WHEN "regionKey" = ANY(${STATE_KEYS_SQL}) AND strpos("regionKeys", '|' || "regionKey" || '|') = 0
+  THEN 8 ELSE 0 END`;
+
 // OFFSET 0 keeps the subquery from being flattened, so that each range is one index probe.
 const FIND_AREAS_SQL = `
-  SELECT label, locality, lat, lng, precision, population, "isAlias", ${SCORE_SQL} AS score
+  SELECT label, locality, lat, lng, precision, population, "isAlias",
+    ${SCORE_SQL} - ${OTHER_STATE_PENALTY_SQL} AS score
   FROM ${buildRangesSql(IS_AREA_SQL)}, LATERAL (
     SELECT * FROM "Place"
     WHERE ${IS_AREA_SQL} AND ${IN_RANGE_SQL} AND (NOT "isAlias" OR "searchKey" = start)

@@ -52,7 +52,7 @@ export class PlacesService {
     const { houseNumber, words } = query;
     const strategies = houseNumber
       ? [() => this.matchLeadingZip(query), () => this.matchStreets(words, { center, houseNumber })]
-      : [() => this.matchNames(words, center), () => this.matchPhrases(words, center)];
+      : [() => this.matchNames(query, center), () => this.matchPhrases(words, center)];
     for (const runStrategy of strategies) {
       const matches = await runStrategy();
       if (matches.length > 0) return matches;
@@ -67,8 +67,9 @@ export class PlacesService {
       : findStreets(this.pool, buildTypoRanges(words), streetFilter);
   }
 
-  async matchNames(words, center) {
-    const ranges = buildTypedRanges(words);
+  async matchNames({ words, endsWithState }, center) {
+    // "Cedar, MI" is not the start of "Cedar Mill".
+    const ranges = buildTypedRanges(words).filter(({ regionKey }) => regionKey || !endsWithState);
     const [areas, streets] = await Promise.all([
       findAreas(this.pool, ranges, center),
       findStreets(this.pool, ranges, { center }),
