@@ -150,6 +150,21 @@ describe('boxes', () => {
     expect(await searchIds({ bbox: [179, 51, -179, 53] })).toEqual(listIds(listings.slice(0, 3)));
   });
 
+  test.each([
+    ['on the equator', 0],
+    ['just south of the equator', -0.2],
+    ['in American Samoa', -14.27],
+    ['where the projected latitude is a whole number', -0.9999492342960175],
+    ['in the Arctic', 71.29],
+  ])('a box includes a listing on its edge %s', async (_description, approxLat) => {
+    const listings = await insertListings(stack, host, [{ approxLat }]);
+
+    const idsToNorthPole = await searchIds({ bbox: [-88, approxLat, -87, 90] });
+    const idsToSouthPole = await searchIds({ bbox: [-88, -90, -87, approxLat] });
+
+    expect([idsToNorthPole, idsToSouthPole]).toEqual([listIds(listings), listIds(listings)]);
+  });
+
   test.each([200, 1100])(
     'spread includes outlying listings beside a cluster of %d',
     async (size) => {
