@@ -5,6 +5,7 @@ import { STATE_NAMES } from './us-states.js';
 const WORDS_BY_SHORTHAND = new Map(
   Object.entries({
     bch: 'beach',
+    cnmi: 'mp',
     colo: 'colorado',
     fla: 'florida',
     jct: 'junction',
@@ -17,6 +18,7 @@ const WORDS_BY_SHORTHAND = new Map(
     pt: 'port',
     so: 'south',
     spgs: 'springs',
+    usvi: 'vi',
     va: 'virginia',
     vlg: 'village',
     vly: 'valley',
@@ -25,8 +27,7 @@ const WORDS_BY_SHORTHAND = new Map(
 
 /** Spells out informal short forms ("colo spgs"), and a state code that stands alone. */
 export function expandShorthand(words) {
-  const stateName = words.length === 1 && STATE_NAMES[words[0].toUpperCase()];
-  return stateName
-    ? splitWords(stateName)
-    : words.map((word) => WORDS_BY_SHORTHAND.get(word) ?? word);
+  const fullWords = words.map((word) => WORDS_BY_SHORTHAND.get(word) ?? word);
+  const stateName = fullWords.length === 1 && STATE_NAMES[fullWords[0].toUpperCase()];
+  return stateName ? splitWords(stateName) : fullWords;
 }

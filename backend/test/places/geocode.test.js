@@ -1,5 +1,6 @@
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { loadStreetAddress } from '@stowhood/dev/fixtures/places.js';
+import { computeDistanceMeters } from '@stowhood/domain/geo';
 import fc from 'fast-check';
 import { PlacesService } from '../../src/places/places.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
@@ -29,6 +30,7 @@ describe('towns and ZIP codes', () => {
     ['any case and spacing', '  cHICAGO ,il ', 'Chicago, IL'],
     ['a state by name', 'Portland Maine', 'Portland, ME'],
     ['an unfinished state', 'Springfield, Ill', 'Springfield, IL'],
+    ['an unfinished state that is another’s code', 'Kansas City Mi', 'Kansas City, MO'],
     ['a state alone', 'Texas', 'Houston, TX'],
     ['a country', 'Denver, CO, USA', 'Denver, CO'],
     ['a missing accent', 'canon city', 'Cañon City, CO'],
@@ -39,6 +41,8 @@ describe('towns and ZIP codes', () => {
     ['a nickname', 'philly', 'Philadelphia, PA'],
     ['a town in a territory', 'bayamon puerto rico', 'Bayamón, PR'],
     ['a ZIP code in a territory', '00907', 'San Juan, PR 00907'],
+    ['a territory’s initials', 'St John, U.S.V.I.', 'St John, VI'],
+    ['a village in Guam by its postal name', 'dededo', 'Dededo, GU'],
     ['initials', 'Washington D.C.', 'Washington, DC'],
     ['a village known only by its post office', 'Monhegan ME', 'Monhegan, ME'],
     ['a neighborhood with its town', 'logan square chicago', 'Logan Square, Chicago, IL'],
@@ -66,6 +70,23 @@ describe('towns and ZIP codes', () => {
     ['an unfinished ZIP code after the state', 'Chicago, IL 606', 'Chicago, IL'],
   ])('accepts %s', async (_description, q, expectedLabel) => {
     expect(await findFirstPlace(q)).toMatchObject({ label: expectedLabel });
+  });
+
+  test.each([
+    ['Dexter, MI', 'Dexter, Missouri'],
+    ['Oakland, NE', 'Oakland, New Jersey'],
+    ['Windsor, CO', 'Windsor, CT'],
+    ['Billings, MO', 'Billings, MT'],
+    ['Newport, NE', 'Newport News'],
+  ])('takes "%s" for that town and not for the larger %s', async (label) => {
+    expect(await findFirstPlace(label)).toMatchObject({ label });
+  });
+
+  test.each([
+    ['00901', 'Old San Juan', { lat: 18.4655, lng: -66.1167 }],
+    ['00959', 'central Bayamón', { lat: 18.3986, lng: -66.1557 }],
+  ])('places the ZIP code %s within 2 km of %s', async (zipCode, _name, point) => {
+    expect(computeDistanceMeters(await findFirstPlace(zipCode), point)).toBeLessThan(2000);
   });
 
   test('does not take a common word in a phrase for a distant village', async () => {

@@ -7,12 +7,14 @@ export const TOWN_NICKNAMES = {
   'Atlanta, GA': ['ATL', 'Hotlanta'],
   'Austin, TX': ['ATX'],
   'Baltimore, MD': ['Bmore', 'Charm City'],
+  'Barrow, AK': ['Utqiagvik'],
   'Boston, MA': ['Beantown'],
   'Chicago, IL': ['Chi', 'Chi-town', 'Chitown', 'Chicagoland', 'Windy City', 'The Windy City'],
   'Cincinnati, OH': ['Cincy', 'Cincinatti'],
   'Dallas, TX': ['Big D', 'DFW'],
   'Denver, CO': ['Mile High City'],
   'Detroit, MI': ['Motor City', 'Motown'],
+  'Hagåtña, GU': ['Agana'],
   'Houston, TX': ['H-town', 'HTX'],
   'Hyannis, MA': ['Cape Cod'],
   'Indianapolis, IN': ['Indy'],
@@ -36,16 +38,20 @@ export const TOWN_NICKNAMES = {
   'San Antonio, TX': ['SATX'],
   'San Francisco, CA': ['SF', 'San Fran', 'Bay Area'],
   'San Jose, CA': ['Silicon Valley'],
+  'San Juan, PR': ['Río Piedras', 'Santurce', 'Condado', 'Hato Rey'],
   'Santa Ana, CA': ['Orange County'],
   'South Lake Tahoe, CA': ['Lake Tahoe', 'Tahoe'],
   'St. Louis, MO': ['STL'],
   'St. Petersburg, FL': ['St. Pete'],
+  'Tamuning, GU': ['Tumon'],
   'Washington, DC': ['DC', 'District of Columbia'],
 };
 
 /** Towns whose name in GeoNames is not the one in their addresses. */
 export const POSTAL_NAMES = new Map([
+  ['Guam Government House', 'Hagåtña'],
   ['New York City', 'New York'],
+  ['Tamuning-Tumon-Harmon Village', 'Tamuning'],
   ['The Bronx', 'Bronx'],
   ['Washington, D.C.', 'Washington'],
 ]);
