@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { Screen } from '../../src/components/layout/Screen';
+import { DoubleTapGuard } from '../../src/components/overlay/DoubleTapGuard';
 import { Sheet } from '../../src/components/overlay/Sheet';
 import { useDialog } from '../../src/components/overlay/useDialog';
 import { Button } from '../../src/components/ui/Button';
@@ -11,6 +12,10 @@ import { advanceTime, renderApp } from '../support/renderApp';
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function countActiveGuards() {
+  return screen.UNSAFE_queryAllByType(DoubleTapGuard).flatMap(({ children }) => children).length;
 }
 
 describe('over a sheet', () => {
@@ -38,6 +43,26 @@ describe('over a sheet', () => {
 
     expect(await screen.findByText('Second')).toBeOnTheScreen();
     expect(screen.queryByText('First')).toBeNull();
+  });
+
+  test('presses are absorbed while the sheet opens', () => {
+    expect(countActiveGuards()).toBe(1);
+  });
+
+  test('presses are absorbed while a dialog opens', async () => {
+    await advanceTime(1000);
+
+    pressButton('Ask');
+
+    expect(countActiveGuards()).toBe(1);
+  });
+
+  test('presses are accepted after the double-tap interval', async () => {
+    pressButton('Ask');
+
+    await advanceTime(1000);
+
+    expect(countActiveGuards()).toBe(0);
   });
 
   test('a dialog is drawn inside the native modal of the sheet', () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/tokens';
 import { Dialog } from './Dialog';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { LayerContext, useIsTopLayer } from './modalStack';
 import { Toast } from './Toast';
 import { useActiveDialog } from './useDialog';
@@ -23,6 +24,7 @@ export function OverlayHost({ banner, children }) {
         {children}
       </View>
       {hasDialog && <Dialog {...dialog} />}
+      {hasDialog && <DoubleTapGuard key={dialog.title} />}
       <View style={[styles.messages, { top: insets.top + SPACING.sm }]}>
         {!hasDialog && banner}
         {isTopLayer && <Toast />}

@@ -8,6 +8,7 @@ import { useScrollEdge } from '../layout/useScrollEdge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { DismissArea } from './DismissArea';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalLayer } from './ModalLayer';
 import { useDragToClose } from './useDragToClose';
 
@@ -26,6 +27,7 @@ export function Sheet({ isVisible, onShown, onClosed, ...panelProps }) {
       onClosed={onClosed}
     >
       <SheetPanel {...panelProps} />
+      <DoubleTapGuard />
     </ModalLayer>
   );
 }
