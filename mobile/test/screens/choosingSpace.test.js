@@ -1,5 +1,5 @@
 import { buildQuote } from '@stowhood/domain/pricing';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { setStoredItem } from '../../src/session/storedItemStore';
 import { installFakeApi } from '../fakeApi/installFakeApi';
@@ -64,6 +64,15 @@ describe('the request form', () => {
     for (const value of ['13', 'A 1972 Beetle', '9000'])
       expect(screen.getByDisplayValue(value)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /Standard/ })).toBeChecked();
+  });
+
+  test('keeps its offer in place, disabled, while the renter types a description', async () => {
+    await openRequestForm(ACTIVE_BOOKING);
+
+    fireEvent.changeText(screen.getByLabelText('Description'), 'A scooter');
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Use these details' })).toBeDisabled();
   });
 
   test('does not offer a request for items that the host does not allow', async () => {
