@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker } from 'react-native-maps';
 import { useFrozenWhileHidden } from './useFrozenWhileHidden';
+import { useIsTalkBackEnabled } from './useIsTalkBackEnabled';
 import { useMountOrder } from './useMountOrder';
 
 const CAMERA_ANIMATION_MS = 450;
@@ -57,6 +58,7 @@ export function MapView({
   const markerPressTimeRef = useRef(0);
   const [bounds, setBounds] = useState(initialBounds);
   const orderedMarkers = useMountOrder(useFrozenWhileHidden(markers));
+  const isTalkBackEnabled = useIsTalkBackEnabled();
 
   useImperativeHandle(ref, () => ({
     showBounds(nextBounds) {
@@ -110,13 +112,19 @@ export function MapView({
         />
       )}
       {orderedMarkers.map(({ key, ...marker }) => (
-        <ContentMarker key={key} {...marker} onPress={() => handleMarkerPress(marker)} />
+        <ContentMarker
+          key={key}
+          {...marker}
+          // TalkBack reads only a marker's title. A title also opens a callout, so nobody else gets one.
+          title={isTalkBackEnabled ? marker.label : undefined}
+          onPress={() => handleMarkerPress(marker)}
+        />
       ))}
     </NativeMap>
   );
 }
 
-function ContentMarker({ lat, lng, width, height, content, label, mountIndex, onPress }) {
+function ContentMarker({ lat, lng, width, height, content, label, title, mountIndex, onPress }) {
   // Android redraws a tracked marker's bitmap continually, and once more when tracking stops.
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
@@ -127,6 +135,7 @@ function ContentMarker({ lat, lng, width, height, content, label, mountIndex, on
   return (
     <Marker
       coordinate={toCoordinate({ lat, lng })}
+      title={title}
       anchor={CENTER_ANCHOR}
       zIndex={mountIndex}
       tracksViewChanges={isTracking}

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { create } from 'zustand';
 import { loadUserStores, resetUserStores } from './createUserStore';
 import { eraseUserStorage, setStorageUser } from './userStorage';
@@ -51,5 +52,10 @@ export async function expireSession() {
 
 /** Handles sign-out and account deletion: drops the token and erases the data of `userId`. */
 export async function endSession(userId = useSessionStore.getState().userId) {
-  await Promise.all([clearSession({ hasExpired: false }), eraseUserStorage(userId)]);
+  await Promise.all([
+    clearSession({ hasExpired: false }),
+    eraseUserStorage(userId),
+    // It holds the user's chat, hand-over and claim photos.
+    Image.clearDiskCache(),
+  ]);
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { signOut } from '../../src/api/auth';
 import { sendRequest } from '../../src/api/client';
 import { createUserStore } from '../../src/session/createUserStore';
@@ -87,7 +88,10 @@ test('signing out revokes the token', async () => {
 });
 
 describe('signing out offline', () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
   beforeEach(async () => {
+    clearDiskCache.mockClear();
     api.isReachable = false;
     await act(signOut);
     await advanceTime(5000);
@@ -97,6 +101,10 @@ describe('signing out offline', () => {
     const keys = await AsyncStorage.getAllKeys();
 
     expect(keys.filter((key) => key.includes(user.id))).toEqual([]);
+  });
+
+  test('erases the cached photos', () => {
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
   test('clears the token', async () => {

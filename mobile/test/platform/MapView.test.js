@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import NativeMap from 'react-native-maps';
 import { MapView } from '../../src/platform/MapView';
 import { useMountOrder } from '../../src/platform/useMountOrder';
@@ -25,11 +25,12 @@ function pressMap() {
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'press', { nativeEvent });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   handleMapPress.mockClear();
   useIsFocused.mockReturnValue(true);
   AppState.currentState = 'active';
   render(buildMap('First'));
+  await advanceTime();
 });
 
 test('ignores the map press that iOS reports after a marker press', async () => {
@@ -72,6 +73,20 @@ test('updates its markers after the screen is uncovered', async () => {
   await advanceTime(1000);
 
   expect(screen.getByLabelText('Second')).toBeOnTheScreen();
+});
+
+test('a marker has no title, so that a press opens no callout', () => {
+  expect(screen.UNSAFE_getByType('MapMarker').props.title).toBeUndefined();
+});
+
+test('with a screen reader, a marker’s label is its title on Android only', async () => {
+  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
+
+  render(buildMap('First'));
+  await advanceTime();
+
+  const expectedTitle = Platform.select({ android: 'First', ios: undefined });
+  expect(screen.UNSAFE_getByType('MapMarker').props.title).toBe(expectedTitle);
 });
 
 test('a new marker is appended after those already on the map', () => {

@@ -1,13 +1,22 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
+import { PhotoViewer } from '../../src/components/overlay/PhotoViewer';
 import { StepUpSheet } from '../../src/components/security/StepUpSheet';
 import { Button } from '../../src/components/ui/Button';
+import { playLongPressHaptic, playSelectionHaptic } from '../../src/components/ui/haptics';
 import { usePhotoPicker } from '../../src/hooks/usePhotoPicker';
 import { tokenStore } from '../../src/platform/tokenStore';
 import { useColorSchemePreference } from '../../src/theme/useColorSchemePreference';
 import { advanceTime, renderApp } from '../support/renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -81,4 +90,25 @@ test('the step-up sheet focuses its input once its modal has shown', async () =>
 
   expect(screen.getByLabelText('Code')).toHaveProp('autoFocus', false);
   expect(TextInput.prototype.focus).toHaveBeenCalled();
+});
+
+test.each([
+  ['context-click', playSelectionHaptic],
+  ['long-press', playLongPressHaptic],
+])('only Android plays its system haptic %s', async (type, playHaptic) => {
+  Haptics.performAndroidHapticsAsync.mockClear();
+
+  await playHaptic();
+
+  const expectedCalls = Platform.select({ android: [[type]], ios: [] });
+  expect(Haptics.performAndroidHapticsAsync.mock.calls).toEqual(expectedCalls);
+});
+
+test.each([
+  ['keeps the resolution of a stored photo', { id: 'photo-1', url: 'http://api.test/1' }, false],
+  ['downscales a local file', { url: 'file:///first.jpg' }, true],
+])('the photo viewer %s', async (_name, photo, expectedDownscaling) => {
+  await renderApp({ element: <PhotoViewer photos={[photo]} index={0} /> });
+
+  expect(screen.UNSAFE_getByType(Image).props.allowDownscaling).toBe(expectedDownscaling);
 });

@@ -1,6 +1,6 @@
-import * as Haptics from 'expo-haptics';
 import { useSavedListingIds, useSetSaved } from '../../api/savedSpaces';
 import { showToast } from '../overlay/Toast';
+import { playSelectionHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
 
 /** The heart that saves a listing. Other props go to the IconButton. */
@@ -9,7 +9,7 @@ export function SaveButton({ listingId, ...buttonProps }) {
   const setSaved = useSetSaved();
 
   function toggleSavedState() {
-    Haptics.selectionAsync();
+    playSelectionHaptic();
     setSaved.mutate(
       { listingId, isSaved: !isSaved },
       { onError: (error) => showToast(error.message, { tone: 'bad' }) },

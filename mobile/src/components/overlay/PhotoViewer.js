@@ -67,6 +67,7 @@ function Gallery({ photos, openedIndex, onClose }) {
               photo={item}
               label={`Photo ${index + 1} of ${photos.length}`}
               contentFit="contain"
+              isZoomable
               style={[styles.photo, { width, height }]}
             />
           </Zoomable>

@@ -8,11 +8,13 @@ const FADE_IN_MS = 150;
 /**
  * Shows `photo` (`{ url, thumbnailUrl?, blurhash?, id? }`), or `fallbackIcon` when it is null.
  * `style` sets the size and radius. `isThumbnail` loads the small rendition. `label` is its alt text.
+ * `isZoomable` keeps the pixels that exceed the view's size.
  */
 export function Photo({
   photo,
   label = '',
   isThumbnail = false,
+  isZoomable = false,
   contentFit = 'cover',
   fallbackIcon = 'image-outline',
   style,
@@ -28,6 +30,8 @@ export function Photo({
           placeholder={photo.blurhash ? { blurhash: photo.blurhash } : undefined}
           placeholderContentFit={contentFit}
           contentFit={contentFit}
+          // A local file has no `id` and no size limit, and Android crashes on a very large bitmap.
+          allowDownscaling={!isZoomable || !photo.id}
           recyclingKey={photo.id}
           transition={FADE_IN_MS}
           accessible={label !== ''}

@@ -1,8 +1,8 @@
-import * as Haptics from 'expo-haptics';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { playLongPressHaptic } from '../../components/ui/haptics';
 
 const LONG_PRESS_MS = 320;
 const PRESSED_SCALE = 0.96;
@@ -15,7 +15,7 @@ export function useBubbleGestures({ onTap, onOpenActions }) {
 
   function openActions() {
     bubbleRef.current.measureInWindow((x, y, width, height) => {
-      Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+      playLongPressHaptic();
       Keyboard.dismiss();
       onOpenActions({ x, y, width, height });
     });

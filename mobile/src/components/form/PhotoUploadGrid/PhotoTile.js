@@ -1,7 +1,7 @@
-import * as Haptics from 'expo-haptics';
 import { View } from 'react-native';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { Badge } from '../../ui/Badge';
+import { playLongPressHaptic } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { Photo } from '../../ui/Photo';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -23,7 +23,7 @@ export function PhotoTile({ item, position, isCover, progress, onPress, onRetry,
       <Touchable
         aria-label={`Photo ${position}`}
         onPress={onPress}
-        onLongPress={() => Haptics.selectionAsync()}
+        onLongPress={playLongPressHaptic}
         delayLongPress={LONG_PRESS_MS}
         style={styles.fill}
       >
