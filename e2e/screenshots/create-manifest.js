@@ -1,12 +1,9 @@
 import { requireSuccess } from '@stowhood/dev/fixtures/api-client.js';
-import {
-  createActiveBooking,
-  createRenter,
-  createRequestedBooking,
-} from '@stowhood/dev/fixtures/bookings.js';
+import { createRenter, createRequestedBooking } from '@stowhood/dev/fixtures/bookings.js';
+import { createProtectedBooking, fileClaim } from '@stowhood/dev/fixtures/claims.js';
 import { openConversation, sendMessage } from '@stowhood/dev/fixtures/conversations.js';
 import { submitIdentityCheck } from '@stowhood/dev/fixtures/identity.js';
-import { createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
+import { createDraftListing, createHost, createListing } from '@stowhood/dev/fixtures/listings.js';
 import {
   createMember,
   createUnverifiedMember,
@@ -72,10 +69,15 @@ async function createLongTextRentals(stack, { longNameHost: host, longNameRenter
     return createBooking(stack, { host, renter, listing });
   }
 
-  const active = await createRental(createActiveBooking);
+  const active = await createRental(createProtectedBooking);
+  await fileClaim(renter, active.booking);
+  const repeatedClaim = await fileClaim(renter, active.booking);
   const requested = await createRental(createRequestedBooking, {
     monthlyPriceCents: LONG_PRICE_CENTS,
+    spotCount: 1,
   });
+  const competing = await createRequestedBooking(stack, { host, listing: requested.listing });
+  await createDraftListing(stack, host, { ...LONG_LISTING_FIELDS, photoIds: [] });
   const { conversationId } = requested.booking;
   await sendMessage(renter, { id: conversationId }, `example.com/${'inventory'.repeat(8)}`);
   return {
@@ -83,6 +85,8 @@ async function createLongTextRentals(stack, { longNameHost: host, longNameRenter
     longBookingId: active.booking.id,
     longConversationId: conversationId,
     longHostId: host.id,
+    competingBookingId: competing.booking.id,
+    repeatedClaimId: repeatedClaim.id,
   };
 }
 

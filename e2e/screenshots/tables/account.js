@@ -1,5 +1,5 @@
 import { ARTICLES } from '@stowhood/domain/articles/index';
-import { fillFields, pressControl } from '../steps.js';
+import { fillFields, pressControl, waitForText } from '../steps.js';
 
 export const ACCOUNT_ROWS = [
   {
@@ -7,7 +7,12 @@ export const ACCOUNT_ROWS = [
     screens: {
       welcome: [],
       'sign-in-phone': [pressControl('Continue with phone')],
-      'sign-in-email': [pressControl('Back'), pressControl('Continue with e-mail')],
+      'sign-in-country': [pressControl(/^Country/)],
+      'sign-in-email': [
+        pressControl('Cancel'),
+        pressControl('Back'),
+        pressControl('Continue with e-mail'),
+      ],
       'sign-in-code': [
         fillFields({ 'E-mail address': 'alex@example.com' }),
         pressControl('Send code'),
@@ -43,8 +48,17 @@ export const ACCOUNT_ROWS = [
   },
   { account: 'rejected', path: '/verification', screens: { 'verification-rejected': [] } },
   { account: 'renter', path: '/verification', screens: { 'verification-complete': [] } },
+  {
+    account: 'longNameHost',
+    path: '/verification',
+    screens: { 'verification-interrupted-tasks': [waitForText('Publish your listing')] },
+  },
   { account: 'suspended', path: '/account', screens: { 'account-suspended': [] } },
-  { account: 'host', path: '/edit-profile', screens: { 'edit-profile': [] } },
+  {
+    account: 'host',
+    path: '/edit-profile',
+    screens: { 'edit-profile': [], 'photo-source-menu': [pressControl('Profile photo')] },
+  },
   {
     account: 'renter',
     path: '/users/{hostId}',

@@ -11,6 +11,7 @@ const SIGNED_IN_SCREENS_BY_PATH = {
   },
   '/reports': { reports: [], 'reports-warn': [pressControl(/^Warn/)] },
   '/claims': { claims: [], 'claims-approve': [pressControl(/^Approve(?!d)/)] },
+  '/claims/{repeatedClaimId}': { 'claims-repeated': [waitForText('Other claims on this booking')] },
   '/failed-payouts': { 'failed-payouts': [] },
   '/members': { members: [], 'members-empty': [pressControl('Deleted')] },
   '/members/{hostId}': { member: [], 'member-suspend': [pressControl(/^Suspend/)] },

@@ -1,4 +1,4 @@
-import { FAILED_REQUEST, pressControl } from '../steps.js';
+import { FAILED_REQUEST, pressControl, waitForText } from '../steps.js';
 
 const backToReview = pressControl('Back to review');
 
@@ -34,6 +34,18 @@ export const HOSTING_ROWS = [
       'my-listings': [],
       'my-listings-menu': [pressListingAction('More actions')],
       'my-listings-pause-refused': [pressControl('Cancel'), pressListingAction('Pause')],
+    },
+  },
+  {
+    account: 'longNameHost',
+    path: '/my-listings',
+    screens: {
+      'listing-editor-own-addresses': [
+        pressControl('New listing'),
+        pressControl(/^Step /),
+        pressControl(/Location/),
+        waitForText('Same place as another listing?'),
+      ],
     },
   },
   {

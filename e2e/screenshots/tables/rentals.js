@@ -1,4 +1,4 @@
-import { pressControl } from '../steps.js';
+import { FAILED_REQUEST, pressControl, stubResponse, waitForText } from '../steps.js';
 
 const NOTICE = {
   topic: 'bookings',
@@ -6,6 +6,8 @@ const NOTICE = {
   body: 'The address is now in your rental.',
   path: 'notifications',
 };
+
+const CARD_REFUSAL = { status: 402, json: { message: 'The card was declined by the bank.' } };
 
 async function showBannerAndToast(page) {
   await page.context().grantPermissions(['clipboard-write']);
@@ -47,8 +49,30 @@ export const RENTAL_ROWS = [
     path: '/rentals/{completedBookingId}',
     screens: { 'rental-detail-completed': [], 'write-review': [pressControl('Write a review')] },
   },
+  {
+    account: 'longNameHost',
+    path: '/rentals/{longBookingId}',
+    screens: {
+      'rental-detail-end-reason': [pressControl('End rental')],
+      'support-rental': [pressControl('Close'), pressControl(/Get help with this rental/)],
+    },
+  },
+  {
+    account: 'pastDue',
+    path: '/rentals/{pastDueBookingId}',
+    expectedErrors: FAILED_REQUEST,
+    screens: {
+      'rental-detail-card-refused': [
+        stubResponse('/bookings/{pastDueBookingId}/pay', CARD_REFUSAL),
+        pressControl('Pay now'),
+        pressControl('Charge my card'),
+        waitForText('Use another card'),
+      ],
+    },
+  },
   ...[
     ['host', 'oversizedBookingId', 'request'],
+    ['longNameHost', 'competingBookingId', 'competing'],
     ['host', 'pastDueBookingId', 'past-due-host'],
     ['pastDue', 'pastDueBookingId', 'past-due-renter'],
     ['renter', 'declinedBookingId', 'declined'],
