@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_MATCH_COUNT } from '@stowhood/domain/search-rules';
 import { SearchPool } from './search-pool.js';
 import { buildPageQuery } from './sql/page-query.js';
+import { canReusePlan } from './sql/plan-reuse.js';
 import { buildCountQuery } from './sql/sample-query.js';
 import { buildSortedQuery } from './sql/sorted-query.js';
 
@@ -18,7 +19,10 @@ export class MatchesService {
    * each match has the `fields` of its ListingCard.
    */
   async findPage(criteria, page) {
-    const matches = await this.#runQuery(buildPageQuery(criteria, page));
+    const query = buildPageQuery(criteria, page);
+    const matches = canReusePlan(criteria, page.sort)
+      ? await this.pool.runPreparedQuery(query)
+      : await this.pool.runQuery(query);
     // The count arrives on the rows, and a page past the last match has none.
     if (matches.length === 0 && page.after) {
       return { matches, ...(await this.countMatches(criteria)) };
@@ -28,20 +32,14 @@ export class MatchesService {
 
   /** Returns the `listingId` and `monthlyPriceCents` of the `limit` nearest matches. */
   findNearestPrices(criteria, limit) {
-    return this.#runQuery(
+    return this.pool.runQuery(
       buildSortedQuery(criteria, { sort: 'distance', limit, maxMatchCount: limit }),
     );
   }
 
   async countMatches(criteria) {
-    const [{ sampleSize }] = await this.#runQuery(buildCountQuery(criteria));
+    const [{ sampleSize }] = await this.pool.runQuery(buildCountQuery(criteria));
     return toCount(sampleSize);
-  }
-
-  // Not a prepared statement: the best index depends on the values.
-  async #runQuery({ text, values }) {
-    const { rows } = await this.pool.query(text, values);
-    return rows;
   }
 }
 

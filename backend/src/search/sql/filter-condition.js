@@ -42,9 +42,14 @@ function listSizeClasses(filters) {
   return listIntegers(minSizeClass, MAX_SIZE_CLASS);
 }
 
-function listAttributeConditions({ spaceType, accessType, climateControlled, features }) {
-  if (!spaceType && !accessType && !features && climateControlled === undefined) return [];
+export function hasAttributeFilter({ spaceType, accessType, climateControlled, features }) {
+  return [spaceType, accessType, climateControlled, features].some((value) => value !== undefined);
+}
 
+function listAttributeConditions(filters) {
+  if (!hasAttributeFilter(filters)) return [];
+
+  const { accessType, climateControlled, features } = filters;
   const requiredMask = toBitMask(features ?? [], SPACE_FEATURES);
   const featureMasks = ALL_FEATURE_MASKS.filter((mask) => (mask & requiredMask) === requiredMask);
   const climateValues = climateControlled === undefined ? [false, true] : [climateControlled];
