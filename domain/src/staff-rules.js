@@ -3,7 +3,7 @@ export const STAFF_ROLES = Object.keys(STAFF_ROLE_LABELS);
 export const STAFF_SESSION_HOURS = 12;
 
 /** Counting stops one row past this, so that a count costs the same on any table. */
-export const MAX_EXACT_COUNT = 1000;
+export const MAX_EXACT_COUNT = 500;
 
 export const STAFF_RULES = {
   name: { label: 'Name', minLength: 2, maxLength: 60 },
