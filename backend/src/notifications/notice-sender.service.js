@@ -61,7 +61,8 @@ export class NoticeSenderService {
       quotes,
       action: { label: ACTION_LABEL_BY_TOPIC[topic], url: buildAppLinkUrl(this.settings, path) },
       preferencesUrl:
-        OPTIONAL_TOPICS.includes(topic) && buildAppLinkUrl(this.settings, buildAppPath('notificationSettings')),
+        OPTIONAL_TOPICS.includes(topic) &&
+        buildAppLinkUrl(this.settings, buildAppPath('notificationSettings')),
     });
     return this.mail.sendMail({ to, ...mail });
   }
