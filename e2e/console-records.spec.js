@@ -43,6 +43,25 @@ test('a staff note shows on the member’s page', async ({ stack, openConsole })
   await expect(page.getByText('Called about a lost key.')).toBeVisible();
 });
 
+test('a note that is retried after a lost response is added once', async ({
+  stack,
+  openConsole,
+}) => {
+  const member = await createMember(stack);
+  const page = await openConsole(await createStaff(stack), { path: `/members/${member.id}` });
+  await expect(page.getByText('No notes yet.')).toBeVisible();
+  // `route.fetch` drops the URL's empty query, so the retry must pass through it too.
+  await page.route(/\/notes/, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.route(/\/notes/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await performAction(page, 'Add note', { Note: 'Called about a lost key.' });
+  await expect(page.getByText('The server didn’t answer.')).toBeVisible();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Add note' }).click();
+
+  await expect(page.getByText('Note added.')).toBeVisible();
+  expect(await stack.prisma.staffNote.count({ where: { userId: member.id } })).toBe(1);
+});
+
 test('a host can publish again once an agent lifts a takedown', async ({ stack, openConsole }) => {
   const host = await createHost(stack);
   const listing = await createListing(stack, host);

@@ -9,6 +9,7 @@ model RateLimitWindow {
 model IdempotentRequest {
   /// Keyed hash of the user, Idempotency-Key header, route and body.
   scopeHash String   @id
+  /// The id of a User or a StaffMember.
   userId    String   @db.Uuid
   /// Encrypted. Null until the first request has finished.
   outcome   Bytes?

@@ -33,8 +33,9 @@ export function createScenarioActions({ clock, prisma, sandbox }, { listings }, 
     async request(scenario) {
       for (let offset = 0; offset < listings.length; offset += 1) {
         scenario.listing = listings[(scenario.listingIndex + offset) % listings.length];
-        scenario.bookingId = await requestListing(scenario, scenario.listing);
-        if (scenario.bookingId) return;
+        const booking = await requestListing(scenario, scenario.listing);
+        scenario.bookingId = booking?.id;
+        if (booking) return;
       }
       throw new Error(`None of the ${listings.length} listings accepted the request`);
     },

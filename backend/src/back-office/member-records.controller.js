@@ -2,6 +2,7 @@ import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/com
 import { ApiOperation } from '@nestjs/swagger';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { CurrentStaff, StaffOnly } from '../staff/staff.decorators.js';
 import { MemberSearchDto, StaffNoteDto } from './dto/back-office.dto.js';
 import { MemberRecordsService } from './member-records.service.js';
@@ -45,8 +46,8 @@ export class MemberRecordsController {
   @Post(':id/notes')
   @HttpCode(204)
   @ApiOperation({ summary: 'Add a staff note on a member' })
-  @Bind(CurrentStaff(), IdParam(), ValidBody(StaffNoteDto))
-  addNote(staff, userId, { text }) {
-    return this.members.addNote(staff.id, userId, text);
+  @Bind(CurrentStaff(), IdParam(), ValidBody(StaffNoteDto), IdempotencyScope())
+  addNote(staff, userId, { text }, idempotencyScope) {
+    return this.members.addNote(staff.id, userId, text, idempotencyScope);
   }
 }

@@ -3,6 +3,7 @@ import { STAFF_VISIBLE_CHECK_STATUSES } from '@stowhood/domain/identity';
 import { findPage } from '../database/find-page.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { lockMember } from '../moderation/member-moderation.service.js';
 import { AuditLogService } from '../staff/audit-log.service.js';
@@ -30,11 +31,12 @@ const LATEST_SUBMITTED_CHECK = {
 };
 
 @Injectable()
-@Dependencies(PrismaService, Clock, UserMapper, AuditLogService)
+@Dependencies(PrismaService, Clock, IdempotencyService, UserMapper, AuditLogService)
 export class MemberRecordsService {
-  constructor(prisma, clock, userMapper, auditLog) {
+  constructor(prisma, clock, idempotency, userMapper, auditLog) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.userMapper = userMapper;
     this.auditLog = auditLog;
   }
@@ -73,8 +75,8 @@ export class MemberRecordsService {
   }
 
   /** The text stays out of the audit log, so that deleting the account can erase it. */
-  addNote(staffId, userId, text) {
-    return this.prisma.$transaction(async (transaction) => {
+  addNote(staffId, userId, text, idempotencyScope) {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       await lockMember(transaction, userId, ['active', 'suspended']);
       await transaction.staffNote.create({
         data: { userId, staffId, text, createdAt: this.clock.now() },

@@ -31,20 +31,24 @@ export class BookingQueriesService {
     });
   }
 
-  async getBooking(userId, bookingId) {
-    const booking = await findOwnBooking(this.prisma, userId, bookingId, DETAIL_INCLUDE);
+  async getBooking(userId, bookingId, transaction = this.prisma) {
+    const booking = await findOwnBooking(transaction, userId, bookingId, DETAIL_INCLUDE);
     const detail = this.detailMapper.toDetail(booking, userId);
     return {
       ...detail,
-      competingRequestCount: await this.#countCompetingRequests(detail, booking.listing),
+      competingRequestCount: await this.#countCompetingRequests(
+        transaction,
+        detail,
+        booking.listing,
+      ),
     };
   }
 
   /** For the host: the other open requests that approving this one would decline. */
-  async #countCompetingRequests({ id, role, status, serverTime }, listing) {
+  async #countCompetingRequests(transaction, { id, role, status, serverTime }, listing) {
     const isLastSpot = listing.takenSpotCount + 1 >= listing.spotCount;
     if (role !== 'host' || status !== 'requested' || !isLastSpot) return 0;
-    return this.prisma.booking.count({
+    return transaction.booking.count({
       where: { listingId: listing.id, status, id: { not: id }, expiresAt: { gt: serverTime } },
     });
   }

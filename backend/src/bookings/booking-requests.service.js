@@ -10,8 +10,10 @@ import { ThreadsService } from '../conversations/threads.service.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotosService } from '../photos/photos.service.js';
+import { BookingQueriesService } from './booking-queries.service.js';
 import { copyTerms } from './booking-terms.js';
 import { QuotesService } from './quotes.service.js';
 import {
@@ -24,29 +26,43 @@ import {
 @Dependencies(
   PrismaService,
   Clock,
+  IdempotencyService,
   QuotesService,
   BlocksService,
   PhotosService,
   ThreadsService,
   OpenRequestsService,
   BookingEventsService,
+  BookingQueriesService,
 )
 export class BookingRequestsService {
-  constructor(prisma, clock, quotes, blocks, photos, threads, openRequests, bookingEvents) {
+  constructor(
+    prisma,
+    clock,
+    idempotency,
+    quotes,
+    blocks,
+    photos,
+    threads,
+    openRequests,
+    bookingEvents,
+    queries,
+  ) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.quotes = quotes;
     this.blocks = blocks;
     this.photos = photos;
     this.threads = threads;
     this.openRequests = openRequests;
     this.bookingEvents = bookingEvents;
+    this.queries = queries;
   }
 
-  /** Resolves to the id of the new booking. */
-  async createRequest(renterId, request) {
+  async createRequest(renterId, request, idempotencyScope) {
     const plan = await this.quotes.findChosenPlan(request.planId);
-    return this.prisma.$transaction(async (transaction) => {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       const listing = await lockListingAndParties(transaction, request.listingId, renterId);
       const quote = buildQuote(listing.monthlyPriceCents, plan);
       await this.#assertRequestIsAllowed(transaction, { renterId, request, listing, quote });
@@ -62,7 +78,7 @@ export class BookingRequestsService {
         event: 'request',
         actor: 'renter',
       });
-      return booking.id;
+      return this.queries.getBooking(renterId, booking.id, transaction);
     });
   }
 

@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding, assertVerified } from '../auth/member-requirements.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { BookingActionsService } from './booking-actions.service.js';
 import { BookingQueriesService } from './booking-queries.service.js';
@@ -21,13 +22,11 @@ export class BookingsController {
   }
 
   @Post()
-  @SafeToRerun()
   @Requires(assertGoodStanding, assertVerified)
   @ApiOperation({ summary: 'Request to book a space' })
-  @Bind(CurrentUser(), ValidBody(BookingRequestDto))
-  async createRequest(user, body) {
-    const bookingId = await this.requests.createRequest(user.id, body);
-    return this.queries.getBooking(user.id, bookingId);
+  @Bind(CurrentUser(), ValidBody(BookingRequestDto), IdempotencyScope())
+  createRequest(user, body, idempotencyScope) {
+    return this.requests.createRequest(user.id, body, idempotencyScope);
   }
 
   @Get()

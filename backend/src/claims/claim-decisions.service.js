@@ -9,6 +9,7 @@ import { validateNumber } from '@stowhood/domain/field-rules';
 import { formatPrice } from '@stowhood/domain/money';
 import { PrismaService } from '../database/prisma.service.js';
 import { ForbiddenError, ValidationError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -20,23 +21,25 @@ import { lockUndecidedClaim } from './lock-undecided-claim.js';
 @Dependencies(
   PrismaService,
   Clock,
+  IdempotencyService,
   PayoutsService,
   AuditLogService,
   NotificationsService,
   LiveEventsService,
 )
 export class ClaimDecisionsService {
-  constructor(prisma, clock, payouts, auditLog, notifications, liveEvents) {
+  constructor(prisma, clock, idempotency, payouts, auditLog, notifications, liveEvents) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.payouts = payouts;
     this.auditLog = auditLog;
     this.notifications = notifications;
     this.liveEvents = liveEvents;
   }
 
-  askQuestion(staff, claimId, question) {
-    return this.prisma.$transaction(async (transaction) => {
+  askQuestion(staff, claimId, question, idempotencyScope) {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       const claim = await lockUndecidedClaim(transaction, { id: claimId });
       const message = { kind: 'question', text: question, createdAt: this.clock.now() };
       await this.#applyReview(transaction, claim, {

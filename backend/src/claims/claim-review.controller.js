@@ -1,6 +1,7 @@
 import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { StaffReasonDto } from '../staff/dto/common.dto.js';
 import { CurrentStaff, StaffOnly } from '../staff/staff.decorators.js';
 import { ClaimDecisionsService } from './claim-decisions.service.js';
@@ -33,9 +34,9 @@ export class ClaimReviewController {
   @Post(':id/questions')
   @HttpCode(204)
   @ApiOperation({ summary: 'Ask the filer a question' })
-  @Bind(CurrentStaff(), IdParam(), ValidBody(ClaimQuestionDto))
-  askQuestion(staff, claimId, { question }) {
-    return this.decisions.askQuestion(staff, claimId, question);
+  @Bind(CurrentStaff(), IdParam(), ValidBody(ClaimQuestionDto), IdempotencyScope())
+  askQuestion(staff, claimId, { question }, idempotencyScope) {
+    return this.decisions.askQuestion(staff, claimId, question, idempotencyScope);
   }
 
   @Post(':id/approve')

@@ -2,6 +2,7 @@ import { Bind, Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { IdParam, ValidBody } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { ClaimsService } from './claims.service.js';
 import { ClaimAnswerDto, FileClaimDto } from './dto/claim.dto.js';
 
@@ -21,9 +22,9 @@ export class ClaimsController {
 
   @Post('claims')
   @ApiOperation({ summary: 'File a claim under the host guarantee or a protection plan' })
-  @Bind(CurrentUser(), ValidBody(FileClaimDto))
-  fileClaim(user, body) {
-    return this.claims.fileClaim(user.id, body);
+  @Bind(CurrentUser(), ValidBody(FileClaimDto), IdempotencyScope())
+  fileClaim(user, body, idempotencyScope) {
+    return this.claims.fileClaim(user.id, body, idempotencyScope);
   }
 
   @Get('claims/:id')
@@ -35,8 +36,8 @@ export class ClaimsController {
 
   @Post('claims/:id/answers')
   @ApiOperation({ summary: 'Answer staff’s question, or add details to an undecided claim' })
-  @Bind(CurrentUser(), IdParam(), ValidBody(ClaimAnswerDto))
-  addAnswer(user, claimId, body) {
-    return this.claims.addAnswer(user.id, claimId, body);
+  @Bind(CurrentUser(), IdParam(), ValidBody(ClaimAnswerDto), IdempotencyScope())
+  addAnswer(user, claimId, body, idempotencyScope) {
+    return this.claims.addAnswer(user.id, claimId, body, idempotencyScope);
   }
 }

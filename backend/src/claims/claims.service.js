@@ -12,6 +12,7 @@ import { findOwnBooking } from '../bookings/booking-access.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { ConflictError, NotFoundError, ValidationError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
@@ -28,11 +29,19 @@ const WRITE_LIMIT = {
 
 /** Claims as their filers see them. */
 @Injectable()
-@Dependencies(PrismaService, Clock, RateLimitsService, PhotosService, ClaimMapper)
+@Dependencies(
+  PrismaService,
+  Clock,
+  IdempotencyService,
+  RateLimitsService,
+  PhotosService,
+  ClaimMapper,
+)
 export class ClaimsService {
-  constructor(prisma, clock, rateLimits, photos, claimMapper) {
+  constructor(prisma, clock, idempotency, rateLimits, photos, claimMapper) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.rateLimits = rateLimits;
     this.photos = photos;
     this.claimMapper = claimMapper;
@@ -48,8 +57,8 @@ export class ClaimsService {
     };
   }
 
-  async getClaim(filerId, claimId) {
-    const claim = await this.prisma.claim.findUnique({
+  async getClaim(filerId, claimId, transaction = this.prisma) {
+    const claim = await transaction.claim.findUnique({
       where: { id: claimId, filerId },
       include: CLAIM_DETAIL_INCLUDE,
     });
@@ -57,9 +66,9 @@ export class ClaimsService {
     return this.claimMapper.toDetail(claim);
   }
 
-  async fileClaim(filerId, { photoIds = [], ...fields }) {
+  async fileClaim(filerId, { photoIds = [], ...fields }, idempotencyScope) {
     await this.rateLimits.consumeHit(WRITE_LIMIT, filerId);
-    const { id } = await this.prisma.$transaction(async (transaction) => {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       await lockRow(transaction, 'Booking', fields.bookingId);
       const booking = await findOwnBooking(transaction, filerId, fields.bookingId, BOOKING_INCLUDE);
       assertWithinTerms(fields, this.#computeTerms(booking, filerId));
@@ -68,23 +77,22 @@ export class ClaimsService {
         data: { ...fields, filerId, createdAt: this.clock.now() },
       });
       await this.#attachPhotos(transaction, claim, photoIds);
-      return claim;
+      return this.getClaim(filerId, claim.id, transaction);
     });
-    return this.getClaim(filerId, id);
   }
 
   /** Answers staff's question, or adds to a claim that has none. */
-  async addAnswer(filerId, claimId, { text, photoIds = [] }) {
+  async addAnswer(filerId, claimId, { text, photoIds = [] }, idempotencyScope) {
     await this.rateLimits.consumeHit(WRITE_LIMIT, filerId);
-    await this.prisma.$transaction(async (transaction) => {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       const claim = await lockUndecidedClaim(transaction, { id: claimId, filerId });
       const message = await transaction.claimMessage.create({
         data: { claimId, kind: 'answer', text, createdAt: this.clock.now() },
       });
       await this.#attachPhotos(transaction, claim, photoIds, message.id);
       await transaction.claim.update({ where: { id: claimId }, data: { isAwaitingAnswer: false } });
+      return this.getClaim(filerId, claimId, transaction);
     });
-    return this.getClaim(filerId, claimId);
   }
 
   #computeTerms(booking, userId) {

@@ -3,6 +3,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { MessagePageQueryDto, ReactionDto, SendMessageDto } from './dto/message.dto.js';
 import { MessagesService } from './messages.service.js';
@@ -35,8 +36,8 @@ export class MessagesController {
   @Put('messages/:id/reaction')
   @Requires(assertGoodStanding)
   @ApiOperation({ summary: 'React to a message; the same emoji again removes the reaction' })
-  @Bind(CurrentUser(), IdParam(), ValidBody(ReactionDto))
-  reactToMessage(user, messageId, { emoji }) {
-    return this.reactions.reactToMessage(user.id, messageId, emoji);
+  @Bind(CurrentUser(), IdParam(), ValidBody(ReactionDto), IdempotencyScope())
+  reactToMessage(user, messageId, { emoji }, idempotencyScope) {
+    return this.reactions.reactToMessage(user.id, messageId, emoji, idempotencyScope);
   }
 }

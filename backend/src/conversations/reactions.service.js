@@ -4,28 +4,37 @@ import { buildPartyFilter } from '../bookings/booking-access.js';
 import { lockRow } from '../database/lock-row.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { NotFoundError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { LiveEventsService } from '../live/live-events.service.js';
 import { MESSAGE_INCLUDE, MessageMapper } from './message.mapper.js';
 import { RESTRICTION_INCLUDE, RestrictionsService } from './restrictions.service.js';
 
 @Injectable()
-@Dependencies(PrismaService, Clock, LiveEventsService, RestrictionsService, MessageMapper)
+@Dependencies(
+  PrismaService,
+  Clock,
+  IdempotencyService,
+  LiveEventsService,
+  RestrictionsService,
+  MessageMapper,
+)
 export class ReactionsService {
-  constructor(prisma, clock, liveEvents, restrictions, messageMapper) {
+  constructor(prisma, clock, idempotency, liveEvents, restrictions, messageMapper) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.liveEvents = liveEvents;
     this.restrictions = restrictions;
     this.messageMapper = messageMapper;
   }
 
   /** Adds, replaces or removes the reaction of `userId`, and returns the message. */
-  async reactToMessage(userId, messageId, pickedEmoji) {
+  async reactToMessage(userId, messageId, pickedEmoji, idempotencyScope) {
     const conversation = await this.#findConversation(userId, messageId);
     await this.restrictions.assertWritable(conversation, userId);
 
-    return this.prisma.$transaction(async (transaction) => {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       await lockRow(transaction, 'Message', messageId);
       const emoji = await this.#storeReaction(transaction, { messageId, userId }, pickedEmoji);
       await this.liveEvents.publishEvent(

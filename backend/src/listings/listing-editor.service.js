@@ -5,6 +5,7 @@ import { lockOwnAccount } from '../auth/lock-own-account.js';
 import { assertGoodStanding } from '../auth/member-requirements.js';
 import { OpenRequestsService } from '../booking-lifecycle/open-requests.service.js';
 import { PrismaService } from '../database/prisma.service.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import {
   assertConsistentFields,
@@ -32,24 +33,34 @@ const COLUMNS_NOT_DUPLICATED = {
 @Dependencies(
   PrismaService,
   Clock,
+  IdempotencyService,
   ListingLocationService,
   ListingPhotosService,
   ListingMapper,
   OpenRequestsService,
 )
 export class ListingEditorService {
-  constructor(prisma, clock, listingLocation, listingPhotos, listingMapper, openRequests) {
+  constructor(
+    prisma,
+    clock,
+    idempotency,
+    listingLocation,
+    listingPhotos,
+    listingMapper,
+    openRequests,
+  ) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.listingLocation = listingLocation;
     this.listingPhotos = listingPhotos;
     this.listingMapper = listingMapper;
     this.openRequests = openRequests;
   }
 
-  async createDraft(hostId, fields) {
+  async createDraft(hostId, fields, idempotencyScope) {
     const changes = await this.#prepareChanges(hostId, fields);
-    return this.prisma.$transaction(async (transaction) => {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       await lockOwnAccount(transaction, hostId);
       const draft = await this.#insertDraft(transaction, { hostId });
       return this.#applyChanges(transaction, draft, changes);
@@ -64,8 +75,8 @@ export class ListingEditorService {
     });
   }
 
-  duplicateListing(hostId, listingId) {
-    return this.prisma.$transaction(async (transaction) => {
+  duplicateListing(hostId, listingId, idempotencyScope) {
+    return this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
       const original = await lockOwnListing(transaction, hostId, listingId);
       const columns = await transaction.listing.findUniqueOrThrow({
         where: { id: listingId },

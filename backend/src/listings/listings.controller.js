@@ -4,6 +4,7 @@ import { CurrentUser, Requires } from '../auth/access.decorators.js';
 import { assertGoodStanding, assertVerified } from '../auth/member-requirements.js';
 import { PageQueryDto } from '../http/page-query.dto.js';
 import { IdParam, ValidBody, ValidQuery } from '../http/parameters.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
 import { ListingFieldsDto } from './dto/listing.dto.js';
 import { ListingEditorService } from './listing-editor.service.js';
@@ -31,9 +32,9 @@ export class ListingsController {
 
   @Post('listings')
   @ApiOperation({ summary: 'Create a draft listing' })
-  @Bind(CurrentUser(), ValidBody(ListingFieldsDto))
-  createDraft(user, fields) {
-    return this.listingEditor.createDraft(user.id, fields);
+  @Bind(CurrentUser(), ValidBody(ListingFieldsDto), IdempotencyScope())
+  createDraft(user, fields, idempotencyScope) {
+    return this.listingEditor.createDraft(user.id, fields, idempotencyScope);
   }
 
   @Get('listings/:id')
@@ -53,9 +54,9 @@ export class ListingsController {
 
   @Post('listings/:id/duplicate')
   @ApiOperation({ summary: 'Copy my listing into a new draft' })
-  @Bind(CurrentUser(), IdParam())
-  duplicateListing(user, listingId) {
-    return this.listingEditor.duplicateListing(user.id, listingId);
+  @Bind(CurrentUser(), IdParam(), IdempotencyScope())
+  duplicateListing(user, listingId, idempotencyScope) {
+    return this.listingEditor.duplicateListing(user.id, listingId, idempotencyScope);
   }
 
   @Post('listings/:id/publish')

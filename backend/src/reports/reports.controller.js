@@ -2,7 +2,7 @@ import { Bind, Controller, Dependencies, Post } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { CurrentUser } from '../auth/access.decorators.js';
 import { ValidBody } from '../http/parameters.js';
-import { SafeToRerun } from '../idempotency/safe-to-rerun.decorator.js';
+import { IdempotencyScope } from '../idempotency/idempotency-scope.decorator.js';
 import { FileReportDto } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 
@@ -14,10 +14,9 @@ export class ReportsController {
   }
 
   @Post()
-  @SafeToRerun()
   @ApiOperation({ summary: 'Report a user, listing or message to staff' })
-  @Bind(CurrentUser(), ValidBody(FileReportDto))
-  fileReport(user, body) {
-    return this.reports.fileReport(user.id, body);
+  @Bind(CurrentUser(), ValidBody(FileReportDto), IdempotencyScope())
+  fileReport(user, body, idempotencyScope) {
+    return this.reports.fileReport(user.id, body, idempotencyScope);
   }
 }

@@ -4,6 +4,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { buildPartyFilter } from '../bookings/booking-access.js';
 import { isUniqueViolation, PrismaService } from '../database/prisma.service.js';
 import { ConflictError, NotFoundError, ValidationError } from '../http/api-errors.js';
+import { IdempotencyService } from '../idempotency/idempotency.service.js';
 import { Clock } from '../integrations/clock.js';
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import { UserMapper } from '../users/user.mapper.js';
@@ -17,16 +18,17 @@ const REPORT_LIMIT = {
 };
 
 @Injectable()
-@Dependencies(PrismaService, Clock, RateLimitsService, UserMapper)
+@Dependencies(PrismaService, Clock, IdempotencyService, RateLimitsService, UserMapper)
 export class ReportsService {
-  constructor(prisma, clock, rateLimits, userMapper) {
+  constructor(prisma, clock, idempotency, rateLimits, userMapper) {
     this.prisma = prisma;
     this.clock = clock;
+    this.idempotency = idempotency;
     this.rateLimits = rateLimits;
     this.userMapper = userMapper;
   }
 
-  async fileReport(reporterId, fields) {
+  async fileReport(reporterId, fields, idempotencyScope) {
     await this.rateLimits.consumeHit(REPORT_LIMIT, reporterId);
     const subject = await this.#findSubject(reporterId, fields);
     if (!subject) throw new NotFoundError(REPORT_TARGET_LABELS[fields.targetType].toLowerCase());
@@ -34,10 +36,12 @@ export class ReportsService {
       throw new ValidationError({ targetId: 'You can’t report yourself.' });
 
     try {
-      const report = await this.prisma.report.create({
-        data: { ...fields, reporterId, subjectId: subject.id, createdAt: this.clock.now() },
+      return await this.idempotency.runTransactionOnce(idempotencyScope, async (transaction) => {
+        const report = await transaction.report.create({
+          data: { ...fields, reporterId, subjectId: subject.id, createdAt: this.clock.now() },
+        });
+        return { ...toReport(report), subject: this.userMapper.toSummary(subject) };
       });
-      return { ...toReport(report), subject: this.userMapper.toSummary(subject) };
     } catch (error) {
       if (!isUniqueViolation(error)) throw error;
       throw new ConflictError(

@@ -5,13 +5,14 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const UNREACHABLE_MESSAGE = 'The server didn’t answer. Check your connection and try again.';
 
 /** `path` is relative to /staff/. Throws an HttpError whose message is safe to display. */
-async function sendRequest(path, { method, body, query = {} } = {}) {
+async function sendRequest(path, { method, body, headers, query = {} } = {}) {
   const token = readSession()?.token;
   const parameters = new URLSearchParams(Object.entries(query).filter(([, value]) => value));
   const response = await fetch(`/staff/${path}?${parameters}`, {
     method,
     body: JSON.stringify(body),
     headers: {
+      ...headers,
       ...(body && { 'Content-Type': 'application/json' }),
       ...(token && { Authorization: `Bearer ${token}` }),
     },
@@ -30,8 +31,8 @@ export async function fetchStaffJson(path, options) {
   return response.status === 204 ? null : response.json();
 }
 
-export function postStaffJson(path, body) {
-  return fetchStaffJson(path, { method: 'POST', body });
+export function postStaffJson(path, body, headers) {
+  return fetchStaffJson(path, { method: 'POST', body, headers });
 }
 
 export async function fetchStaffBlob(path) {

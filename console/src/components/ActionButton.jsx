@@ -1,5 +1,5 @@
 import { Button, Dialog, DialogContent, Stack, Typography } from '@mui/material';
-import { useId, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { useDataProvider, useNotify, useRefresh } from 'react-admin';
 import { RequestForm } from './RequestForm';
 import { ShortcutKey, useShortcut } from './shortcuts';
@@ -22,14 +22,22 @@ export function ActionButton({
   ...buttonProps
 }) {
   const [isOpen, setIsOpen] = useState(false);
+  const idempotencyKey = useRef(undefined);
   const titleId = useId();
   const dataProvider = useDataProvider();
   const notify = useNotify();
   const refresh = useRefresh();
-  useShortcut(shortcut, () => setIsOpen(true));
+  useShortcut(shortcut, openDialog);
+
+  // Retries from one dialog share a key. `randomUUID` would need a secure context.
+  function openDialog() {
+    idempotencyKey.current = crypto.getRandomValues(new Uint32Array(4)).join('-');
+    setIsOpen(true);
+  }
 
   async function sendRequest(values) {
-    const response = await dataProvider.postAction(path, transform(values));
+    const headers = { 'Idempotency-Key': idempotencyKey.current };
+    const response = await dataProvider.postAction(path, transform(values), headers);
     closeDialog();
     notify(successMessage);
     onDone?.(response);
@@ -48,12 +56,7 @@ export function ActionButton({
 
   return (
     <>
-      <Button
-        variant="outlined"
-        aria-keyshortcuts={shortcut}
-        onClick={() => setIsOpen(true)}
-        {...buttonProps}
-      >
+      <Button variant="outlined" aria-keyshortcuts={shortcut} onClick={openDialog} {...buttonProps}>
         {label}
         {shortcut && <ShortcutKey shortcut={shortcut} />}
       </Button>

@@ -4,15 +4,17 @@ import { sendRequest } from './client';
 import { createUuid } from './createUuid';
 import { invalidateResources } from './queryClient';
 
-function isOutcomeUnknown(error) {
-  return error.isNetworkError || error.status >= 500 || error.code === 'request_in_progress';
+// The server repeats these for as long as the key lasts. After any other error, even a refusal such
+// as a 429, an earlier attempt under the key may have been applied.
+function requiresNewKey(error) {
+  return error.status === 402 || error.code === 'request_interrupted';
 }
 
 /**
  * `useMutation` for a write. `buildRequest(variables)` returns `{ method, url, data }`, and
- * `invalidates` lists the resource names to refetch afterwards. A request that is repeated while
- * its outcome is unknown reuses its Idempotency-Key, so the server applies it once. One that is
- * repeated while it is in flight, as by a double tap, shares its response.
+ * `invalidates` lists the resource names to refetch afterwards. A request that is repeated after
+ * a failure reuses its Idempotency-Key, so the server applies it once. One that is repeated while
+ * it is in flight, as by a double tap, shares its response.
  */
 export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...mutationOptions }) {
   const queryClient = useQueryClient();
@@ -26,7 +28,7 @@ export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...m
     try {
       return await sendRequest({ ...request, headers: { 'Idempotency-Key': idempotencyKey } });
     } catch (error) {
-      if (isOutcomeUnknown(error)) unresolvedAttempt.current = { fingerprint, idempotencyKey };
+      if (!requiresNewKey(error)) unresolvedAttempt.current = { fingerprint, idempotencyKey };
       throw error;
     } finally {
       pendingResponses.current.delete(fingerprint);

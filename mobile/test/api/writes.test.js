@@ -49,6 +49,7 @@ describe('the idempotency key', () => {
   test.each([
     ['a timeout', 'timeout'],
     ['a 502', new HttpError(502)],
+    ['a 429', new HttpError(429)],
     ['a request that is still in progress', new HttpError(409, { code: 'request_in_progress' })],
   ])('is reused after %s', async (_name, fault) => {
     api.failNextRequest('POST /reports', fault);
@@ -65,8 +66,11 @@ describe('the idempotency key', () => {
     expect(secondKey).not.toBe(firstKey);
   });
 
-  test('is new after a refusal', async () => {
-    api.failNextRequest('POST /reports', new HttpError(422));
+  test.each([
+    ['a declined payment', new HttpError(402)],
+    ['an interrupted request', new HttpError(409, { code: 'request_interrupted' })],
+  ])('is new after %s', async (_name, fault) => {
+    api.failNextRequest('POST /reports', fault);
 
     const [firstKey, secondKey] = await sendReports(['Spam', 'Spam']);
 
