@@ -40,6 +40,23 @@ export class DatabasePool extends pg.Pool {
     this.on('connect', (client) => client.on('error', logError));
   }
 
+  /**
+   * Makes the callback's `release` idempotent. graphile-worker releases its LISTEN connection twice
+   * if that drops while the runner stops, and pg's error would be an unhandled rejection.
+   */
+  connect(callback) {
+    if (!callback) return super.connect();
+
+    return super.connect((error, client, release) => {
+      let isCheckedOut = !error;
+      callback(error, client, (releaseError) => {
+        if (!isCheckedOut) return;
+        isCheckedOut = false;
+        release(releaseError);
+      });
+    });
+  }
+
   async onApplicationShutdown() {
     await this.end();
   }

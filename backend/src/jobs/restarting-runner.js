@@ -57,8 +57,6 @@ export class RestartingRunner {
   }
 
   async #stopUnusableRunner(runner) {
-    // A runner that is stopped while its LISTEN is failing releases that connection twice, and throws.
-    await sleep(RESTART_DELAY_MS, undefined, { ref: false });
     if (runner === this.#runner) await runner.stop();
   }
 

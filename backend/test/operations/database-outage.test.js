@@ -121,6 +121,17 @@ describe('the job runner', () => {
 
     expect(await runJobAfterOutage()).toBe('signal-recovery');
   });
+
+  test('survives a connection that drops while it stops during its LISTEN', async () => {
+    events.once('pool:listen:success', ({ workerPool }) => {
+      proxy.setMode('stall');
+      setImmediate(() => workerPool.gracefulShutdown());
+    });
+    events.once('pool:listen:release', () => proxy.setMode('reset'));
+    await Promise.all([once(events, 'pool:listen:error'), runner.start()]);
+
+    expect(await runJobAfterOutage()).toBe('signal-recovery');
+  });
 });
 
 test('readiness fails while the database accepts queries without responding', async () => {
