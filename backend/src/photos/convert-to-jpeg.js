@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 import { ValidationError } from '../http/api-errors.js';
+import { sharp } from './configured-sharp.js';
 import { decodeHeic } from './decode-heic.js';
 
 const MAX_MEGAPIXELS = 65;
@@ -14,9 +14,8 @@ const HEIF_SIGNATURE = /^.{4}ftyp/s;
 
 // Bounds memory, and leaves threads of libuv's pool free for the file reads of other requests.
 const limitConcurrency = pLimit(2);
-// No upload is read twice, and each further thread of libvips holds its own scanline buffers.
-sharp.cache(false);
-sharp.concurrency(1);
+// These hold 3 to 11 bytes for each pixel of the upload, where other decodes hold some scanlines.
+const limitFullSizeDecodes = pLimit(1);
 
 /**
  * Re-encodes an upload as an upright JPEG without metadata, at most `maxSide` wide and high.
@@ -24,9 +23,14 @@ sharp.concurrency(1);
  */
 export async function convertToJpeg(uploadedBytes, { maxSide, quality }) {
   try {
-    const { data, info } = await limitConcurrency(() =>
-      encodeJpeg(uploadedBytes, maxSide, quality),
-    );
+    const { openImage, isDecodedAtFullSize } = await selectDecoder(uploadedBytes);
+    const convertImage = () =>
+      limitConcurrency(async () =>
+        encodeJpeg(await openImage(uploadedBytes, maxSide), maxSide, quality),
+      );
+    const { data, info } = await (isDecodedAtFullSize
+      ? limitFullSizeDecodes(convertImage)
+      : convertImage());
     return { bytes: data, width: info.width, height: info.height };
   } catch (error) {
     if (error instanceof ValidationError) throw error;
@@ -34,8 +38,7 @@ export async function convertToJpeg(uploadedBytes, { maxSide, quality }) {
   }
 }
 
-async function encodeJpeg(bytes, maxSide, quality) {
-  const image = await openImage(bytes);
+function encodeJpeg(image, maxSide, quality) {
   return image
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -44,18 +47,30 @@ async function encodeJpeg(bytes, maxSide, quality) {
     .toBuffer({ resolveWithObject: true });
 }
 
-async function openImage(bytes) {
+async function selectDecoder(bytes) {
   const signature = bytes.toString('latin1', 0, SIGNATURE_LENGTH);
   if (JPEG_PNG_OR_WEBP_SIGNATURE.test(signature)) {
-    assertPixelCount(await sharp(bytes, { limitInputPixels: false }).metadata());
-    return sharp(bytes, { autoOrient: true, failOn: 'error' });
+    const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
+    assertPixelCount(metadata);
+    // The metadata does not tell a lossless WebP, which is decoded at full size, from a lossy one.
+    const isDecodedAtFullSize = metadata.isProgressive || metadata.format === 'webp';
+    return { openImage: openWithSharp, isDecodedAtFullSize };
   }
-  if (HEIF_SIGNATURE.test(signature)) {
-    const { width, height, pixels } = await decodeHeic(bytes, MAX_PIXEL_COUNT);
-    assertPixelCount({ width, height });
-    return sharp(Buffer.from(pixels.buffer), { raw: { width, height, channels: 4 } });
-  }
+  if (HEIF_SIGNATURE.test(signature)) return { openImage: openHeic, isDecodedAtFullSize: true };
   throw new ValidationError({ file: NOT_AN_IMAGE_MESSAGE });
+}
+
+function openWithSharp(bytes) {
+  return sharp(bytes, { autoOrient: true, failOn: 'error' });
+}
+
+async function openHeic(bytes, maxSide) {
+  const { width, height, pixels } = await decodeHeic(bytes, {
+    maxPixelCount: MAX_PIXEL_COUNT,
+    maxSide,
+  });
+  assertPixelCount({ width, height });
+  return sharp(Buffer.from(pixels.buffer), { raw: { width, height, channels: 4 } });
 }
 
 function assertPixelCount({ width, height }) {

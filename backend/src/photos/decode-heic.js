@@ -9,9 +9,12 @@ const TIMEOUT_MS = 25_000;
  * `maxPixelCount`. sharp has no HEVC decoder, and the WebAssembly one blocks its thread and never
  * frees its heap, so each call gets its own worker.
  */
-export async function decodeHeic(bytes, maxPixelCount) {
+export async function decodeHeic(bytes, { maxPixelCount, maxSide }) {
   // `stdout: true` keeps the decoder's plain-text errors out of our JSON log.
-  const worker = new Worker(WORKER_URL, { workerData: { bytes, maxPixelCount }, stdout: true });
+  const worker = new Worker(WORKER_URL, {
+    workerData: { bytes, maxPixelCount, maxSide },
+    stdout: true,
+  });
   try {
     const [image] = await once(worker, 'message', { signal: AbortSignal.timeout(TIMEOUT_MS) });
     return image;
