@@ -2,9 +2,9 @@
 /// refresh_searchable_listings writes it, from triggers on Listing and User.
 /// It holds the public point and never the exact one.
 /// Each index holds every column, so that a search reads no table page. The migrations make the
-/// trailing ones INCLUDE columns, which Prisma cannot express and does not tell apart, and add two
-/// expression indexes: a btree on (sizeClass, floor(y), x) for boxes, and a GiST index on point(x, y)
-/// for nearest-first scans.
+/// trailing ones INCLUDE columns, which Prisma cannot express and does not tell apart, and add three
+/// expression indexes: a btree on (sizeClass, floor(y), x) for boxes, a btree on (price band, sizeClass,
+/// spaceType, x) for cheapest-first scans, and a GiST index on point(x, y) for nearest-first scans.
 model SearchableListing {
   listingId         String     @id @db.Uuid
   /// Mercator coordinates, in which nearness is the same in every direction.
@@ -18,7 +18,7 @@ model SearchableListing {
   /// Bit n stands for the nth value of ItemCategory.
   itemMask          Int        @db.SmallInt
   areaSqFt          Float
-  /// floor(areaSqFt / 50), at most 12. It leads two indexes, so that a scan skips what is too small
+  /// floor(areaSqFt / 50), at most 12. Two indexes seek on it, so that a scan skips what is too small
   /// and starts with the spaces that an item is likeliest to fit.
   sizeClass         Int        @db.SmallInt
   widthFt           Float
@@ -30,7 +30,6 @@ model SearchableListing {
 
   listing Listing @relation(fields: [listingId], references: [id], onDelete: Cascade)
 
-  @@index([sizeClass(sort: Desc), spaceType, monthlyPriceCents, listingId, x, y, areaSqFt, accessType, featureMask, itemMask, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt, climateControlled], map: "SearchableListing_price_idx")
   @@index([spaceType, accessType, climateControlled, featureMask, x, y, monthlyPriceCents, areaSqFt, listingId, itemMask, sizeClass, widthFt, lengthFt, heightFt, entranceWidthFt, entranceHeightFt], map: "SearchableListing_attributes_idx")
 }
 
@@ -42,6 +41,9 @@ model ListingCard {
   fields    Json   @db.Json
 
   listing Listing @relation(fields: [listingId], references: [id], onDelete: Cascade)
+
+  // A search looks up 50 cards, and a hash lookup reads one page where the primary key reads three.
+  @@index([listingId], type: Hash)
 }
 
 model SavedSpace {

@@ -1,10 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_MATCH_COUNT } from '@stowhood/domain/search-rules';
 import { SearchPool } from './search-pool.js';
-import { buildPageQuery } from './sql/page-query.js';
-import { canReusePlan } from './sql/plan-reuse.js';
-import { buildCountQuery } from './sql/sample-query.js';
-import { buildSortedQuery } from './sql/sorted-query.js';
+import { buildCountQuery, buildNearestQuery, buildPageQuery } from './sql/search-queries.js';
 
 /** Queries SearchableListing. `criteria` is `{ bounds, origin, filters }`. */
 @Injectable()
@@ -19,22 +16,18 @@ export class MatchesService {
    * each match has the `fields` of its ListingCard.
    */
   async findPage(criteria, page) {
-    const query = buildPageQuery(criteria, page);
-    const matches = canReusePlan(criteria, page.sort)
-      ? await this.pool.runPreparedQuery(query)
-      : await this.pool.runQuery(query);
-    // The count arrives on the rows, and a page past the last match has none.
-    if (matches.length === 0 && page.after) {
-      return { matches, ...(await this.countMatches(criteria)) };
-    }
-    return { matches, ...toCount(matches[0]?.sampleSize ?? 0) };
+    const [row] = await this.pool.runQuery(buildPageQuery(criteria, page));
+    const matches = (row.listingIds ?? []).map((listingId, index) => ({
+      listingId,
+      sortKey: row.sortKeys[index],
+      fields: row.cards[index],
+    }));
+    return { matches, ...toCount(row.sampleSize) };
   }
 
   /** Returns the `listingId` and `monthlyPriceCents` of the `limit` nearest matches. */
   findNearestPrices(criteria, limit) {
-    return this.pool.runQuery(
-      buildSortedQuery(criteria, { sort: 'distance', limit, maxMatchCount: limit }),
-    );
+    return this.pool.runQuery(buildNearestQuery(criteria, limit));
   }
 
   async countMatches(criteria) {

@@ -184,6 +184,20 @@ describe('boxes', () => {
     },
   );
 
+  test('spread does not favor large spaces when the count is capped', async () => {
+    const columnSets = Array.from({ length: 35 * 35 }, (_, index) => ({
+      id: undefined,
+      approxLat: 41.81 + 0.005 * Math.floor(index / 35),
+      approxLng: -87.79 + 0.005 * (index % 35),
+      lengthFt: index % 2 === 0 ? 5 : 50,
+    }));
+    await insertListings(stack, host, columnSets);
+
+    const { items } = await fetchSearch(renter, { sort: 'spread' });
+
+    expect(items.filter(({ lengthFt }) => lengthFt === 5).length).toBeGreaterThanOrEqual(15);
+  });
+
   test('spread puts the most recently created listing first', async () => {
     // Without an id, each row gets a version 7 UUID, as in production.
     await insertListings(stack, host, Array(200).fill({ id: undefined }));

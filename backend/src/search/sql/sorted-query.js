@@ -1,19 +1,10 @@
-import { LISTING_RULES } from '@stowhood/domain/listing-rules';
 import { Prisma } from '../../database/prisma.service.js';
 import { buildFilterCondition } from './filter-condition.js';
-import {
-  buildSampleClause,
-  buildSegmentCondition,
-  IS_SAMPLE_COMPLETE,
-  SAMPLE_SIZE,
-  unionAll,
-} from './sample-query.js';
-import { formatBox, formatPoint, splitIntoSegments } from './segments.js';
+import { buildPriceBandSeries, buildPriceIndexCondition } from './index-conditions.js';
+import { buildSegmentCondition, IS_SAMPLE_COMPLETE, unionAll } from './sample-clause.js';
+import { formatBox, formatPoint } from './segments.js';
 
 const { sql } = Prisma;
-
-const MIN_BAND_END_CENTS = 1600;
-const BAND_GROWTH = 1.25;
 
 // For each sort: its key on a row of the sample, and the index walk that yields rows in its order.
 const SORTS = {
@@ -31,13 +22,8 @@ const SORTS = {
  * Selects the first `limit` matches in `sort` order that come `after` `{ sortKey, listingId }`.
  * A complete sample is sorted. Otherwise matches are plentiful, and an index walk soon meets enough.
  */
-export function buildSortedQuery(
-  { bounds, origin, filters },
-  { sort, after, limit, maxMatchCount },
-) {
+export function buildSortedQuery(segments, filters, { sort, after, limit }) {
   const { buildSampleKey, buildIndexWalk } = SORTS[sort];
-  const segments = splitIntoSegments(bounds, origin);
-  const filterCondition = buildFilterCondition(filters);
 
   const candidates = segments.flatMap((segment, segmentIndex) => [
     sql`
@@ -46,14 +32,12 @@ export function buildSortedQuery(
       WHERE ${IS_SAMPLE_COMPLETE} AND "segmentIndex" = ${segmentIndex}
         AND ${buildKeysetCondition(buildSampleKey(segment), after)}`,
     sql`
-      SELECT * FROM (${buildIndexWalk(segment, filterCondition, { after, limit })}) walk
+      SELECT * FROM (${buildIndexWalk(segment, filters, { after, limit })}) walk
       WHERE NOT ${IS_SAMPLE_COMPLETE}`,
   ]);
 
   return sql`
-    ${buildSampleClause(segments, filterCondition, maxMatchCount)}
-    SELECT candidate.*, ${SAMPLE_SIZE} AS "sampleSize"
-    FROM (${unionAll(candidates)}) candidate
+    SELECT * FROM (${unionAll(candidates)}) candidate
     ORDER BY "sortKey", "listingId"
     LIMIT ${limit}`;
 }
@@ -63,43 +47,33 @@ function buildDistance({ origin }) {
 }
 
 // The index cannot break ties by id, and the listings at one house share a point: hence WITH TIES.
-function buildNearestFirstWalk(segment, filterCondition, { after, limit }) {
+function buildNearestFirstWalk(segment, filters, { after, limit }) {
   const distance = buildDistance(segment);
   return sql`
     SELECT "listingId", "monthlyPriceCents", ${distance} AS "sortKey"
     FROM "SearchableListing"
     WHERE point(x, y) <@ ${formatBox(segment)}::box
-      AND ${filterCondition} AND ${buildKeysetCondition(distance, after)}
+      AND ${buildFilterCondition(filters)} AND ${buildKeysetCondition(distance, after)}
     ORDER BY "sortKey"
     FETCH FIRST ${limit} ROWS WITH TIES`;
 }
 
-// Reads one price band after another, until a band completes the page. In each band the index skips
-// to the sizes and types that can match, so a search for garages never scans the cheaper closets.
-function buildCheapestFirstWalk(segment, filterCondition, { after, limit }) {
-  const edges = listPriceBandEdges(after?.sortKey ?? 0);
+// Reads one price band after another, until a band completes the page. In each band the index seeks
+// to the sizes, types and longitudes that can match, so a search for garages skips the cheaper closets.
+function buildCheapestFirstWalk(segment, filters, { after, limit }) {
   return sql`
     SELECT "listingId", "monthlyPriceCents", "monthlyPriceCents" AS "sortKey"
-    FROM unnest(${edges.slice(0, -1)}::int[], ${edges.slice(1)}::int[])
-      WITH ORDINALITY band(low, high, number),
+    FROM ${buildPriceBandSeries(after?.sortKey ?? 0, filters)} WITH ORDINALITY band(number, rank),
     LATERAL (
       SELECT "listingId", "monthlyPriceCents"
       FROM "SearchableListing"
-      WHERE "monthlyPriceCents" >= band.low AND "monthlyPriceCents" < band.high
-        AND ${buildSegmentCondition(segment)} AND ${filterCondition}
+      WHERE ${buildPriceIndexCondition(sql`band.number`, filters)}
+        AND ${buildSegmentCondition(segment)} AND ${buildFilterCondition(filters)}
         AND ${buildKeysetCondition(sql`"monthlyPriceCents"`, after)}
       OFFSET 0 -- Keeps the planner from flattening this into a join that reads every match.
     ) in_band
-    ORDER BY band.number
+    ORDER BY band.rank
     FETCH FIRST ${limit} ROWS WITH TIES`;
-}
-
-function listPriceBandEdges(minPriceCents) {
-  const edges = [minPriceCents];
-  while (edges.at(-1) <= LISTING_RULES.monthlyPriceCents.max) {
-    edges.push(Math.max(MIN_BAND_END_CENTS, Math.ceil(edges.at(-1) * BAND_GROWTH)));
-  }
-  return edges;
 }
 
 function buildKeysetCondition(sortKey, after) {

@@ -1,4 +1,7 @@
+import { Prisma } from '../../database/prisma.service.js';
 import { listIntegers } from './list-integers.js';
+
+const { sql } = Prisma;
 
 const TARGET_CELL_COUNT = 36;
 const MAX_CELLS_PER_SIDE = 12;
@@ -19,28 +22,20 @@ export function chooseCellSize(segments) {
   return Math.SQRT2 ** Math.ceil(2 * Math.log2(minSize));
 }
 
-/** The cells that overlap `segment`, clipped to it, each with the `anchor` to probe from. */
-export function listCells(segment, cellSize) {
-  const rows = listCellIndexes(segment.minY, segment.maxY, cellSize);
-  return listCellIndexes(segment.minX, segment.maxX, cellSize).flatMap((column) =>
-    rows.map((row) => ({
-      minX: Math.max(segment.minX, column * cellSize),
-      maxX: Math.min(segment.maxX, (column + 1) * cellSize),
-      minY: Math.max(segment.minY, row * cellSize),
-      maxY: Math.min(segment.maxY, (row + 1) * cellSize),
-      anchor: {
-        x: (column + getAnchorOffset(row)) * cellSize,
-        y: (row + getAnchorOffset(column)) * cellSize,
-      },
-    })),
-  );
+/**
+ * Selects the `area` of each cell that overlaps `segment`, and the `anchor` to probe it from. Anchors
+ * shift in odd rows and columns, so that the pins of a dense city do not line up and overlap.
+ */
+export function buildCellsQuery({ minX, maxX, minY, maxY }, cellSize) {
+  const scale = sql`point(${cellSize}, 0)`;
+  return sql`
+    SELECT
+      box(point(col, row), point(col + 1, row + 1)) * ${scale} AS area,
+      point(col + 0.25 + 0.5 * abs(row % 2), row + 0.25 + 0.5 * abs(col % 2)) * ${scale} AS anchor
+    FROM unnest(${listCellIndexes(minX, maxX, cellSize)}::int[]) col,
+      unnest(${listCellIndexes(minY, maxY, cellSize)}::int[]) row`;
 }
 
 function listCellIndexes(min, max, cellSize) {
   return listIntegers(Math.floor(min / cellSize), Math.floor(max / cellSize));
-}
-
-// Staggered, so that the pins of a dense city do not line up in rows and overlap.
-function getAnchorOffset(cellIndex) {
-  return cellIndex % 2 === 0 ? 0.25 : 0.75;
 }

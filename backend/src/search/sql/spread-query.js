@@ -1,8 +1,8 @@
 import { Prisma } from '../../database/prisma.service.js';
 import { buildFilterCondition } from './filter-condition.js';
-import { buildSampleClause, IS_SAMPLE_COMPLETE, SAMPLE_SIZE } from './sample-query.js';
-import { formatBox, formatPoint, splitIntoSegments } from './segments.js';
-import { chooseCellSize, listCells } from './spread-grid.js';
+import { IS_SAMPLE_COMPLETE, unionAll } from './sample-clause.js';
+import { formatBox } from './segments.js';
+import { buildCellsQuery, chooseCellSize } from './spread-grid.js';
 
 const { sql } = Prisma;
 
@@ -10,40 +10,38 @@ const PROBE_LIMIT = 2;
 
 /**
  * Selects `limit` matches spread over the box: one from each occupied grid cell, then a second from
- * each, and so on. An incomplete sample may miss cells, so an index probe in every cell adds to it.
+ * each, and so on. An incomplete sample may miss cells and favors one size or price, so an index
+ * probe in every cell adds matches that rank ahead of it.
  * Version 7 UUIDs sort by creation time, so a new listing gets a pin, and pins stay fixed on a pan.
  */
-export function buildSpreadQuery({ bounds, origin, filters }, { limit }) {
-  const segments = splitIntoSegments(bounds, origin);
-  const filterCondition = buildFilterCondition(filters);
+export function buildSpreadQuery(segments, filters, { limit }) {
   const cellSize = chooseCellSize(segments);
-  const cells = segments.flatMap((segment) => listCells(segment, cellSize));
-  const cellBoxes = cells.map(formatBox);
-  const cellAnchors = cells.map(({ anchor }) => formatPoint(anchor));
-
+  const sources = [
+    sql`SELECT "listingId", x, y, FALSE AS is_probed FROM sample`,
+    ...segments.map((segment) => buildProbeQuery(segment, filters, cellSize)),
+  ];
   return sql`
-    ${buildSampleClause(segments, filterCondition)},
-    candidate AS (
-      SELECT "listingId", x, y FROM sample
-      UNION
-      SELECT probe.*
-      FROM unnest(${cellBoxes}::text[]::box[], ${cellAnchors}::point[]) cell(area, anchor),
-      LATERAL (
-        SELECT "listingId", x, y
-        FROM "SearchableListing"
-        WHERE point(x, y) <@ cell.area AND ${filterCondition}
-        ORDER BY point(x, y) <-> cell.anchor
-        LIMIT ${PROBE_LIMIT}
-      ) probe
-      WHERE NOT ${IS_SAMPLE_COMPLETE}
-    )
-    SELECT "listingId", ${SAMPLE_SIZE} AS "sampleSize"
-    FROM candidate
-    ORDER BY
-      row_number() OVER (
-        PARTITION BY floor(x / ${cellSize}), floor(y / ${cellSize})
-        ORDER BY "listingId" DESC
-      ),
-      "listingId" DESC
+    SELECT "listingId", row_number() OVER (
+      PARTITION BY floor(x / ${cellSize})::int, floor(y / ${cellSize})::int
+      ORDER BY bool_or(is_probed) DESC, "listingId" DESC
+    ) AS "sortKey"
+    FROM (${unionAll(sources)}) candidate
+    GROUP BY "listingId", x, y
+    ORDER BY "sortKey", "listingId" DESC
     LIMIT ${limit}`;
+}
+
+function buildProbeQuery(segment, filters, cellSize) {
+  return sql`
+    SELECT probe.*, TRUE
+    FROM (${buildCellsQuery(segment, cellSize)}) cell,
+    LATERAL (
+      SELECT "listingId", x, y
+      FROM "SearchableListing"
+      WHERE point(x, y) <@ cell.area AND point(x, y) <@ ${formatBox(segment)}::box
+        AND ${buildFilterCondition(filters)}
+      ORDER BY point(x, y) <-> cell.anchor
+      LIMIT ${PROBE_LIMIT}
+    ) probe
+    WHERE NOT ${IS_SAMPLE_COMPLETE}`;
 }
