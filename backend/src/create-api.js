@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { DtoValidationPipe } from './http/dto-validation.pipe.js';
 import { ErrorFilter } from './http/error.filter.js';
+import { ExpressHttpAdapter } from './http/express-http-adapter.js';
 import { createJsonBodyMiddleware } from './http/json-body.js';
 import { serveOpenApi } from './http/openapi.js';
 import { JsonLogger } from './logging/json-logger.js';
@@ -25,7 +26,7 @@ function buildCspDirectives(settings) {
 /** Builds the HTTP application around `integrations`; the caller makes it listen. */
 export async function createApi(integrations) {
   const { settings } = integrations;
-  const app = await NestFactory.create(AppModule.forRoot(integrations), {
+  const app = await NestFactory.create(AppModule.forRoot(integrations), new ExpressHttpAdapter(), {
     abortOnError: false,
     bodyParser: false,
     bufferLogs: true,
