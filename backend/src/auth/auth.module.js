@@ -7,6 +7,7 @@ import { BansService } from './bans.service.js';
 import { CodeDeliveryService } from './code-delivery.service.js';
 import { CodesService } from './codes.service.js';
 import { OwnSessionsService } from './own-sessions.service.js';
+import { SessionLoader } from './session-loader.js';
 import { SessionGuard } from './session.guard.js';
 import { SessionsController } from './sessions.controller.js';
 import { SessionsService } from './sessions.service.js';
@@ -33,6 +34,7 @@ import { StepUpService } from './step-up.service.js';
     CodeDeliveryService,
     CodesService,
     OwnSessionsService,
+    SessionLoader,
     SessionsService,
     SignInService,
     StepUpService,

@@ -3,32 +3,22 @@ import { JwtService } from '@nestjs/jwt';
 import { SESSION_IDLE_DAYS } from '@stowhood/domain/account';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { DatabasePool } from '../database/database-pool.js';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { HOURLY, Sweep } from '../jobs/job.decorators.js';
 import { LiveEventsService } from '../live/live-events.service.js';
+import { SessionLoader } from './session-loader.js';
 
 // lastUsedAt is written at most this often, so that most requests cause no write.
 const LAST_USED_RESOLUTION_MINUTES = 10;
 const SWEEP_BATCH_SIZE = 200;
 
-// Every request runs this, so it is a prepared statement that bypasses Prisma.
-const FIND_SESSION_USER = {
-  name: 'find-session-user',
-  text: `
-    SELECT u.id, u.status, u."termsVersion", u."idVerified", u."phoneVerified",
-           s.id AS "sessionId", s."lastUsedAt"
-    FROM "Session" s JOIN "User" u ON u.id = s."userId"
-    WHERE s.id = $1 AND u."authSubject" = $2 AND u.status <> 'deleted'`,
-};
-
 @Injectable()
-@Dependencies(PrismaService, DatabasePool, JwtService, Clock, LiveEventsService)
+@Dependencies(PrismaService, SessionLoader, JwtService, Clock, LiveEventsService)
 export class SessionsService {
-  constructor(prisma, pool, jwt, clock, liveEvents) {
+  constructor(prisma, sessionLoader, jwt, clock, liveEvents) {
     this.prisma = prisma;
-    this.pool = pool;
+    this.sessionLoader = sessionLoader;
     this.jwt = jwt;
     this.clock = clock;
     this.liveEvents = liveEvents;
@@ -48,13 +38,10 @@ export class SessionsService {
     const claims = this.#verifyToken(token);
     if (!claims) return null;
 
-    const { rows } = await this.pool.query({
-      ...FIND_SESSION_USER,
-      values: [claims.sid, claims.sub],
-    });
-    if (rows.length === 0) return null;
-    const { lastUsedAt, ...user } = rows[0];
-    if (lastUsedAt <= this.#getIdleCutoff()) return null;
+    const session = await this.sessionLoader.load(claims.sid);
+    if (!session) return null;
+    const { authSubject, lastUsedAt, ...user } = session;
+    if (authSubject !== claims.sub || lastUsedAt <= this.#getIdleCutoff()) return null;
 
     const now = this.clock.now();
     if (lastUsedAt < subMinutes(now, LAST_USED_RESOLUTION_MINUTES)) {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { createMember, generateEmail, startMemberSession } from '@stowhood/dev/fixtures/members.js';
 import { completeStepUp } from '@stowhood/dev/fixtures/verification.js';
+import { SessionsService } from '../../src/auth/sessions.service.js';
 import { setUpTestStack } from '../support/test-stack.js';
 
 const stack = setUpTestStack();
@@ -87,4 +89,24 @@ describe('signed-in devices', () => {
 
     expect(status).toBe(404);
   });
+});
+
+test('tokens that are checked in one batch each resolve to their own member', async () => {
+  const otherMember = await createMember(stack);
+  await member.api.delete('/auth/sessions');
+  const sessions = stack.app.get(SessionsService);
+
+  const users = await Promise.all(
+    [otherMember, otherDevice, member, member].map(({ token }) =>
+      sessions.authenticateToken(token),
+    ),
+  );
+
+  expect(users).toMatchObject([{ id: otherMember.id }, null, { id: member.id }, { id: member.id }]);
+});
+
+test('a token whose subject is not the member’s is refused', async () => {
+  await stack.prisma.user.update({ where: { id: member.id }, data: { authSubject: randomUUID() } });
+
+  expect((await member.api.get('/me')).status).toBe(401);
 });
