@@ -5,7 +5,7 @@ import { formatCappedCount, STAFF_RULES } from '@stowhood/domain/staff-rules';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebouncedEvent } from 'react-admin';
-import { useNavigate } from 'react-router-dom';
+import { Navigate } from 'react-router-dom';
 import { useCursorList } from '../api/useCursorList';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
@@ -17,9 +17,10 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 /** A searchable table. `views` is as in QueuePage, and `children` are further filter controls. */
 export function SearchPage({ resource, title, searchHint, views, children, ...tableProps }) {
-  const navigate = useNavigate();
   const [filter, updateFilter] = useUrlFilter();
   const [searchError, setSearchError] = useState();
+  // The text on which Enter was pressed, until its results arrive or the text changes.
+  const [submittedText, setSubmittedText] = useState(null);
   const list = useCursorList(resource, filter, { placeholderData: keepPreviousData });
 
   const applySearch = useDebouncedEvent((text) => {
@@ -28,11 +29,21 @@ export function SearchPage({ resource, title, searchHint, views, children, ...ta
     if (!error) updateFilter({ q: text });
   }, SEARCH_DEBOUNCE_MS);
 
-  function openOnlyResult({ key, target }) {
-    const isCurrent = target.value.trim() === filter.q && !list.query.isPlaceholderData;
-    if (key === 'Enter' && isCurrent && list.rows.length === 1 && tableProps.getRowPath) {
-      navigate(tableProps.getRowPath(list.rows[0]));
-    }
+  function changeSearch({ target }) {
+    setSubmittedText(null);
+    applySearch(target.value.trim());
+  }
+
+  function submitOnEnter({ key, target }) {
+    if (key !== 'Enter') return;
+    applySearch.flush();
+    setSubmittedText(target.value.trim());
+  }
+
+  if (submittedText === filter.q && !list.query.isFetching) {
+    const onlyResultPath = list.rows.length === 1 && tableProps.getRowPath?.(list.rows[0]);
+    if (onlyResultPath) return <Navigate to={onlyResultPath} />;
+    setSubmittedText(null);
   }
 
   return (
@@ -43,8 +54,8 @@ export function SearchPage({ resource, title, searchHint, views, children, ...ta
           size="small"
           placeholder={searchHint}
           defaultValue={filter.q}
-          onChange={(event) => applySearch(event.target.value.trim())}
-          onKeyDown={openOnlyResult}
+          onChange={changeSearch}
+          onKeyDown={submitOnEnter}
           slotProps={{
             htmlInput: { 'aria-label': 'Search' },
             input: {
