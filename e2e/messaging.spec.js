@@ -145,6 +145,8 @@ test('a photo opens full screen and zooms on a double tap', async ({ stack, open
 
   await getBubble(page, 'Photo').click();
   await expect.poll(getPhotoWidth).toBe(page.viewportSize().width);
+  // A trial click waits until the double-tap guard has been removed.
+  await viewer.getByRole('button', { name: 'Close' }).click({ trial: true });
   await viewer.dblclick();
 
   await expect.poll(getPhotoWidth).toBeGreaterThan(2 * page.viewportSize().width);

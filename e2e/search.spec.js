@@ -59,6 +59,20 @@ test('a pin raises its card, and swiping moves to the next space', async ({ stac
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
+test('a double tap on a menu’s option does not press the list beneath', async ({
+  stack,
+  openApp,
+}) => {
+  const { renter } = await createSearchArea(stack, 'Elko, NV', [GARAGE, SHED]);
+  const page = await openApp(renter);
+  await pressButton(page, 'Show list');
+  await pressButton(page, 'Sort: Nearest first');
+
+  await page.getByRole('button', { name: 'Cheapest first' }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Sort: Cheapest first' })).toBeVisible();
+});
+
 test('dragging the map searches the new area', async ({ stack, openApp }) => {
   const { renter } = await createSearchArea(stack, 'Cheyenne, WY', [GARAGE]);
   const page = await openApp(renter);

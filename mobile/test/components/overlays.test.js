@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+  within,
+} from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { Screen } from '../../src/components/layout/Screen';
@@ -53,6 +58,32 @@ describe('over a sheet', () => {
     await advanceTime(1000);
 
     pressButton('Ask');
+
+    expect(countActiveGuards()).toBe(1);
+  });
+
+  test('presses are absorbed after a dialog closes', async () => {
+    pressButton('Ask');
+    await advanceTime(1000);
+
+    pressButton('Cancel');
+
+    expect(countActiveGuards()).toBe(1);
+  });
+
+  test('presses are absorbed while the sheet closes', async () => {
+    await advanceTime(1000);
+
+    pressButton('Close');
+
+    expect(countActiveGuards()).toBe(1);
+  });
+
+  test('presses on the page are absorbed right after the sheet has closed', async () => {
+    await advanceTime(1000);
+
+    pressButton('Close');
+    await waitForElementToBeRemoved(() => screen.getByText('First'), { interval: 10 });
 
     expect(countActiveGuards()).toBe(1);
   });

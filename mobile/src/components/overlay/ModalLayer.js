@@ -6,6 +6,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { LayerContext, pushLayer, removeLayer, useIsTopLayer, useModalStack } from './modalStack';
 import { OverlayHost } from './OverlayHost';
 import { useActiveDialog } from './useDialog';
@@ -36,6 +37,10 @@ export function ModalLayer({ isVisible, label, onClose, onClosed, children, ...m
   }, [isShown, isParentOnTop, layerId, parentId]);
 
   useEffect(() => () => removeLayer(layerId), [layerId]);
+
+  // The native modal blocks the page only until its exit animation ends, and its own controls
+  // accept presses during that animation.
+  useDoubleTapGuard(isPresented && isShown);
 
   function handleHidden() {
     removeLayer(layerId);

@@ -24,11 +24,11 @@ export function OverlayHost({ banner, children }) {
         {children}
       </View>
       {hasDialog && <Dialog {...dialog} />}
-      {hasDialog && <DoubleTapGuard key={dialog.title} />}
       <View style={[styles.messages, { top: insets.top + SPACING.sm }]}>
         {!hasDialog && banner}
         {isTopLayer && <Toast />}
       </View>
+      {isTopLayer && <DoubleTapGuard />}
     </View>
   );
 }

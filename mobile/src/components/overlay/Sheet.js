@@ -8,7 +8,6 @@ import { useScrollEdge } from '../layout/useScrollEdge';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { DismissArea } from './DismissArea';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalLayer } from './ModalLayer';
 import { useDragToClose } from './useDragToClose';
 
@@ -27,7 +26,6 @@ export function Sheet({ isVisible, onShown, onClosed, ...panelProps }) {
       onClosed={onClosed}
     >
       <SheetPanel {...panelProps} />
-      <DoubleTapGuard />
     </ModalLayer>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
 const DialogApiContext = createContext(undefined);
 const ActiveDialogContext = createContext(undefined);
@@ -38,9 +39,11 @@ function createDialogApi(setQueue) {
 export function DialogProvider({ children }) {
   const [queue, setQueue] = useState([]);
   const dialogApi = useMemo(() => createDialogApi(setQueue), []);
+  const [activeDialog] = queue;
+  useDoubleTapGuard(activeDialog);
   return (
     <DialogApiContext value={dialogApi}>
-      <ActiveDialogContext value={queue[0]}>{children}</ActiveDialogContext>
+      <ActiveDialogContext value={activeDialog}>{children}</ActiveDialogContext>
     </DialogApiContext>
   );
 }
