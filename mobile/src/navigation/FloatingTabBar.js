@@ -34,6 +34,8 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
             <Text
               variant={isSelected ? 'captionLabel' : 'caption'}
               tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {route.name}

@@ -13,6 +13,7 @@ import {
   getCounterparty,
   getPeriodAmountCents,
 } from './bookingPresentation';
+import { TextRow } from '../layout/TextRow';
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -30,31 +31,31 @@ export function RentalCard({ booking }) {
   const nextStep = describeNextStep(booking);
   useCacheAccessDetails(booking);
 
+  const photo = (
+    <Photo
+      photo={listing.coverPhoto}
+      isThumbnail
+      fallbackIcon="cube-outline"
+      style={styles.photo}
+    />
+  );
   return (
     <Card
       isPadded={false}
       onPress={() => navigation.navigate('RentalDetail', { bookingId: booking.id })}
       style={styles.card}
     >
-      <View style={styles.summary}>
-        <Photo
-          photo={listing.coverPhoto}
-          isThumbnail
-          fallbackIcon="cube-outline"
-          style={styles.photo}
-        />
-        <View style={styles.titles}>
-          <BookingStatusBadge booking={booking} />
-          <Text variant="label" numberOfLines={2}>
-            {listing.title}
-          </Text>
-          <Text variant="small" tone="quiet" numberOfLines={1}>
-            {role === 'host'
-              ? `${displayName} · ${ITEM_CATEGORY_LABELS[booking.itemCategory]}`
-              : `Hosted by ${displayName}`}
-          </Text>
-        </View>
-      </View>
+      <TextRow leading={photo} style={styles.summary} contentStyle={styles.titles}>
+        <BookingStatusBadge booking={booking} />
+        <Text variant="label" numberOfLines={2}>
+          {listing.title}
+        </Text>
+        <Text variant="small" tone="quiet" numberOfLines={1}>
+          {role === 'host'
+            ? `${displayName} · ${ITEM_CATEGORY_LABELS[booking.itemCategory]}`
+            : `Hosted by ${displayName}`}
+        </Text>
+      </TextRow>
       <View style={styles.terms}>
         <Text variant="small" tone="quiet">
           {endDate ? formatDateRange(startDate, endDate) : `From ${formatCalendarDate(startDate)}`}
@@ -102,9 +103,9 @@ function describeNextStep(booking) {
 
 const useStyles = createStyleHook(({ radii, spacing }) => ({
   card: { marginBottom: spacing.md },
-  summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  summary: { alignItems: 'stretch', rowGap: spacing.sm, padding: spacing.md },
   photo: { width: 88, minHeight: 88, borderRadius: radii.md },
-  titles: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  titles: { justifyContent: 'center', gap: spacing.xs },
   terms: {
     flexDirection: 'row',
     flexWrap: 'wrap',

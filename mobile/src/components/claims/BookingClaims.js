@@ -47,7 +47,7 @@ function ClaimsCard({ bookingId }) {
               ? `${formatPrice(claim.approvedCents)} approved`
               : formatRelativeDay(claim.createdAt)
           }
-          trailing={<Badge {...getClaimBadge(claim)} />}
+          accessory={<Badge {...getClaimBadge(claim)} />}
           style={styles.row}
           onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
         />

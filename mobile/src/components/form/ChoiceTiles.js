@@ -7,6 +7,7 @@ import { Touchable } from '../ui/Touchable';
 import { Field } from './Field';
 
 const ICON_SIZE = 26;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 190;
 const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
 const MIN_WIDTH_FOR_LARGE_LABELS = 375;
 
@@ -14,8 +15,13 @@ function toggleValue(values, value) {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
+function selectCellWidth(scaledWidth) {
+  if (scaledWidth >= MIN_WIDTH_FOR_THREE_COLUMNS) return '33.33%';
+  return scaledWidth >= MIN_WIDTH_FOR_TWO_COLUMNS ? '50%' : '100%';
+}
+
 /**
- * Icon tiles in three columns (two with large text), in a Field. `options` is
+ * Icon tiles in three columns (fewer with large text), in a Field. `options` is
  * `[{ value, label, icon, isDisabled? }]`; `renderIcon({ color, size })` can replace `icon`.
  * With `isMultiple`, `value` and the argument of `onChange` are arrays.
  */
@@ -24,7 +30,7 @@ export function ChoiceTiles({ options, value, onChange, isMultiple = false, ...f
   const { tones } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
-  const cellWidth = scaledWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? '33.33%' : '50%';
+  const cellWidth = selectCellWidth(scaledWidth);
   const labelVariant = scaledWidth >= MIN_WIDTH_FOR_LARGE_LABELS ? 'smallLabel' : 'captionLabel';
   return (
     <Field {...fieldProps}>

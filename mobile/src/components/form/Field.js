@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { Text } from '../ui/Text';
 
 /** Lays out any control with its `label` above, and its `error` (or `hint`) and `counter` below. */
@@ -9,16 +10,18 @@ export function Field({ label, isOptional = false, hint, error, counter, style, 
   return (
     <View style={[styles.field, style]}>
       {label ? (
-        <View style={styles.row}>
-          <Text variant="label" style={styles.fill}>
-            {label}
-          </Text>
-          {isOptional && (
-            <Text variant="small" tone="quiet">
-              Optional
-            </Text>
-          )}
-        </View>
+        <TextRow
+          trailing={
+            isOptional && (
+              <Text variant="small" tone="quiet">
+                Optional
+              </Text>
+            )
+          }
+          style={styles.row}
+        >
+          <Text variant="label">{label}</Text>
+        </TextRow>
       ) : null}
       {children}
       {Boolean(error || hint || counter) && (

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -14,15 +16,20 @@ export function RadioCard({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      style={[styles.card, isSelected && styles.selectedCard, style]}
+      style={[styles.card, isNarrow && styles.narrowCard, isSelected && styles.selectedCard, style]}
       {...touchableProps}
     >
       <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-      <View style={styles.copy}>
+      <TextRow
+        trailing={value ? <Text variant="heading">{value}</Text> : null}
+        style={styles.row}
+        contentStyle={styles.copy}
+      >
         <Text variant="label">{title}</Text>
         {description ? (
           <Text variant="small" tone="quiet">
@@ -30,8 +37,7 @@ export function RadioCard({
           </Text>
         ) : null}
         {children}
-      </View>
-      {value ? <Text variant="heading">{value}</Text> : null}
+      </TextRow>
     </Touchable>
   );
 }
@@ -47,6 +53,7 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  narrowCard: { paddingHorizontal: spacing.md },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   radio: {
     width: 22,
@@ -56,5 +63,6 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     borderColor: colors.outline,
   },
   selectedRadio: { borderWidth: 7, borderColor: colors.accent, backgroundColor: colors.onAccent },
-  copy: { flex: 1, gap: 2 },
+  row: { flex: 1 },
+  copy: { gap: 2 },
 }));

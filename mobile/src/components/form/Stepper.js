@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -18,11 +19,8 @@ export function Stepper({
   valueWidth = 32,
 }) {
   const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
+  const controls = (
+    <View style={styles.controls}>
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
@@ -47,10 +45,14 @@ export function Stepper({
       />
     </View>
   );
+  return (
+    <TextRow trailing={controls}>
+      <Text variant="label">{label}</Text>
+    </TextRow>
+  );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { fontVariant: ['tabular-nums'] },
 }));

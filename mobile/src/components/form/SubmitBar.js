@@ -7,7 +7,8 @@ import { Text } from '../ui/Text';
 /**
  * A form's main button, for the `footer` of a Screen or Sheet. While `missing` holds a sentence, it
  * is shown and the button is disabled. `error` is the failed submit's ApiError; after a network
- * error the button reads "Try again". `leading` sits left of the button. Other props go to Button.
+ * error the button reads "Try again". `leading` sits left of the button, or above it when both do
+ * not fit. Other props go to Button.
  */
 export function SubmitBar({ label, missing, error, leading, isDisabled = false, ...buttonProps }) {
   const styles = useStyles();
@@ -34,6 +35,13 @@ export function SubmitBar({ label, missing, error, leading, isDisabled = false, 
 
 const useStyles = createStyleHook(({ spacing }) => ({
   bar: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  button: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

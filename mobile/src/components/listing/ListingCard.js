@@ -6,6 +6,8 @@ import { buildQuote } from '@stowhood/domain/pricing';
 import { formatDimensions } from '@stowhood/domain/typed-numbers';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Photo } from '../ui/Photo';
@@ -42,10 +44,15 @@ function selectBadge({ isAvailable = true, climateControlled, accessType }) {
  */
 export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const isCompact = layout === 'compact';
+  const hasPhoto = !(isCompact && isNarrow);
   const detailVariant = isCompact ? 'caption' : 'small';
   const badge = !isCompact && selectBadge(card);
+  const rating = !isCompact && (
+    <Rating rating={card.rating} reviewCount={card.reviewCount} style={styles.rating} />
+  );
 
   function openListing() {
     onOpen?.();
@@ -60,20 +67,16 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
         onPress={openListing}
         style={isCompact && styles.compactCard}
       >
-        <Photo photo={card.photo} isThumbnail style={PHOTO_SIZES[layout]} />
+        {hasPhoto && <Photo photo={card.photo} isThumbnail style={PHOTO_SIZES[layout]} />}
         <View style={[styles.body, isCompact && styles.compactBody]}>
-          <View style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
+          <TextRow trailing={rating} style={[styles.titleRow, isCompact && styles.compactTitleRow]}>
             <Text
               variant={isCompact ? 'smallLabel' : 'label'}
               numberOfLines={layout === 'short' ? 1 : 2}
-              style={styles.title}
             >
               {card.title}
             </Text>
-            {!isCompact && (
-              <Rating rating={card.rating} reviewCount={card.reviewCount} style={styles.rating} />
-            )}
-          </View>
+          </TextRow>
           <Text variant={detailVariant} tone="quiet" numberOfLines={2}>
             {describeSpace(card, origin)}
           </Text>
@@ -98,14 +101,13 @@ export function ListingCard({ card, origin, layout = 'full', onOpen, style }) {
   );
 }
 
-const useStyles = createStyleHook(({ radii, spacing }) => ({
+const useStyles = createStyleHook(({ radii, sizes, spacing }) => ({
   container: { borderRadius: radii.lg },
   compactCard: { flexDirection: 'row' },
   body: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactBody: { flex: 1, paddingHorizontal: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   compactTitleRow: { paddingRight: spacing.xxl },
-  title: { flex: 1 },
   rating: { marginTop: 1 },
   priceRow: {
     flexDirection: 'row',
@@ -114,7 +116,12 @@ const useStyles = createStyleHook(({ radii, spacing }) => ({
     columnGap: spacing.sm,
     marginTop: spacing.xs,
   },
-  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  badge: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: sizes.touchTarget + spacing.md,
+  },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   compactSaveButton: { position: 'absolute', top: 0, right: 0 },
 }));

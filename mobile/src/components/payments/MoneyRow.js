@@ -1,6 +1,6 @@
 import { formatAmount } from '@stowhood/domain/money';
-import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
@@ -10,20 +10,22 @@ import { Touchable } from '../ui/Touchable';
 export function MoneyRow({ icon, tone, title, status, amountCents, onPress }) {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  const amountText = (
+    <Text variant="label" style={styles.amount}>
+      {formatAmount(amountCents)}
+    </Text>
+  );
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {!isNarrow && <IconDisc icon={icon} tone={tone} size={36} />}
-      <View style={styles.titles}>
+      <TextRow trailing={amountText} style={styles.titles}>
         <Text variant="smallLabel" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="small" tone={tone === 'bad' ? 'bad' : 'quiet'}>
           {status}
         </Text>
-      </View>
-      <Text variant="label" style={styles.amount}>
-        {formatAmount(amountCents)}
-      </Text>
+      </TextRow>
     </Touchable>
   );
 }

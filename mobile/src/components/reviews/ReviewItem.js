@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { Avatar } from '../ui/Avatar';
 import { Stars } from '../ui/Stars';
 import { Text } from '../ui/Text';
@@ -12,18 +13,15 @@ export function ReviewItem({ review }) {
   const { author, authorRole, stars, text, createdAt } = review;
   return (
     <View style={styles.review}>
-      <View style={styles.header}>
-        <Avatar name={author.displayName} photoUrl={author.photoUrl} size={40} />
-        <View style={styles.byline}>
-          <Text variant="label">{author.displayName}</Text>
-          <View style={styles.details}>
-            <Stars value={stars} />
-            <Text variant="small" tone="quiet">
-              {ROLE_LABELS[authorRole]} · {format(createdAt, 'MMM yyyy')}
-            </Text>
-          </View>
+      <TextRow leading={<Avatar name={author.displayName} photoUrl={author.photoUrl} size={40} />}>
+        <Text variant="label">{author.displayName}</Text>
+        <View style={styles.details}>
+          <Stars value={stars} />
+          <Text variant="small" tone="quiet">
+            {ROLE_LABELS[authorRole]} · {format(createdAt, 'MMM yyyy')}
+          </Text>
         </View>
-      </View>
+      </TextRow>
       {text ? <Text>{text}</Text> : null}
     </View>
   );
@@ -31,7 +29,5 @@ export function ReviewItem({ review }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   review: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  byline: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

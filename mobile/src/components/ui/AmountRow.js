@@ -1,6 +1,7 @@
 import { formatAmount } from '@stowhood/domain/money';
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { Text } from './Text';
 
 /**
@@ -9,30 +10,31 @@ import { Text } from './Text';
  */
 export function AmountRow({ label, detail, cents, value, tone, isTotal = false }) {
   const styles = useStyles();
-  // A text value that does not fit moves to the next line. An amount stays beside its label.
   const isText = value !== undefined;
   const variant = isTotal ? 'heading' : 'body';
+  const valueText = (
+    <Text variant={variant} tone={tone} style={styles.value}>
+      {value ?? formatAmount(cents)}
+    </Text>
+  );
   return (
-    <View accessible style={[styles.row, isText && styles.wrapping, isTotal && styles.total]}>
-      <View style={!isText && styles.labels}>
+    <View accessible style={isTotal && styles.total}>
+      <TextRow trailing={valueText} style={styles.row} contentStyle={isText && styles.textLabels}>
         <Text variant={variant}>{label}</Text>
         {detail ? (
           <Text variant="small" tone="quiet">
             {detail}
           </Text>
         ) : null}
-      </View>
-      <Text variant={variant} tone={tone} style={styles.value}>
-        {value ?? formatAmount(cents)}
-      </Text>
+      </TextRow>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', columnGap: spacing.lg },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: { alignItems: 'flex-start' },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  labels: { flex: 1 },
+  // A text value moves to the next line only if it does not fit beside its label.
+  textLabels: { flexBasis: 'auto' },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 }));

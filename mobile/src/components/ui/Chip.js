@@ -30,7 +30,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected, isFloating && styles.floating]}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
-        <Text variant="smallLabel" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="smallLabel" tone={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} tone={tone} size={14} />}
@@ -39,8 +39,13 @@ export function Chip({
   );
 }
 
-const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+const useStyles = createStyleHook(({ colors, isDark, radii, shadows, sizes, spacing }) => ({
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -7,15 +8,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * A row of a ListGroup: `icon` (or a `leading` node), `title`, `subtitle`, then `value` text or a
- * `trailing` node. `onPress` makes it a button with a chevron. See SwitchRow for a toggle.
+ * A row of a ListGroup: `icon` (or a `leading` node), `title`, `subtitle`, then an `accessory`
+ * (a badge or button), which can wrap under them, or a `trailing` icon, which cannot. `onPress`
+ * makes it a button with a chevron. See SwitchRow for a toggle.
  */
 export function ListRow({
   icon,
   leading,
   title,
   subtitle,
-  value,
+  accessory,
   trailing,
   isDestructive = false,
   style,
@@ -30,8 +32,8 @@ export function ListRow({
       {icon && !isNarrow && (
         <IconDisc icon={icon} size={36} tone={isDestructive ? 'bad' : 'accent'} />
       )}
-      {isNarrow && trailing ? null : leading}
-      <View style={styles.titles}>
+      {isNarrow && (accessory || trailing) ? null : leading}
+      <TextRow trailing={accessory} style={styles.titles}>
         <Text tone={isDestructive ? 'bad' : 'default'} style={styles.title}>
           {title}
         </Text>
@@ -40,12 +42,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      {value ? (
-        <Text variant="small" tone="quiet" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      </TextRow>
       {trailing}
       {isPressable && <Icon name="chevron-forward" tone="quiet" size={18} />}
     </Container>
@@ -63,5 +60,4 @@ const useStyles = createStyleHook(({ fonts, sizes, spacing }) => ({
   },
   titles: { flex: 1 },
   title: { fontFamily: fonts.medium },
-  value: { maxWidth: '45%' },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { TextRow } from '../layout/TextRow';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -8,19 +9,21 @@ export function Section({ title, description, action, style, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.section, style]}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading">
-            {title}
+      <TextRow
+        trailing={
+          action && <Button variant="quiet" size="small" style={styles.action} {...action} />
+        }
+        contentStyle={styles.titles}
+      >
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="small" tone="quiet">
+            {description}
           </Text>
-          {description ? (
-            <Text variant="small" tone="quiet">
-              {description}
-            </Text>
-          ) : null}
-        </View>
-        {action && <Button variant="quiet" size="small" style={styles.action} {...action} />}
-      </View>
+        ) : null}
+      </TextRow>
       {children}
     </View>
   );
@@ -28,7 +31,6 @@ export function Section({ title, description, action, style, children }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   section: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1, gap: 2 },
-  action: { marginRight: -spacing.sm },
+  titles: { gap: 2 },
+  action: { flexShrink: 1, marginHorizontal: -spacing.sm },
 }));

@@ -2,7 +2,8 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
 const MAX_FONT_SCALE = 2;
-const MAX_SCALED_FONT_SIZE = 40;
+// At this size, a bold 14-letter word still fits between the gutters of a 320-point screen.
+const MAX_SCALED_FONT_SIZE = 34;
 
 /**
  * `variant`: display 32, tabTitle 28, title 26, headline 22, subtitle 18, heading 16/700,

@@ -37,7 +37,7 @@ export function AccountScreen({ navigation }) {
           icon="finger-print-outline"
           title="Verification"
           routeName="Verification"
-          trailing={
+          accessory={
             isFullyVerified(user) ? (
               <Badge tone="good" label="Verified" />
             ) : (

@@ -36,7 +36,7 @@ function BlockCard({ block: { user, createdAt } }) {
         leading={<Avatar name={user.displayName} photoUrl={user.photoUrl} />}
         title={user.displayName}
         subtitle={`Since ${format(createdAt, 'MMM d, yyyy')}`}
-        trailing={
+        accessory={
           <Button
             label="Unblock"
             aria-label={`Unblock ${user.displayName}`}

@@ -1,9 +1,9 @@
 import { createStyleHook } from '../../theme/createStyleHook';
 
 export const useStyles = createStyleHook(({ radii, spacing }) => ({
-  summary: { flexDirection: 'row', gap: spacing.md },
+  summary: { alignItems: 'stretch', rowGap: spacing.sm },
   cover: { width: 88, minHeight: 88, borderRadius: radii.md },
-  details: { flex: 1, gap: spacing.xs },
+  details: { gap: spacing.xs },
   spacedRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -12,6 +12,14 @@ export const useStyles = createStyleHook(({ radii, spacing }) => ({
     columnGap: spacing.sm,
   },
   occupancy: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  // Two equal buttons beside the menu button, unless a label needs more.
+  action: { flexGrow: 1, minWidth: '37%', maxWidth: '100%' },
   fill: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import { useBooking } from '../../api/bookings';
 import { invalidateResources } from '../../api/queryClient';
 import { BookingClaims } from '../../components/claims/BookingClaims';
 import { ItemSummary } from '../../components/items/ItemSummary';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { QueryState } from '../../components/layout/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
@@ -11,7 +12,6 @@ import { Card } from '../../components/ui/Card';
 import { Timeline } from '../../components/ui/Timeline';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useAcknowledgeNotices } from '../../live/useAcknowledgeNotices';
-import { createStyleHook } from '../../theme/createStyleHook';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { CompetingRequests } from './components/CompetingRequests';
 import { HandoverRecords } from './components/HandoverRecords';
@@ -28,7 +28,6 @@ import { isHandoverDue } from './isHandoverDue';
 const FOOTER_EVENTS = ['approve', 'decline', 'pay'];
 
 export function RentalDetailScreen({ route }) {
-  const styles = useStyles();
   const queryClient = useQueryClient();
   const query = useBooking(route.params.bookingId);
   const { actions, actionSheet } = useBookingActions(query.data);
@@ -37,14 +36,13 @@ export function RentalDetailScreen({ route }) {
   useAcknowledgeNotices(`rentals/${route.params.bookingId}`);
 
   const footerButtons = footerActions.map(({ event, buttonProps }) => (
-    <Button key={event} {...buttonProps} style={styles.footerButton} />
+    <Button key={event} {...buttonProps} />
   ));
   return (
     <Screen
       title="Rental"
       onRefresh={() => invalidateResources(queryClient, ['bookings', 'reviews', 'claims'])}
-      footer={footerButtons.length > 0 && footerButtons}
-      footerStyle={styles.footer}
+      footer={footerButtons.length > 0 && <ButtonRow>{footerButtons}</ButtonRow>}
     >
       <QueryState query={query}>
         {(booking) => (
@@ -89,8 +87,3 @@ function RentalSections({ booking }) {
     </>
   );
 }
-
-const useStyles = createStyleHook(({ spacing }) => ({
-  footer: { flexDirection: 'row', gap: spacing.md },
-  footerButton: { flex: 1 },
-}));

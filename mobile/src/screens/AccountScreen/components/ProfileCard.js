@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFullyVerified } from '@stowhood/domain/account';
 import { View } from 'react-native';
+import { TextRow } from '../../../components/layout/TextRow';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
 import { Rating } from '../../../components/ui/Rating';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -11,18 +11,17 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 export function ProfileCard({ user }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const avatar = (
+    <Avatar
+      name={user.displayName}
+      photoUrl={user.photoUrl}
+      size={60}
+      isVerified={isFullyVerified(user)}
+    />
+  );
   return (
-    <Card
-      onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}
-      style={styles.card}
-    >
-      <Avatar
-        name={user.displayName}
-        photoUrl={user.photoUrl}
-        size={68}
-        isVerified={isFullyVerified(user)}
-      />
-      <View style={styles.details}>
+    <Card onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}>
+      <TextRow leading={avatar} contentStyle={styles.details}>
         <Text variant="subtitle" numberOfLines={2}>
           {user.displayName}
         </Text>
@@ -35,14 +34,12 @@ export function ProfileCard({ user }) {
         <Text variant="smallLabel" tone="accent">
           View public profile
         </Text>
-      </View>
-      <Icon name="chevron-forward" tone="quiet" size={18} />
+      </TextRow>
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1, gap: 2 },
+  details: { gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBooking } from '../../../api/bookings';
 import { BookingStatusBadge } from '../../../components/bookings/BookingStatusBadge';
 import { RequestChecks } from '../../../components/items/RequestChecks';
+import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
@@ -87,11 +88,11 @@ function BookingSummary({ conversation, isCompact }) {
         </>
       )}
       {!isCompact && cardActions.length > 0 && (
-        <View style={styles.actions}>
+        <ButtonRow style={styles.actions}>
           {cardActions.map(({ event, buttonProps }) => (
             <Button key={event} size="small" style={styles.action} {...buttonProps} />
           ))}
-        </View>
+        </ButtonRow>
       )}
       {actionSheet}
     </>
@@ -143,6 +144,6 @@ const useStyles = createStyleHook(({ radii, shadows, spacing }) => ({
   photo: { width: 48, height: 48, borderRadius: radii.md },
   details: { flex: 1, gap: spacing.xs },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  actions: { flexDirection: 'row-reverse', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row-reverse' },
+  action: { paddingHorizontal: spacing.sm },
 }));

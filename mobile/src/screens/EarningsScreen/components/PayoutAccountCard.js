@@ -31,7 +31,7 @@ export function PayoutAccountCard({ account, failureReason }) {
             leading={<IconDisc icon="business" tone={failureReason ? 'caution' : 'good'} />}
             title={account.bankName}
             subtitle={`Payouts go to •••• ${account.last4}`}
-            trailing={
+            accessory={
               <Button
                 label="Change"
                 aria-label="Change payout account"

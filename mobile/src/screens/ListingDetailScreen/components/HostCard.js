@@ -3,6 +3,7 @@ import { isFullyVerified } from '@stowhood/domain/account';
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { useOpenConversation } from '../../../api/conversations';
+import { TextRow } from '../../../components/layout/TextRow';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
@@ -26,11 +27,12 @@ export function HostCard({ listing }) {
         onPress={() => navigation.navigate('PublicProfile', { userId: host.id })}
         style={styles.row}
       >
-        <Avatar name={host.displayName} photoUrl={host.photoUrl} size={56} />
-        <View style={styles.details}>
-          <Text variant="label" numberOfLines={2}>
-            Hosted by {host.displayName}
-          </Text>
+        <TextRow
+          leading={<Avatar name={host.displayName} photoUrl={host.photoUrl} />}
+          style={styles.host}
+          contentStyle={styles.details}
+        >
+          <Text variant="label">Hosted by {host.displayName}</Text>
           <View style={styles.facts}>
             <Rating rating={host.rating} reviewCount={host.reviewCount} />
             <Text variant="small" tone="quiet">
@@ -40,7 +42,7 @@ export function HostCard({ listing }) {
           {isFullyVerified(host) && (
             <Badge tone="good" icon="shield-checkmark" label="ID and phone verified" />
           )}
-        </View>
+        </TextRow>
         <Icon name="chevron-forward" tone="quiet" size={18} />
       </Touchable>
       {!listing.isOwn && (
@@ -59,6 +61,7 @@ export function HostCard({ listing }) {
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1, gap: spacing.xs },
+  host: { flex: 1 },
+  details: { gap: spacing.xs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

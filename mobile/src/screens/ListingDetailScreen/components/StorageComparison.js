@@ -2,6 +2,7 @@ import { formatPrice } from '@stowhood/domain/money';
 import { compareWithSelfStorage, SELF_STORAGE_RATES } from '@stowhood/domain/storage-comparison';
 import { formatArea } from '@stowhood/domain/typed-numbers';
 import { View } from 'react-native';
+import { TextRow } from '../../../components/layout/TextRow';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
 
@@ -9,12 +10,9 @@ function PriceBar({ label, price, fraction, barStyle }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.priceBar}>
-      <View style={styles.labels}>
-        <Text variant="small" style={styles.label}>
-          {label}
-        </Text>
-        <Text variant="smallLabel">{price}</Text>
-      </View>
+      <TextRow trailing={<Text variant="smallLabel">{price}</Text>}>
+        <Text variant="small">{label}</Text>
+      </TextRow>
       <View style={[styles.bar, barStyle, { width: `${fraction * 100}%` }]} />
     </View>
   );
@@ -62,8 +60,6 @@ const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
     backgroundColor: colors.inset,
   },
   priceBar: { gap: spacing.xs },
-  labels: { flexDirection: 'row', gap: spacing.sm },
-  label: { flex: 1 },
   bar: { height: 8, borderRadius: radii.pill, backgroundColor: colors.outline },
   listingBar: { backgroundColor: colors.accent },
 }));

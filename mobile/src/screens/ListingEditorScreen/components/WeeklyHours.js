@@ -7,6 +7,7 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Checkbox } from '../../../components/form/Checkbox';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Button } from '../../../components/ui/Button';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { Text } from '../../../components/ui/Text';
@@ -19,6 +20,7 @@ export const DEFAULT_ACCESS_HOURS = WEEKDAYS_FROM_MONDAY.map((day) => ({ day, ..
 
 export function WeeklyHours({ accessHours, onChange }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const [editedDay, setEditedDay] = useState();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const findEntry = (day) => accessHours.find((entry) => entry.day === day);
@@ -54,7 +56,7 @@ export function WeeklyHours({ accessHours, onChange }) {
                 label={abbreviateWeekday(day)}
                 value={Boolean(entry)}
                 onChange={(isOpen) => setDayOpen(day, isOpen)}
-                style={styles.day}
+                style={isNarrow ? styles.fullWidth : styles.day}
               />
               {entry ? (
                 <Button
@@ -63,7 +65,7 @@ export function WeeklyHours({ accessHours, onChange }) {
                   variant="quiet"
                   size="small"
                   onPress={() => editDay(day)}
-                  style={styles.hours}
+                  style={isNarrow ? styles.fullWidth : styles.hours}
                 />
               ) : (
                 <Text variant="small" tone="quiet" style={styles.closed}>
@@ -90,11 +92,13 @@ export function WeeklyHours({ accessHours, onChange }) {
 const useStyles = createStyleHook(({ spacing }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
   day: { flex: 1 },
   hours: { maxWidth: '62%' },
+  fullWidth: { width: '100%' },
   closed: { paddingRight: spacing.sm },
 }));

@@ -11,7 +11,7 @@ export function ListingActionBar({ listing }) {
     variant: 'secondary',
     size: 'small',
     isDisabled: actions.isPending,
-    style: styles.fill,
+    style: styles.action,
   };
 
   return (

@@ -4,6 +4,7 @@ import { LISTING_STATUS_LABELS, listPublishBlockers } from '@stowhood/domain/lis
 import { formatPrice } from '@stowhood/domain/money';
 import { formatDimensions } from '@stowhood/domain/typed-numbers';
 import { View } from 'react-native';
+import { TextRow } from '../../../components/layout/TextRow';
 import { TakedownNotice } from '../../../components/listing/TakedownNotice';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
@@ -54,10 +55,12 @@ export function OwnListingCard({ listing }) {
             listingId: listing.id,
           })
         }
-        style={styles.summary}
       >
-        <Photo photo={listing.photos[0]} isThumbnail style={styles.cover} />
-        <View style={styles.details}>
+        <TextRow
+          leading={<Photo photo={listing.photos[0]} isThumbnail style={styles.cover} />}
+          style={styles.summary}
+          contentStyle={styles.details}
+        >
           <View style={styles.spacedRow}>
             <Badge {...getStatusBadge(listing)} />
             {listing.monthlyPriceCents !== null && (
@@ -76,7 +79,7 @@ export function OwnListingCard({ listing }) {
           <Text variant="small" tone="quiet">
             {describeSpace(listing)}
           </Text>
-        </View>
+        </TextRow>
       </Touchable>
       {isDraft && (
         <Text variant="small" tone="quiet">

@@ -1,5 +1,6 @@
 import { formatListTime } from '@stowhood/domain/relative-times';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { TopicIcon } from '../../../components/notifications/TopicIcon';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
@@ -7,6 +8,7 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 
 export function NotificationRow({ notification, onPress }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const { topic, title, body, createdAt, readAt } = notification;
   const time = formatListTime(createdAt);
   return (
@@ -15,7 +17,7 @@ export function NotificationRow({ notification, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <TopicIcon topic={topic} />
+      {!isNarrow && <TopicIcon topic={topic} />}
       <View style={styles.copy}>
         <View style={styles.heading}>
           <Text variant={readAt ? 'label' : 'heading'} style={styles.title}>

@@ -42,10 +42,12 @@ function Figure({ value, label, hasStar = false }) {
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   figures: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
     padding: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  figure: { flex: 1, alignItems: 'center' },
+  figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

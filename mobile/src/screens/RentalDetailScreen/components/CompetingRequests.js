@@ -25,7 +25,7 @@ export function CompetingRequests({ booking }) {
           leading={<Avatar name={renter.displayName} photoUrl={renter.photoUrl} />}
           title={renter.displayName}
           subtitle={`${getItemName(request)} from ${formatCalendarDate(request.startDateIfApproved, 'MMM d')}`}
-          trailing={<Rating rating={renter.rating} reviewCount={renter.reviewCount} />}
+          accessory={<Rating rating={renter.rating} reviewCount={renter.reviewCount} />}
           onPress={() => navigation.replace('RentalDetail', { bookingId: id })}
         />
       ))}

@@ -64,7 +64,7 @@ function HandoverRecord({ booking, handover }) {
     <>
       <Divider />
       <View style={styles.header}>
-        <View>
+        <View style={styles.titles}>
           <Text variant="label">{HANDOVER_KIND_LABELS[kind]}</Text>
           <Text variant="small" tone="quiet">
             By {authorName} · {formatBookingDate(createdAt, booking)}
@@ -97,4 +97,5 @@ const useStyles = createStyleHook(({ spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  titles: { flexShrink: 1 },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SPACE_TYPE_LABELS } from '@stowhood/domain/listing-options';
 import { View } from 'react-native';
 import { getCounterparty } from '../../../components/bookings/bookingPresentation';
+import { TextRow } from '../../../components/layout/TextRow';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -44,8 +45,11 @@ export function PartiesCard({ booking }) {
           onPress={() => navigation.navigate('PublicProfile', { userId })}
           style={styles.party}
         >
-          <Avatar name={displayName} photoUrl={photoUrl} isVerified={idVerified} />
-          <View style={styles.names}>
+          <TextRow
+            leading={
+              <Avatar name={displayName} photoUrl={photoUrl} size={40} isVerified={idVerified} />
+            }
+          >
             <Text variant="label">{displayName}</Text>
             <View style={styles.facts}>
               <Text variant="small" tone="quiet">
@@ -53,7 +57,7 @@ export function PartiesCard({ booking }) {
               </Text>
               <Rating rating={rating} reviewCount={reviewCount} />
             </View>
-          </View>
+          </TextRow>
         </Touchable>
         <IconButton
           icon="chatbubble-ellipses"
@@ -71,11 +75,9 @@ const useStyles = createStyleHook(({ spacing }) => ({
   partyRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
   },
-  party: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
+  party: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { Button } from '../../../components/ui/Button';
 import { createStyleHook } from '../../../theme/createStyleHook';
 
@@ -8,7 +8,7 @@ export function HostShortcuts() {
   const navigation = useNavigation();
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button };
   return (
-    <View style={styles.row}>
+    <ButtonRow style={styles.row}>
       <Button
         label="Earnings"
         icon="bar-chart-outline"
@@ -21,11 +21,11 @@ export function HostShortcuts() {
         onPress={() => navigation.navigate('MyListings')}
         {...buttonProps}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm, borderColor: colors.hairline },
+  row: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  button: { paddingHorizontal: spacing.sm, borderColor: colors.hairline },
 }));

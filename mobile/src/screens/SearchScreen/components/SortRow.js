@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { TextRow } from '../../../components/layout/TextRow';
 import { useDialog } from '../../../components/overlay/useDialog';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
@@ -20,24 +20,26 @@ export function SortRow({ sort, originName }) {
     setSort((await dialog.choose(menu)) ?? sort);
   }
 
+  const sortButton = (
+    <Button
+      icon="swap-vertical"
+      label={label}
+      aria-label={`Sort: ${label}`}
+      variant="quiet"
+      size="small"
+      onPress={chooseSort}
+    />
+  );
   return (
-    <View style={styles.row}>
+    <TextRow trailing={sortButton} style={styles.row}>
       <Text variant="caption" tone="quiet" style={styles.note}>
         Distances from {originName}
       </Text>
-      <Button
-        icon="swap-vertical"
-        label={label}
-        aria-label={`Sort: ${label}`}
-        variant="quiet"
-        size="small"
-        onPress={chooseSort}
-      />
-    </View>
+    </TextRow>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.md },
-  note: { flex: 1, paddingLeft: spacing.xs },
+  row: { columnGap: 0, marginBottom: -spacing.md },
+  note: { paddingLeft: spacing.xs },
 }));
