@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'uuid',
+  'yoga-layout',
 ];
 
 exports.createJestConfig = (platform, testMatch) => ({

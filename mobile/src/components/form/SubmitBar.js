@@ -21,7 +21,7 @@ export function SubmitBar({ label, missing, error, leading, isDisabled = false, 
         </Text>
       ) : null}
       <View style={styles.row}>
-        {leading}
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
         <Button
           label={error?.isNetworkError ? 'Try again' : label}
           isDisabled={isDisabled || Boolean(missing)}
@@ -43,5 +43,7 @@ const useStyles = createStyleHook(({ spacing }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  // Yoga would never wrap the button if it were the row's only flexible child.
+  leading: { flexShrink: 1 },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../ui/Text';
 
 // The width of a 14-letter word of body text at a font scale of 1.
 const MIN_TEXT_WIDTH = 112;
@@ -11,12 +12,12 @@ const MIN_TEXT_WIDTH = 112;
  */
 export function TextRow({ leading, trailing, style, contentStyle, children }) {
   const { fontScale } = useWindowDimensions();
+  // With a fractional basis, a rounding error against `maxWidth` can stop Yoga from growing it.
+  const flexBasis = Math.round(MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
   return (
     <View style={[styles.row, style]}>
       {leading}
-      <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }, contentStyle]}>
-        {children}
-      </View>
+      <View style={[styles.content, { flexBasis }, contentStyle]}>{children}</View>
       {trailing}
     </View>
   );
@@ -30,5 +31,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  content: { flexGrow: 1, flexShrink: 1 },
+  // No `flexShrink`: Yoga ignores the basis of a row's only flexible child if it grows and shrinks.
+  content: { flexGrow: 1, maxWidth: '100%' },
 });

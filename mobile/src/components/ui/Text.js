@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 // At this size, a bold 14-letter word still fits between the gutters of a 320-point screen.
 const MAX_SCALED_FONT_SIZE = 34;
 

@@ -8,17 +8,19 @@ export function ProfileFigures({ profile: { rating, reviewCount, completedRental
   const styles = useStyles();
   const hasRating = rating !== null;
   return (
-    <View style={styles.figures}>
-      <Figure
-        value={hasRating ? rating.toFixed(1) : '–'}
-        label={hasRating ? 'Rating' : 'No rating'}
-        hasStar={hasRating}
-      />
-      <Figure value={reviewCount} label={reviewCount === 1 ? 'Review' : 'Reviews'} />
-      <Figure
-        value={completedRentalCount}
-        label={completedRentalCount === 1 ? 'Past rental' : 'Past rentals'}
-      />
+    <View style={styles.container}>
+      <View style={styles.figures}>
+        <Figure
+          value={hasRating ? rating.toFixed(1) : '–'}
+          label={hasRating ? 'Rating' : 'No rating'}
+          hasStar={hasRating}
+        />
+        <Figure value={reviewCount} label={reviewCount === 1 ? 'Review' : 'Reviews'} />
+        <Figure
+          value={completedRentalCount}
+          label={completedRentalCount === 1 ? 'Past rental' : 'Past rentals'}
+        />
+      </View>
     </View>
   );
 }
@@ -40,14 +42,9 @@ function Figure({ value, label, hasStar = false }) {
 }
 
 const useStyles = createStyleHook(({ colors, spacing }) => ({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    padding: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
+  container: { padding: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
+  // No padding here: to break lines, Yoga resolves a percentage `minWidth` against the row's parent.
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));
