@@ -13,7 +13,8 @@ const CREATE_FAULT_SQL = `
   CREATE TRIGGER lose_outcome BEFORE UPDATE ON "IdempotentRequest"
     FOR EACH ROW EXECUTE FUNCTION terminate_backend()`;
 
-const stack = setUpTestStack({ LOG_LEVEL: 'silent' });
+// With one connection, a write deadlocks if it queries the pool from inside its transaction.
+const stack = setUpTestStack({ LOG_LEVEL: 'silent', DATABASE_POOL_SIZE: '1' });
 let host, renter, listing, booking;
 
 // Each row has a name, the model that the write adds to, and a builder of `{ caller, path, body }`.
