@@ -4,6 +4,18 @@ import { sendRequest } from './client';
 import { createUuid } from './createUuid';
 import { invalidateResources } from './queryClient';
 
+// The number of successful writes, across all hooks, for each `invalidates` list.
+const writeCounts = new Map();
+
+function getWriteCount(resourceNames) {
+  return writeCounts.get(resourceNames.join()) ?? 0;
+}
+
+function recordWrite(resourceNames) {
+  if (resourceNames.length === 0) return;
+  writeCounts.set(resourceNames.join(), getWriteCount(resourceNames) + 1);
+}
+
 // The server repeats these for as long as the key lasts. After any other error, even a refusal such
 // as a 429, an earlier attempt under the key may have been applied.
 function requiresNewKey(error) {
@@ -22,13 +34,25 @@ export function useApiMutation({ buildRequest, invalidates = [], onSettled, ...m
   const pendingResponses = useRef(new Map());
 
   async function sendIdempotentRequest(request, fingerprint) {
-    const isRetry = unresolvedAttempt.current?.fingerprint === fingerprint;
-    const idempotencyKey = isRetry ? unresolvedAttempt.current.idempotencyKey : createUuid();
+    const attempt = unresolvedAttempt.current;
+    // A later write may have undone the attempt, as Resume undoes Pause, and the old key would then
+    // replay a success without applying anything.
+    const isRetry =
+      attempt?.fingerprint === fingerprint && attempt.writeCount === getWriteCount(invalidates);
+    const idempotencyKey = isRetry ? attempt.idempotencyKey : createUuid();
     unresolvedAttempt.current = undefined;
     try {
-      return await sendRequest({ ...request, headers: { 'Idempotency-Key': idempotencyKey } });
+      const body = await sendRequest({
+        ...request,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      });
+      recordWrite(invalidates);
+      return body;
     } catch (error) {
-      if (!requiresNewKey(error)) unresolvedAttempt.current = { fingerprint, idempotencyKey };
+      if (!requiresNewKey(error)) {
+        const writeCount = getWriteCount(invalidates);
+        unresolvedAttempt.current = { fingerprint, idempotencyKey, writeCount };
+      }
       throw error;
     } finally {
       pendingResponses.current.delete(fingerprint);

@@ -86,6 +86,47 @@ describe('the idempotency key', () => {
   });
 });
 
+describe('the key of a write that timed out', () => {
+  function WriteButton({ label, method, url, invalidates }) {
+    const { mutate } = useApiMutation({ buildRequest: () => ({ method, url }), invalidates });
+    return <Button label={label} onPress={() => mutate()} />;
+  }
+
+  /** Blocks a member twice, with a press on `otherLabel` in between. Resolves to both keys. */
+  async function sendBlocksAround(otherLabel) {
+    const url = `/users/${api.createUser().id}/block`;
+    const element = (
+      <>
+        <WriteButton label="Block" method="POST" url={url} invalidates={['blocks']} />
+        <WriteButton label="Unblock" method="DELETE" url={url} invalidates={['blocks']} />
+        <ReportButtons />
+      </>
+    );
+    await renderApp({ api, user: api.createUser(), element });
+    api.setRoute(`DELETE ${url}`, () => ({}));
+    api.failNextRequest(`POST ${url}`, 'timeout');
+    for (const name of ['Block', otherLabel, 'Block']) {
+      fireEvent.press(screen.getByRole('button', { name }));
+      await advanceTime(16_000);
+    }
+    return api.getRequests(`POST ${url}`).map(({ headers }) => headers['Idempotency-Key']);
+  }
+
+  test('is dropped after a write that may have undone it', async () => {
+    const [firstKey, secondKey] = await sendBlocksAround('Unblock');
+
+    expect(secondKey).toHaveLength(36);
+    expect(secondKey).not.toBe(firstKey);
+  });
+
+  test('is kept after a write to other resources', async () => {
+    const [firstKey, secondKey] = await sendBlocksAround('Spam');
+
+    expect(secondKey).toHaveLength(36);
+    expect(secondKey).toBe(firstKey);
+  });
+});
+
 describe('a photo upload', () => {
   function UploadButton() {
     const upload = useMutation({ mutationFn: useUploadPhoto() });
