@@ -1,7 +1,7 @@
 import { isUUID } from 'class-validator';
 import { ValidationError } from '../http/api-errors.js';
 
-const SORT_KEY_PATTERNS = { distance: /^\d{1,4}(\.\d+)?(e-\d{1,2})?$/, price: /^\d{1,9}$/ };
+const SORT_KEY_PATTERNS = { distance: /^\d{1,4}(\.\d+)?(e-\d{1,3})?$/, price: /^\d{1,9}$/ };
 
 export function encodeCursor(sort, { sortKey, listingId }) {
   return [sort, sortKey, listingId].join('_');

@@ -1,6 +1,7 @@
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { buildBoundsAround } from '@stowhood/domain/geo';
 import { SPACE_TYPES } from '@stowhood/domain/listing-options';
+import fc from 'fast-check';
 import { SearchPool } from '../../src/search/search-pool.js';
 import { buildPageQuery } from '../../src/search/sql/search-queries.js';
 import { setUpTestStack } from '../support/test-stack.js';
@@ -62,4 +63,21 @@ test('searches on one index share a statement whatever their filters', () => {
   const filters = { itemType: 'boat', itemLengthFt: 24, features: ['camera'], maxPriceCents: 9000 };
 
   expect(buildQuery({ boxName: 'neighborhood', filters }).text).toBe(buildQuery({}).text);
+});
+
+test('a sort has one statement for each of 3 indexes and each of 3 segment counts', () => {
+  const longitude = fc.constantFrom(-179.9, -177, -90, -1, 0, 1, 90, 177, 179.9);
+  const criteria = fc.record({
+    bounds: fc
+      .tuple(longitude, longitude)
+      .map(([west, east]) => ({ west, south: 0, east, north: 1 })),
+    origin: longitude.map((lng) => ({ lat: 0, lng })),
+    filters: fc.constantFrom({}, { maxPriceCents: 3000 }, { spaceType: ['garage'] }),
+  });
+
+  const texts = fc
+    .sample(criteria, { seed: 1, numRuns: 500 })
+    .map((search) => buildPageQuery(search, { sort: 'distance', limit: 50 }).text);
+
+  expect(new Set(texts).size).toBe(9);
 });

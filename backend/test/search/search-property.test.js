@@ -9,6 +9,8 @@ import {
 } from '@stowhood/domain/listing-options';
 import { MAX_MATCH_COUNT, SEARCH_PAGE_SIZE } from '@stowhood/domain/search-rules';
 import fc from 'fast-check';
+import { selectIndexName } from '../../src/search/sql/index-conditions.js';
+import { splitIntoSegments } from '../../src/search/sql/segments.js';
 import { setUpTestStack } from '../support/test-stack.js';
 import { fetchSearch, insertListings, listIds } from './search-support.js';
 
@@ -32,6 +34,12 @@ const point = fc
     lng: lng + lngOffset > 180 ? lng + lngOffset - 360 : lng + lngOffset,
   }));
 
+// Round prices, which many listings share, and those on either side of a price band's edge.
+const priceCents = fc.oneof(
+  fc.integer({ min: 1, max: 40 }).map((count) => count * 500),
+  fc.constantFrom(1599, 1600, 1999, 6299, 6300, 99_999, 100_000, 399_999, 400_000, 500_000),
+);
+
 const listingColumns = fc
   .record({
     id: fc.uuid(),
@@ -42,7 +50,7 @@ const listingColumns = fc
     features: generateSubset(SPACE_FEATURES, 0),
     allowedItems: generateSubset(ITEM_CATEGORIES, 3),
     climateControlled: fc.boolean(),
-    monthlyPriceCents: fc.integer({ min: 1, max: 40 }).map((count) => count * 500),
+    monthlyPriceCents: priceCents,
     widthFt: generateHalfFeet(4, 30),
     lengthFt: generateHalfFeet(4, 40),
     heightFt: fc.option(generateHalfFeet(5, 14)),
@@ -70,7 +78,7 @@ const filter = fc.oneof(
   fc.record({ features: generateSubset(SPACE_FEATURES, 1) }),
   fc.record({ climateControlled: fc.boolean() }),
   fc.record({ minAreaSqFt: fc.integer({ min: 0, max: 500 }) }),
-  fc.record({ maxPriceCents: fc.integer({ min: 0, max: 40 }).map((count) => count * 500) }),
+  { arbitrary: fc.record({ maxPriceCents: priceCents }), weight: 2 },
   fc.record({ itemAreaSqFt: fc.integer({ min: 1, max: 500 }) }),
   fc.record(
     {
@@ -179,12 +187,19 @@ test('spread returns a full page of distinct matches and the brute-force count',
     expect(expected.filter(({ id }) => pageIds.has(id))).toHaveLength(page.items.length);
   }));
 
-test('the generated searches fall on both sides of the count cap', () => {
-  const matchCounts = fc
-    .sample(fc.noBias(search), { seed: SEED, numRuns: 100 })
-    .map((criteria) => findMatchesByBruteForce(criteria).length);
+test.each(['position', 'attributes', 'price'])(
+  'the generated searches use the %s index on both sides of the count cap',
+  (indexName) => {
+    const cappedFlags = fc
+      .sample(fc.noBias(search), { seed: SEED, numRuns: 100 })
+      .filter(
+        ({ bounds, origin, filters }) =>
+          selectIndexName(splitIntoSegments(bounds, origin), filters) === indexName,
+      )
+      .map(findMatchesByBruteForce)
+      .filter((matches) => matches.length > 0)
+      .map((matches) => toCount(matches).isCountCapped);
 
-  const cappedCount = matchCounts.filter((count) => count > MAX_MATCH_COUNT).length;
-  expect(cappedCount).toBeGreaterThan(20);
-  expect(cappedCount).toBeLessThan(80);
-});
+    expect(new Set(cappedFlags)).toEqual(new Set([false, true]));
+  },
+);

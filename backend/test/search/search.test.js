@@ -2,6 +2,7 @@ import { createDraftListing, createHost, createListing } from '@stowhood/dev/fix
 import { createMember } from '@stowhood/dev/fixtures/members.js';
 import { uploadPhoto } from '@stowhood/dev/fixtures/photos.js';
 import { computeDistanceMeters, getBoundsCenter } from '@stowhood/domain/geo';
+import { SEARCH_SORTS } from '@stowhood/domain/search-rules';
 import { setUpTestStack } from '../support/test-stack.js';
 import {
   CHICAGO_BBOX,
@@ -165,6 +166,22 @@ describe('boxes', () => {
     expect([idsToNorthPole, idsToSouthPole]).toEqual([listIds(listings), listIds(listings)]);
   });
 
+  test.each([
+    [-87.65432, 92.34568],
+    [-87.7, 92.3],
+    [-87.7, 92.2999999999],
+    [0, 180],
+  ])(
+    'a listing at longitude %d appears once from the opposite longitude, %d',
+    async (approxLng, lng) => {
+      const listings = await insertListings(stack, host, [{ approxLng }]);
+
+      expect(await searchIds({ bbox: [-180, -90, 180, 90], lat: 0, lng })).toEqual(
+        listIds(listings),
+      );
+    },
+  );
+
   test.each([200, 1100])(
     'spread includes outlying listings beside a cluster of %d',
     async (size) => {
@@ -206,6 +223,14 @@ describe('boxes', () => {
     expect((await searchIds({ sort: 'spread' }))[0]).toBe(newestListing.id);
   });
 
+  test('a cursor holds a distance with a three-digit exponent', async () => {
+    await insertListings(stack, host, Array(51).fill({ approxLat: 0, approxLng: 0 }));
+    const parameters = { bbox: [0, 0, 0, 0], lat: 0, lng: 1e-320 };
+    const { nextCursor: cursor } = await fetchSearch(renter, parameters);
+
+    expect(await searchIds({ ...parameters, cursor })).toHaveLength(1);
+  });
+
   test('a page past the last match still reports the count', async () => {
     const listings = await insertListings(
       stack,
@@ -218,6 +243,41 @@ describe('boxes', () => {
     const page = await fetchSearch(renter, { sort: 'price', cursor });
 
     expect(page).toMatchObject({ items: [], nextCursor: null, matchCount: 50 });
+  });
+});
+
+describe('extreme queries', () => {
+  const box = `bbox=${CHICAGO_BBOX}`;
+  const routes = [
+    ...SEARCH_SORTS.map((sort) => `/listings?sort=${sort}&`),
+    '/search/summary?',
+    '/search/suggestions?',
+  ];
+
+  test.each([
+    'bbox=180,90,-180,90',
+    'bbox=-180,-90,180,-90&lat=90&lng=180',
+    'bbox=-1e-320,1e-999,5e-324,1e-320',
+    `${box}&maxPriceCents=0&minAreaSqFt=1e-320`,
+    `${box}&maxPriceCents=1e8&minAreaSqFt=1e6`,
+  ])('"%s" succeeds on every search route', async (query) => {
+    const responses = await Promise.all(routes.map((route) => renter.api.get(route + query)));
+
+    expect(responses.map(({ status }) => status)).toEqual(routes.map(() => 200));
+  });
+
+  test('paging by price visits every match of a capped search once, across all price bands', async () => {
+    const columnSets = Array.from({ length: 601 }, (_, index) => ({
+      monthlyPriceCents: Math.round(500 * 1000 ** (index / 600)),
+    }));
+    const listings = await insertListings(stack, host, columnSets);
+
+    const pages = [await fetchSearch(renter, { sort: 'price' })];
+    while (pages.at(-1).nextCursor) {
+      pages.push(await fetchSearch(renter, { sort: 'price', cursor: pages.at(-1).nextCursor }));
+    }
+
+    expect(listIds(pages.flatMap(({ items }) => items))).toEqual(listIds(listings));
   });
 });
 

@@ -6,6 +6,7 @@ import { ACCESS_TYPES, SPACE_FEATURES, SPACE_TYPES } from '@stowhood/domain/list
 import { Prisma } from '../../database/prisma.service.js';
 import { computeMinArea, getMaxPriceCents, toBitMask } from './filter-condition.js';
 import { listIntegers } from './list-integers.js';
+import { computeTotalWidth } from './segments.js';
 
 const { sql } = Prisma;
 
@@ -25,16 +26,21 @@ const SELECTIVE_COMBINATION_COUNT = UNFILTERED_COMBINATION_COUNT / 4;
 const SELECTIVE_MIN_AREA_SQ_FT = 250;
 const SELECTIVE_MAX_PRICE_CENTS = 5000;
 
-/** Selects the index in which the matches are likely to lie among the fewest other entries. */
-export function selectIndexCondition(segment, filters) {
-  const widthDegrees = segment.maxX - segment.minX;
-  if (shouldUseAttributesIndex(filters, widthDegrees))
-    return buildAttributesIndexCondition(filters);
-  if (shouldUsePriceIndex(filters, widthDegrees)) {
-    const anyBand = sql`ANY(ARRAY(SELECT ${buildPriceBandSeries(0, filters)}))`;
-    return buildPriceIndexCondition(anyBand, filters);
-  }
-  return buildPositionIndexCondition(segment, filters);
+/**
+ * Selects the index in which the matches are likely to lie among the fewest other entries. All
+ * `segments` share it, because each mix of indexes would be another prepared statement.
+ */
+export function selectIndexName(segments, filters) {
+  const widthDegrees = computeTotalWidth(segments);
+  if (shouldUseAttributesIndex(filters, widthDegrees)) return 'attributes';
+  return shouldUsePriceIndex(filters, widthDegrees) ? 'price' : 'position';
+}
+
+export function buildIndexCondition(indexName, segment, filters) {
+  if (indexName === 'attributes') return buildAttributesIndexCondition(filters);
+  if (indexName === 'position') return buildPositionIndexCondition(segment, filters);
+  const anyBand = sql`ANY(ARRAY(SELECT ${buildPriceBandSeries(0, filters)}))`;
+  return buildPriceIndexCondition(anyBand, filters);
 }
 
 function shouldUseAttributesIndex(filters, widthDegrees) {

@@ -1,6 +1,6 @@
 import { Prisma } from '../../database/prisma.service.js';
 import { buildFilterCondition } from './filter-condition.js';
-import { selectIndexCondition } from './index-conditions.js';
+import { buildIndexCondition, selectIndexName } from './index-conditions.js';
 
 const { join, sql } = Prisma;
 
@@ -23,11 +23,12 @@ export function buildSegmentCondition({ minX, maxX, minY, maxY }) {
  * `maxMatchCount` + 1, so that its cost does not grow with the number of matches.
  */
 export function buildSampleClause(segments, filters, maxMatchCount) {
+  const indexName = selectIndexName(segments, filters);
   const scans = segments.map(
     (segment, segmentIndex) => sql`
       SELECT "listingId", "monthlyPriceCents", x, y, ${segmentIndex}::int AS "segmentIndex"
       FROM "SearchableListing"
-      WHERE ${selectIndexCondition(segment, filters)}
+      WHERE ${buildIndexCondition(indexName, segment, filters)}
         AND ${buildSegmentCondition(segment)} AND ${buildFilterCondition(filters)}`,
   );
   return sql`

@@ -33,8 +33,17 @@ function splitRange({ minX, maxX }, splitX) {
   if (splitX <= minX || splitX >= maxX) return [{ minX, maxX }];
   return [
     { minX, maxX: splitX },
-    { minX: splitX + TOLERANCE_DEGREES, maxX },
+    { minX: getNextFloat(splitX), maxX },
   ];
+}
+
+// The step is 0.6 to 1.2 times the gap to the next float, so the sum rounds to that float.
+function getNextFloat(value) {
+  return value + Math.max(0.6 * Number.EPSILON * Math.abs(value), Number.MIN_VALUE);
+}
+
+export function computeTotalWidth(segments) {
+  return segments.reduce((sum, { minX, maxX }) => sum + (maxX - minX), 0);
 }
 
 export function formatPoint({ x, y }) {

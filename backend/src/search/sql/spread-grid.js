@@ -1,5 +1,6 @@
 import { Prisma } from '../../database/prisma.service.js';
 import { listIntegers } from './list-integers.js';
+import { computeTotalWidth } from './segments.js';
 
 const { sql } = Prisma;
 
@@ -12,7 +13,7 @@ const MIN_CELL_SIZE = 1e-6;
  * its multiples, so the grid stays fixed to the ground while the map pans.
  */
 export function chooseCellSize(segments) {
-  const width = segments.reduce((sum, { minX, maxX }) => sum + Math.max(0, maxX - minX), 0);
+  const width = computeTotalWidth(segments);
   const height = segments[0].maxY - segments[0].minY;
   const minSize = Math.max(
     Math.sqrt((width * height) / TARGET_CELL_COUNT),
