@@ -1,20 +1,26 @@
 import { render } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
+import { Stepper } from '../../src/components/form/Stepper';
 import { SubmitBar } from '../../src/components/form/SubmitBar';
 import { ButtonRow } from '../../src/components/layout/ButtonRow';
 import { TextRow } from '../../src/components/layout/TextRow';
 import { AmountRow } from '../../src/components/ui/AmountRow';
+import { Badge } from '../../src/components/ui/Badge';
 import { Button } from '../../src/components/ui/Button';
+import { ListRow } from '../../src/components/ui/ListRow';
 import { Text } from '../../src/components/ui/Text';
 import { ProfileFigures } from '../../src/screens/PublicProfileScreen/components/ProfileFigures';
 import { measureWithYoga } from '../support/measureWithYoga';
+import { advanceTime } from '../support/renderApp';
 
 // Between the gutters of a 320-point screen.
 const CONTENT_WIDTH = 280;
 
-function measureElement(element, { fontScale, width = CONTENT_WIDTH }) {
+async function measureElement(element, { fontScale, width = CONTENT_WIDTH }) {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
   render(element);
+  // An icon renders once its font has loaded.
+  await advanceTime();
   return measureWithYoga(width);
 }
 
@@ -77,6 +83,22 @@ describe.each([
 
     expect(countLines(frames, ['Previous', 'Continue'])).toBe(2);
   });
+});
+
+test('a Stepper keeps a short label beside wide controls', async () => {
+  const stepper = <Stepper label="From" value={9} valueWidth={80} />;
+
+  const frames = await measureElement(stepper, { fontScale: 1 });
+
+  expect(frames.From.width).toBeLessThan(CONTENT_WIDTH / 2);
+});
+
+test('a ListRow keeps a badge beside a short title', async () => {
+  const row = <ListRow title="Phone" accessory={<Badge label="Waiting for a code" />} />;
+
+  const frames = await measureElement(row, { fontScale: 1 });
+
+  expect(frames.Phone.width).toBeLessThan(CONTENT_WIDTH / 2);
 });
 
 test('a profile’s figures share a line at the default font scale', async () => {

@@ -19,6 +19,7 @@ export function Stepper({
   valueWidth = 32,
 }) {
   const styles = useStyles();
+  const isOneWord = !label.includes(' ');
   const controls = (
     <View style={styles.controls}>
       <IconButton
@@ -46,13 +47,14 @@ export function Stepper({
     </View>
   );
   return (
-    <TextRow trailing={controls}>
+    <TextRow trailing={controls} style={styles.row} isShortText={isOneWord}>
       <Text variant="label">{label}</Text>
     </TextRow>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
+  row: { columnGap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { fontVariant: ['tabular-nums'] },
 }));

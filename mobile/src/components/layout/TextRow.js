@@ -9,11 +9,13 @@ const MIN_TEXT_WIDTH = 112;
  * A column of text (`children`) between an optional `leading` picture and a `trailing` value, badge
  * or button. React Native breaks a word that is wider than its column, so either one moves to a
  * line of its own if it would leave the text less than MIN_TEXT_WIDTH times the font scale.
+ * With `isShortText`, the minimum is the text's own width on one line.
  */
-export function TextRow({ leading, trailing, style, contentStyle, children }) {
+export function TextRow({ leading, trailing, isShortText = false, style, contentStyle, children }) {
   const { fontScale } = useWindowDimensions();
   // With a fractional basis, a rounding error against `maxWidth` can stop Yoga from growing it.
-  const flexBasis = Math.round(MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
+  const minTextWidth = Math.round(MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
+  const flexBasis = isShortText ? 'auto' : minTextWidth;
   return (
     <View style={[styles.row, style]}>
       {leading}

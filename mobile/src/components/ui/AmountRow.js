@@ -19,7 +19,7 @@ export function AmountRow({ label, detail, cents, value, tone, isTotal = false }
   );
   return (
     <View accessible style={isTotal && styles.total}>
-      <TextRow trailing={valueText} style={styles.row} contentStyle={isText && styles.textLabels}>
+      <TextRow trailing={valueText} isShortText={isText} style={styles.row}>
         <Text variant={variant}>{label}</Text>
         {detail ? (
           <Text variant="small" tone="quiet">
@@ -34,7 +34,5 @@ export function AmountRow({ label, detail, cents, value, tone, isTotal = false }
 const useStyles = createStyleHook(({ colors, spacing }) => ({
   row: { alignItems: 'flex-start' },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  // A text value moves to the next line only if it does not fit beside its label.
-  textLabels: { flexBasis: 'auto' },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 }));

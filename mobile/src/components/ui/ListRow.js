@@ -33,7 +33,11 @@ export function ListRow({
         <IconDisc icon={icon} size={36} tone={isDestructive ? 'bad' : 'accent'} />
       )}
       {isNarrow && (accessory || trailing) ? null : leading}
-      <TextRow trailing={accessory} style={styles.titles}>
+      <TextRow
+        trailing={accessory}
+        isShortText={Boolean(accessory) && !subtitle}
+        style={styles.titles}
+      >
         <Text tone={isDestructive ? 'bad' : 'default'} style={styles.title}>
           {title}
         </Text>

@@ -19,7 +19,7 @@ export const useStyles = createStyleHook(({ radii, spacing }) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  // Two equal buttons beside the menu button, unless a label needs more.
-  action: { flexGrow: 1, minWidth: '37%', maxWidth: '100%' },
+  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
+  equalWidth: { flexBasis: 0 },
   fill: { flex: 1 },
 }));

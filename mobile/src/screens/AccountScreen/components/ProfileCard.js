@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { isFullyVerified } from '@stowhood/domain/account';
 import { View } from 'react-native';
 import { TextRow } from '../../../components/layout/TextRow';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
 import { Rating } from '../../../components/ui/Rating';
 import { Text } from '../../../components/ui/Text';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -11,6 +13,8 @@ import { createStyleHook } from '../../../theme/createStyleHook';
 export function ProfileCard({ user }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const chevron = !isNarrow && <Icon name="chevron-forward" tone="quiet" size={18} />;
   const avatar = (
     <Avatar
       name={user.displayName}
@@ -21,7 +25,7 @@ export function ProfileCard({ user }) {
   );
   return (
     <Card onPress={() => navigation.navigate('PublicProfile', { userId: user.id })}>
-      <TextRow leading={avatar} contentStyle={styles.details}>
+      <TextRow leading={avatar} trailing={chevron} contentStyle={styles.details}>
         <Text variant="subtitle" numberOfLines={2}>
           {user.displayName}
         </Text>

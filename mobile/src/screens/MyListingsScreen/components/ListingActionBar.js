@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useStyles } from '../MyListingsScreen.styles';
@@ -6,12 +7,13 @@ import { useOwnListingActions } from '../useOwnListingActions';
 
 export function ListingActionBar({ listing }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const actions = useOwnListingActions(listing);
   const buttonProps = {
     variant: 'secondary',
     size: 'small',
     isDisabled: actions.isPending,
-    style: styles.action,
+    style: [styles.action, !isNarrow && styles.equalWidth],
   };
 
   return (

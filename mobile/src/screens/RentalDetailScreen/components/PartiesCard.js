@@ -79,5 +79,10 @@ const useStyles = createStyleHook(({ spacing }) => ({
     paddingLeft: spacing.lg,
   },
   party: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingRight: spacing.sm,
+  },
 }));
