@@ -35,7 +35,6 @@ export function FloatingTabBar({ state, descriptors, navigation }) {
               variant={isSelected ? 'captionLabel' : 'caption'}
               tone={tone}
               numberOfLines={1}
-              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
             >
               {route.name}
