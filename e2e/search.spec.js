@@ -105,6 +105,44 @@ test('filters show a live count, are remembered, and clear in one tap', async ({
   await expect(getAllPins(page)).toHaveCount(2);
 });
 
+test('Clear all removes the item only when the filters are applied', async ({ stack, openApp }) => {
+  const { renter } = await createSearchArea(stack, 'Medford, OR', [GARAGE]);
+  const page = await openApp(renter);
+  await pressButton(page, 'What are you storing?');
+  await page.getByRole('radio', { name: /^Boat/ }).click();
+  await pressButton(page, 'Done');
+
+  await pressButton(page, /^Filters/);
+  await pressButton(page, 'Clear all');
+  await pressButton(page.getByRole('dialog'), 'Close');
+  await expect(page.getByRole('button', { name: 'Clear filters' })).toBeVisible();
+
+  await pressButton(page, /^Filters/);
+  await pressButton(page, 'Clear all');
+  await pressButton(page, 'Show 1 space');
+  await expect(page.getByRole('button', { name: 'What are you storing?' })).toBeVisible();
+});
+
+test('a late reply does not replace a newer one', async ({ stack, openApp }) => {
+  const heatedShed = { ...SHED, climateControlled: true };
+  const { renter } = await createSearchArea(stack, 'Yakima, WA', [GARAGE, heatedShed]);
+  const page = await openApp(renter);
+  await expect(getAllPins(page)).toHaveCount(2);
+  const heldRoutes = [];
+  await page.route(/spaceType=garage/, (route) => heldRoutes.push(route));
+
+  await pressButton(page, /^Garage$/);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await pressButton(page, 'Clear filters');
+  await pressButton(page, /^Climate/);
+  await expect(getAllPins(page)).toHaveText(['$60']);
+  await heldRoutes[0].fulfill({ json: { items: [], matchCount: 0, isCountCapped: false } });
+
+  await pressButton(page, 'Show list');
+  await pressButton(page, 'Show map');
+  await expect(getAllPins(page)).toHaveText(['$60']);
+});
+
 test('the list sorts by distance or by price', async ({ stack, openApp }) => {
   const { renter } = await createSearchArea(stack, 'Casper, WY', [GARAGE, SHED]);
   const page = await openApp(renter);

@@ -21,9 +21,11 @@ function describeCount(summary) {
 
 /** Edits a draft of the space filters, with a live count. Only the main button applies it. */
 export function FiltersSheet({ isVisible, area, onClose }) {
-  const { spaceFilters, item } = useSearchFilters();
+  const { spaceFilters, item: storedItem } = useSearchFilters();
   const [editedFilters, setEditedFilters] = useState(null);
+  const [clearedItem, setClearedItem] = useState(null);
   const draft = editedFilters ?? spaceFilters;
+  const item = storedItem === clearedItem ? null : storedItem;
   const [countedDraft] = useDebounce(draft, COUNT_DEBOUNCE_MS);
   const { data: summary } = useSearchSummary(buildSearchParams(area, { ...countedDraft, item }), {
     enabled: isVisible,
@@ -31,12 +33,18 @@ export function FiltersSheet({ isVisible, area, onClose }) {
 
   function clearDraft() {
     setEditedFilters({});
-    clearStoredItem();
+    setClearedItem(storedItem);
   }
 
   function applyDraft() {
     setSpaceFilters(draft);
+    if (!item) clearStoredItem();
     onClose();
+  }
+
+  function discardDraft() {
+    setEditedFilters(null);
+    setClearedItem(null);
   }
 
   return (
@@ -44,7 +52,7 @@ export function FiltersSheet({ isVisible, area, onClose }) {
       title="Filters"
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={() => setEditedFilters(null)}
+      onClosed={discardDraft}
       contentStyle={{ gap: SPACING.xl }}
       footer={
         <SubmitBar
