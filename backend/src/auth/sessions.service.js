@@ -3,6 +3,7 @@ import { JwtService } from '@nestjs/jwt';
 import { SESSION_IDLE_DAYS } from '@stowhood/domain/account';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
+import { LRUCache } from 'lru-cache';
 import { PrismaService } from '../database/prisma.service.js';
 import { Clock } from '../integrations/clock.js';
 import { HOURLY, Sweep } from '../jobs/job.decorators.js';
@@ -12,10 +13,17 @@ import { SessionLoader } from './session-loader.js';
 // lastUsedAt is written at most this often, so that most requests cause no write.
 const LAST_USED_RESOLUTION_MINUTES = 10;
 const SWEEP_BATCH_SIZE = 200;
+const MAX_CACHED_TOKENS = 10_000;
 
 @Injectable()
 @Dependencies(PrismaService, SessionLoader, JwtService, Clock, LiveEventsService)
 export class SessionsService {
+  // A token has no expiry of its own, so its signature needs checking only once. Its session expires.
+  #claimsByToken = new LRUCache({
+    max: MAX_CACHED_TOKENS,
+    memoMethod: (token) => this.jwt.verify(token),
+  });
+
   constructor(prisma, sessionLoader, jwt, clock, liveEvents) {
     this.prisma = prisma;
     this.sessionLoader = sessionLoader;
@@ -90,7 +98,7 @@ export class SessionsService {
 
   #verifyToken(token) {
     try {
-      return this.jwt.verify(token);
+      return this.#claimsByToken.memo(token);
     } catch {
       return null;
     }
