@@ -7,7 +7,7 @@ export function buildOpenApiDocument(app) {
       'A list is `{ items, nextCursor }` and an error is `{ code, message, fields? }`. ' +
         'Signed-in writes accept an `Idempotency-Key` header.',
     )
-    .setVersion('1.1.0')
+    .setVersion('1.2.0')
     .addBearerAuth()
     .addBearerAuth(undefined, 'staff')
     .addSecurityRequirements('bearer')
