@@ -17,7 +17,7 @@ export class ListingRecordsService {
   }
 
   searchListings({ cursor, q, view, userId }) {
-    return findSearchPage(this.prisma.listing, {
+    return findSearchPage(this.prisma, 'listing', {
       cursor,
       where: { status: view, hostId: userId },
       textFilter: q && buildListingFilter(q),

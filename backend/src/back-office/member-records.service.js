@@ -42,7 +42,7 @@ export class MemberRecordsService {
   }
 
   searchMembers({ cursor, q, view }) {
-    return findSearchPage(this.prisma.user, {
+    return findSearchPage(this.prisma, 'user', {
       cursor,
       where: { status: view },
       textFilter: q && buildMemberFilter(q),

@@ -23,7 +23,7 @@ export class AuditLogService {
   }
 
   listEntries({ cursor, q, staffId, action, userId }) {
-    return findSearchPage(this.prisma.auditEntry, {
+    return findSearchPage(this.prisma, 'auditEntry', {
       cursor,
       where: { staffId, action, userId },
       textFilter: q && buildSearchFilter(q),
